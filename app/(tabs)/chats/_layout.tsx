@@ -1,0 +1,3 @@
+export { ChatsLayout as default } from '@/screens/chat/ChatsLayout';
+
+export const unstable_settings = { anchor: 'index' };

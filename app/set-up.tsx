@@ -1,0 +1,1 @@
+export { CompanySetupPage as default } from '@/screens/sitePages';

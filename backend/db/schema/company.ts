@@ -1,0 +1,24 @@
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, randomId } from '../columns';
+
+export const companies = pgTable('companies', {
+  id: randomId(),
+  name: text().notNull(),
+  businessNumber: text().notNull(),
+  region: text().notNull(),
+  timeZone: text().notNull(),
+});
+
+export const invitations = pgTable(
+  'invitations',
+  {
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id, { onDelete: 'cascade' }),
+    email: text().notNull(),
+    // Company names are self-declared, so the invited person is shown the verified address behind the invitation.
+    inviterEmail: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.companyId, table.email] }), index().on(table.email)],
+);

@@ -1,0 +1,47 @@
+import { trpcServer } from '@hono/trpc-server';
+import { Hono } from 'hono';
+import { compress } from 'hono/compress';
+import { secureHeaders } from 'hono/secure-headers';
+import { authRoutes } from './http/auth';
+import { describeFailure } from './http/failures';
+import { healthRoutes } from './http/health';
+import { requireOwnOrigin } from './http/origin';
+import { bearerTokenOf, callerOf, limitJsonBody } from './http/requests';
+import type { ServiceContext } from './services/context';
+import type { CallContext } from './trpc/procedures';
+import { apiRouter } from './trpc/router';
+
+export function createHonoApp(context: ServiceContext, site: Hono) {
+  const api = trpcServer({
+    endpoint: '/api/trpc',
+    router: apiRouter,
+    // The app posts its queries, so that no input stands in an address or is bound by an address's length.
+    allowMethodOverride: true,
+    maxBatchSize: 20,
+    createContext: (_options, c): CallContext => ({
+      services: context,
+      caller: callerOf(c),
+      accessToken: bearerTokenOf(c),
+    }),
+    onError({ error, path }) {
+      if (error.code === 'INTERNAL_SERVER_ERROR') context.log.error({ err: error.cause, path }, 'A call failed');
+    },
+  });
+
+  return new Hono()
+    .use(secureHeaders({ strictTransportSecurity: false }))
+    .use(async (c, next) => {
+      requireOwnOrigin(context.settings, { origin: c.req.header('origin'), host: c.req.header('host') });
+      await next();
+      if (!c.res.headers.has('Cache-Control')) c.res.headers.set('Cache-Control', 'no-store');
+    })
+    .route('/health', healthRoutes(context))
+    .route('/auth', authRoutes(context))
+    .use('/api/trpc/*', limitJsonBody, compress(), api)
+    .route('/', site)
+    .notFound((c) => c.json({ error: 'not_found' }, 404))
+    .onError((error, c) => {
+      const { body, status } = describeFailure(context, error);
+      return c.json(body, status);
+    });
+}

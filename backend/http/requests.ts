@@ -1,0 +1,32 @@
+import { getConnInfo } from '@hono/node-server/conninfo';
+import type { Context } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import type * as z from 'zod';
+import type { Caller } from '@/backend/services/context';
+import { badRequest, Refusal } from '@/backend/services/refusal';
+import { parseJson } from '@/domain/json';
+import { errorCodeOf } from '@/types/fields';
+
+const MAX_JSON_BYTES = 2 * 1024 * 1024;
+const MAX_USER_AGENT_LENGTH = 300;
+
+export const limitJsonBody = bodyLimit({
+  maxSize: MAX_JSON_BYTES,
+  onError() {
+    throw new Refusal('PAYLOAD_TOO_LARGE', 'too_large');
+  },
+});
+
+export const callerOf = (c: Context): Caller => ({
+  ip: getConnInfo(c).remote.address ?? '',
+  userAgent: (c.req.header('user-agent') ?? '').slice(0, MAX_USER_AGENT_LENGTH),
+});
+
+export const bearerTokenOf = (c: Context) => /^Bearer (.+)$/i.exec(c.req.header('authorization') ?? '')?.[1];
+
+/** The request's JSON body, checked. No body counts as `{}`. */
+export async function readBody<Body>(c: Context, schema: z.ZodType<Body>): Promise<Body> {
+  const body = schema.safeParse(parseJson((await c.req.text()) || '{}'));
+  if (!body.success) throw badRequest(errorCodeOf(body.error.issues[0]));
+  return body.data;
+}

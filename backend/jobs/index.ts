@@ -1,0 +1,17 @@
+import { forgetExpiredCodes } from '@/backend/services/account/codes';
+import { endIdleSignIns } from '@/backend/services/account/signIns';
+import { forgetExpiredInvitations } from '@/backend/services/company/invitations';
+import { HOUR } from '@/constants/time';
+import type { Job } from './scheduler';
+
+export const jobs: Job[] = [
+  {
+    name: 'forget-expired',
+    everyMs: HOUR,
+    async run(context) {
+      await forgetExpiredCodes(context);
+      await forgetExpiredInvitations(context);
+      await endIdleSignIns(context);
+    },
+  },
+];

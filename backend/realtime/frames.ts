@@ -1,0 +1,53 @@
+import type { MessageWriter } from '@/backend/services/chat/MessageWriter';
+import { markRead } from '@/backend/services/chat/readMarks';
+import type { ServiceContext } from '@/backend/services/context';
+import type { Allowance } from '@/backend/services/limiter';
+import { badRequest, Refusal } from '@/backend/services/refusal';
+import { SECOND } from '@/constants/time';
+import { parseJson } from '@/domain/json';
+import { clientFrameSchema, type ClientFrame, type ServerEvent } from '@/types/events';
+import { sendFrameSchema } from '@/types/events/chat';
+import { errorCodeOf } from '@/types/fields';
+import type { Connection } from './Connection';
+
+const FRAMES_PER_USER: Allowance = { name: 'frames', points: 600, perMs: 10 * SECOND, inMemory: true };
+
+const sendHeaderSchema = sendFrameSchema.pick({ type: true, clientId: true });
+
+/** Answers one frame from a client. A bad frame gets an error, and the socket stays open. */
+export function createFrameHandler(context: ServiceContext, writer: MessageWriter) {
+  async function act(connection: Connection, frame: ClientFrame) {
+    switch (frame.type) {
+      case 'message.send': {
+        const id = await writer.write(connection.actor.id, frame);
+        return connection.send({ type: 'message.ack', clientId: frame.clientId, id });
+      }
+      case 'room.read':
+        return markRead(context, connection.actor, frame.roomId, frame.seq);
+      case 'ping':
+        return connection.send({ type: 'pong' });
+    }
+  }
+
+  function explain(error: unknown, json: unknown): ServerEvent {
+    const refusal = error instanceof Refusal ? error : undefined;
+    if (!refusal) context.log.error({ err: error }, 'A socket frame failed');
+    const reason = refusal?.reason ?? 'server_error';
+    const send = sendHeaderSchema.safeParse(json);
+    if (!send.success) return { type: 'error', error: reason };
+    const final = refusal !== undefined && refusal.kind !== 'TOO_MANY_REQUESTS';
+    return { type: 'message.refused', clientId: send.data.clientId, reason, final };
+  }
+
+  return async (connection: Connection, text: string) => {
+    const json = parseJson(text);
+    try {
+      await context.limiter.spend(FRAMES_PER_USER, connection.actor.id);
+      const frame = clientFrameSchema.safeParse(json);
+      if (!frame.success) throw badRequest(errorCodeOf(frame.error.issues[0]));
+      await act(connection, frame.data);
+    } catch (error) {
+      connection.send(explain(error, json));
+    }
+  };
+}

@@ -1,0 +1,74 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Duplex } from 'node:stream';
+import { getRequestListener } from '@hono/node-server';
+import type { Hono } from 'hono';
+import type { Logger } from 'pino';
+import { SECOND } from '@/constants/time';
+import { createSmtpMailer } from './adapters/mailer';
+import { migrateDatabase, openDatabase } from './db/database';
+import { createHonoApp } from './hono';
+import { jobs } from './jobs';
+import { scheduleJobs } from './jobs/scheduler';
+import { Hub } from './realtime/Hub';
+import { startPublisher } from './realtime/publisher';
+import { startSockets } from './realtime/sockets';
+import type { ServiceContext } from './services/context';
+import { Limiter } from './services/limiter';
+import type { Settings } from './settings';
+
+const CLOSE_GRACE_MS = 5 * SECOND;
+
+export type ServerParts = {
+  settings: Settings;
+  log: Logger;
+  migrationsFolder: string;
+  /** Answers whatever the API does not. */
+  site: { routes: Hono; upgrade?(request: IncomingMessage, stream: Duplex, head: Buffer): void };
+  now?: () => Date;
+};
+
+/** Migrates the database, then serves the API, the socket and the site on one port. */
+export async function startServer({ settings, log, migrationsFolder, site, now = () => new Date() }: ServerParts) {
+  await migrateDatabase(settings.DATABASE_URL, migrationsFolder);
+  const { db, pool } = openDatabase(settings.DATABASE_URL, log);
+  const hub = new Hub();
+  const { publisher, stop: stopPublisher } = await startPublisher({ db, log, settings }, hub);
+  const context: ServiceContext = {
+    db,
+    settings,
+    publisher,
+    log,
+    now,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    limiter: new Limiter(pool, settings.RATE_LIMIT_SCALE),
+  };
+
+  const sockets = startSockets(context, hub);
+  const http = createServer(getRequestListener(createHonoApp(context, site.routes).fetch));
+  http.on('upgrade', (request, stream, head) => {
+    if (request.url?.split('?')[0] === '/ws') void sockets.upgrade(request, stream, head);
+    else if (site.upgrade) site.upgrade(request, stream, head);
+    else stream.destroy();
+  });
+  await once(http.listen(settings.PORT, settings.HOST), 'listening');
+  const stopJobs = scheduleJobs(context, jobs);
+
+  function dropStragglers() {
+    http.closeAllConnections();
+    for (const { socket } of hub.connections()) socket.terminate();
+  }
+
+  /** Finishes what is in flight, within a few seconds. */
+  async function close() {
+    const closed = once(http.close(), 'close');
+    const deadline = setTimeout(dropStragglers, CLOSE_GRACE_MS);
+    await Promise.all([sockets.close(), stopJobs(), closed]);
+    clearTimeout(deadline);
+    await stopPublisher();
+    await pool.end();
+  }
+
+  return { context, port: (http.address() as AddressInfo).port, close };
+}

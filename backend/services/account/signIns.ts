@@ -1,0 +1,98 @@
+import { and, eq, gt, isNull, lt, type SQL } from 'drizzle-orm';
+import * as z from 'zod';
+import { onlyRow } from '@/backend/db/queries';
+import { signIns, users } from '@/backend/db/schema/account';
+import { DAY } from '@/constants/time';
+import type { LoginReply, Tokens } from '@/types/account';
+import type { Actor, Caller, ServiceContext } from '../context';
+import { unauthorized } from '../refusal';
+import { readUser } from './profile';
+import { isSameSecret, keyedHash, readToken, signToken } from './tokens';
+
+const IDLE_LIFE_MS = 60 * DAY;
+
+type SignIn = typeof signIns.$inferSelect;
+
+const idleCutoff = ({ now }: ServiceContext) => new Date(now().getTime() - IDLE_LIFE_MS);
+
+// Derived rather than random, so a client whose reply was lost can be given the same successor again.
+const refreshTokenOf = (context: ServiceContext, { id, salt, generation }: SignIn) =>
+  `${id}.${generation}.${keyedHash(context, 'refresh', id, salt, generation)}`;
+
+const refreshTokenParts = z.tuple([z.uuid(), z.coerce.number().int(), z.string()]);
+
+const tokensOf = async (context: ServiceContext, signIn: SignIn): Promise<Required<Tokens>> => ({
+  accessToken: await signToken(context, 'access', { sub: signIn.userId, grant: signIn.id }),
+  refreshToken: refreshTokenOf(context, signIn),
+});
+
+export async function startSignIn(
+  context: ServiceContext,
+  { userAgent }: Caller,
+  userId: string,
+): Promise<Required<LoginReply>> {
+  const values = { userId, userAgent, createdAt: context.now(), lastUsedAt: context.now() };
+  const signIn = onlyRow(await context.db.insert(signIns).values(values).returning());
+  return { ...(await tokensOf(context, signIn)), user: await readUser(context, userId) };
+}
+
+/** The sign-in as it stood when this token was issued, if we did issue it. */
+async function findByRefreshToken(context: ServiceContext, token: string): Promise<SignIn | null> {
+  const parts = refreshTokenParts.safeParse(token.split('.'));
+  if (!parts.success) return null;
+  const [id, generation] = parts.data;
+  const [found] = await context.db
+    .select({ signIn: signIns })
+    .from(signIns)
+    .innerJoin(users, eq(users.id, signIns.userId))
+    .where(and(eq(signIns.id, id), gt(signIns.lastUsedAt, idleCutoff(context)), isNull(users.deactivatedAt)));
+  const issued = found && { ...found.signIn, generation };
+  return issued && isSameSecret(token, refreshTokenOf(context, issued)) ? issued : null;
+}
+
+export async function refreshSignIn(context: ServiceContext, refreshToken: string) {
+  const presented = await findByRefreshToken(context, refreshToken);
+  if (!presented) throw unauthorized();
+
+  // The stored generation is the presented one or, when the reply was lost, its still unused successor.
+  const successor = presented.generation + 1;
+  const [rotated] = await context.db
+    .update(signIns)
+    .set({ generation: successor, lastUsedAt: context.now() })
+    .where(and(eq(signIns.id, presented.id), lt(signIns.generation, successor + 1)))
+    .returning();
+  if (rotated) return tokensOf(context, rotated);
+
+  // The successor has been used, so two parties hold this sign-in's tokens.
+  await endSignIns(context, eq(signIns.id, presented.id));
+  throw unauthorized();
+}
+
+/** Asks the database on every call, so that a revoked sign-in stops working at once. */
+export async function authenticate(context: ServiceContext, accessToken: string | undefined): Promise<Actor> {
+  const claims = accessToken ? await readToken(context, 'access', accessToken) : null;
+  if (!claims) throw unauthorized();
+  const [member] = await context.db
+    .select({ id: users.id, companyId: users.companyId, role: users.role })
+    .from(signIns)
+    .innerJoin(users, eq(users.id, signIns.userId))
+    .where(and(eq(signIns.id, claims.grant), isNull(users.deactivatedAt)));
+  if (!member?.companyId) throw unauthorized();
+  return { ...member, companyId: member.companyId, signInId: claims.grant };
+}
+
+/** Either token will do: a sign-out made offline arrives after its access token has expired. */
+export async function logOut(context: ServiceContext, { accessToken = '', refreshToken = '' }: Partial<Tokens>) {
+  const claims = await readToken(context, 'access', accessToken);
+  const signInId = claims?.grant ?? (await findByRefreshToken(context, refreshToken))?.id;
+  if (!signInId) throw unauthorized();
+  await endSignIns(context, eq(signIns.id, signInId));
+}
+
+export async function endSignIns({ db, publisher }: ServiceContext, which: SQL) {
+  const ended = await db.delete(signIns).where(which).returning({ id: signIns.id });
+  await publisher.disconnect(ended.map(({ id }) => id));
+}
+
+export const endIdleSignIns = (context: ServiceContext) =>
+  endSignIns(context, lt(signIns.lastUsedAt, idleCutoff(context)));

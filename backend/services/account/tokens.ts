@@ -1,0 +1,43 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import { errors, jwtVerify, SignJWT } from 'jose';
+import { MINUTE } from '@/constants/time';
+import type { ServiceContext } from '../context';
+
+const TOKEN_LIFE_MS = 15 * MINUTE;
+
+type TokenUse = 'access' | 'setup';
+
+/** `grant` names what must still stand for the token to count: a sign-in, or a user's setup nonce. */
+type Claims = { sub: string; grant: string };
+
+const keyOf = ({ settings }: ServiceContext) => Buffer.from(settings.JWT_SECRET);
+
+export function signToken(context: ServiceContext, use: TokenUse, claims: Claims) {
+  const now = context.now();
+  return new SignJWT(claims)
+    .setProtectedHeader({ alg: 'HS256' })
+    .setAudience(use)
+    .setIssuedAt(now)
+    .setExpirationTime(new Date(now.getTime() + TOKEN_LIFE_MS))
+    .sign(keyOf(context));
+}
+
+/** Null when the token is forged, expired or meant for another use. */
+export async function readToken(context: ServiceContext, use: TokenUse, token: string): Promise<Claims | null> {
+  try {
+    const options = { audience: use, algorithms: ['HS256'], currentDate: context.now() };
+    return (await jwtVerify<Claims>(token, keyOf(context), options)).payload;
+  } catch (error) {
+    if (error instanceof errors.JOSEError) return null;
+    throw error;
+  }
+}
+
+/** A hash that only this server can compute, so a copy of the database gives away no code or token. */
+export const keyedHash = (context: ServiceContext, ...parts: (string | number)[]) =>
+  createHmac('sha256', keyOf(context)).update(JSON.stringify(parts)).digest('base64url');
+
+export function isSameSecret(given: string, expected: string) {
+  const [a, b] = [Buffer.from(given), Buffer.from(expected)];
+  return a.length === b.length && timingSafeEqual(a, b);
+}

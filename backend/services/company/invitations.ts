@@ -1,0 +1,78 @@
+import { and, asc, eq, gt, inArray, lt } from 'drizzle-orm';
+import { users } from '@/backend/db/schema/account';
+import { invitations } from '@/backend/db/schema/company';
+import { DAY } from '@/constants/time';
+import type { User } from '@/types/account';
+import type { InvitationOutcome } from '@/types/company';
+import { readUser } from '../account/profile';
+import type { Actor, ServiceContext } from '../context';
+import type { Allowance } from '../limiter';
+import { composeMail, sendMail } from '../mail';
+import { requireAdmin } from './gate';
+
+const INVITATION_LIFE_MS = 7 * DAY;
+const INVITATIONS_PER_COMPANY: Allowance = { name: 'invitations', points: 1000, perMs: DAY };
+const MAILS_AT_ONCE = 10;
+
+function invitationMail({ settings }: ServiceContext, inviter: User, email: string) {
+  return composeMail(email, inviter.language, 'company.invitation', {
+    inviter: inviter.displayName,
+    inviterEmail: inviter.email,
+    company: inviter.companyName,
+    link: `${settings.PUBLIC_URL}/sign-up?${new URLSearchParams({ email })}`,
+  });
+}
+
+/** Returns the addresses whose mail went out. */
+async function mailInvitations(context: ServiceContext, inviter: User, emails: string[]) {
+  const mailed: string[] = [];
+  for (let start = 0; start < emails.length; start += MAILS_AT_ONCE) {
+    const round = emails.slice(start, start + MAILS_AT_ONCE);
+    const results = await Promise.allSettled(
+      round.map((email) => sendMail(context, invitationMail(context, inviter, email))),
+    );
+    const taken = round.filter((_email, index) => results[index]?.status === 'fulfilled');
+    // A whole round failing means the mail server is down; the admin should not wait for every time-out.
+    if (taken.length === 0) break;
+    mailed.push(...taken);
+  }
+  return mailed;
+}
+
+/** Inviting an address again renews its invitation and mails it again. */
+export async function invite(context: ServiceContext, actor: Actor, emails: string[]): Promise<InvitationOutcome> {
+  requireAdmin(actor);
+  const { db } = context;
+  const members = await db
+    .select({ email: users.email })
+    .from(users)
+    .where(and(eq(users.companyId, actor.companyId), inArray(users.email, emails)));
+  const alreadyMembers = members.map(({ email }) => email);
+  const invited = [...new Set(emails)].filter((email) => !alreadyMembers.includes(email));
+  if (invited.length === 0) return { mailed: [], unmailed: [], alreadyMembers };
+
+  await context.limiter.spend(INVITATIONS_PER_COMPANY, actor.companyId, invited.length);
+  const inviter = await readUser(context, actor.id);
+  const terms = { inviterEmail: inviter.email, expiresAt: new Date(context.now().getTime() + INVITATION_LIFE_MS) };
+  await db
+    .insert(invitations)
+    .values(invited.map((email) => ({ companyId: actor.companyId, email, ...terms })))
+    .onConflictDoUpdate({ target: [invitations.companyId, invitations.email], set: terms });
+
+  const mailed = await mailInvitations(context, inviter, invited);
+  return { mailed, unmailed: invited.filter((email) => !mailed.includes(email)), alreadyMembers };
+}
+
+export async function listInvitations({ db, now }: ServiceContext, actor: Actor) {
+  requireAdmin(actor);
+  const open = await db
+    .select()
+    .from(invitations)
+    .where(and(eq(invitations.companyId, actor.companyId), gt(invitations.expiresAt, now())))
+    .orderBy(asc(invitations.email));
+  return open.map(({ email, expiresAt }) => ({ email, expiresAt: expiresAt.toISOString() }));
+}
+
+export async function forgetExpiredInvitations({ db, now }: ServiceContext) {
+  await db.delete(invitations).where(lt(invitations.expiresAt, now()));
+}

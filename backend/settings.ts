@@ -1,0 +1,32 @@
+import * as z from 'zod';
+
+const address = (protocol: RegExp, example: string) =>
+  z.url({ protocol, error: `must be an address such as ${example}` });
+
+const settingsSchema = z.object({
+  DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host:5432/madang'),
+  JWT_SECRET: z.string().min(32, 'must have 32 characters or more'),
+  PUBLIC_URL: address(/^https?$/, 'https://madang.example.com').transform((url) => new URL(url).origin),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
+  MAIL_FROM: z.string().regex(/^[^\r\n]*\S@\S+$/, 'must be an email address'),
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
+  HOST: z.string().optional(),
+  FILES_DIR: z.string().default('data/files'),
+  WEATHER_URL: address(/^https?$/, 'https://weather.example.com').optional(),
+  RATE_LIMIT_SCALE: z.coerce.number('must be a number').positive('must be above 0').default(1),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Throws an error that names each missing or bad setting. A blank one counts as unset. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = settingsSchema.safeParse(given);
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return name in given ? `${name}: ${message}` : `${name} is not set`;
+  });
+  throw new Error(problems.join('; '));
+}

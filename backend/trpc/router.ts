@@ -1,0 +1,14 @@
+import { router } from './procedures';
+import { accountRouter, peopleRouter } from './routes/account';
+import { messagesRouter, roomsRouter } from './routes/chat';
+import { companyRouter } from './routes/company';
+
+export const apiRouter = router({
+  account: accountRouter,
+  people: peopleRouter,
+  company: companyRouter,
+  rooms: roomsRouter,
+  messages: messagesRouter,
+});
+
+export type ApiRouter = typeof apiRouter;

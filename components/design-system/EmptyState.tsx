@@ -1,0 +1,27 @@
+import { ScrollView, View } from 'react-native';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import type { Icon } from './Glyph';
+import { IconDisc } from './IconDisc';
+
+type EmptyStateProps = { icon: Icon; title: string; message: string; action?: ButtonProps };
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow items-center justify-center gap-4 p-6"
+    >
+      <IconDisc icon={icon} tone="quiet" size={112} />
+      <View className="w-full max-w-xs gap-2">
+        <AppText role="heading" aria-level={2} variant="heading" className="text-center">
+          {title}
+        </AppText>
+        <AppText tone="secondary" className="text-center">
+          {message}
+        </AppText>
+      </View>
+      {action && <Button {...action} />}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ScrollViewProps, ViewProps } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+export { KeyboardProvider } from 'react-native-keyboard-controller';
+
+// Leaves room for a field's error and a pinned footer between the field and the keyboard.
+const CLEARANCE = 112;
+
+/** Fills its parent, less what the on-screen keyboard covers. */
+export function AboveKeyboard({ children }: Pick<ViewProps, 'children'>) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Scrolls the field in use into view. */
+export function FieldScroller(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView bottomOffset={CLEARANCE} {...props} />;
+}

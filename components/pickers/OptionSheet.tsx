@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { containing } from '@/domain/textMatch';
+import { useTranslate } from '@/hooks/useTranslate';
+import { RadioRow } from '../design-system/ChoiceRows';
+import { Row } from '../design-system/Row';
+import { SearchBox } from '../design-system/SearchBox';
+import type { Option } from '../design-system/Segments';
+import { Sheet } from '../design-system/Sheet';
+
+const SEARCHABLE_FROM = 12;
+
+type OptionSheetProps<Value> = {
+  title: string;
+  options: Option<Value>[];
+  value: Value | undefined;
+  onChange(value: Value): void;
+  onClose(): void;
+};
+
+export function OptionSheet<Value extends string>({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+}: OptionSheetProps<Value>) {
+  const t = useTranslate();
+  const [query, setQuery] = useState('');
+
+  const rowFor = (option: Option<Value>) => (
+    <RadioRow
+      label={option.label}
+      checked={option.value === value}
+      onChange={() => {
+        onChange(option.value);
+        onClose();
+      }}
+    />
+  );
+
+  if (options.length < SEARCHABLE_FROM) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        {options.map((option) => (
+          <View key={option.value}>{rowFor(option)}</View>
+        ))}
+      </Sheet>
+    );
+  }
+
+  const matches = containing(query);
+  return (
+    <Sheet holdsList title={title} onClose={onClose}>
+      <View className="px-4 pb-2">
+        <SearchBox label={t('common.search')} value={query} onChangeText={setQuery} />
+      </View>
+      <FlashList
+        data={options.filter((option) => matches(option.label))}
+        keyExtractor={(option) => option.value}
+        renderItem={({ item }) => rowFor(item)}
+        ListEmptyComponent={<Row label={t('common.noMatches')} tone="secondary" />}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,106 @@
+import { FlashList } from '@shopify/flash-list';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useUser } from '@/contexts/WorkspaceContext';
+import { isExternal } from '@/domain/chat/rooms';
+import { usePeopleSearch } from '@/hooks/account/usePeopleSearch';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Person } from '@/types/account';
+import { Chip } from '../design-system/Chip';
+import { CheckRow } from '../design-system/ChoiceRows';
+import { EmptyState } from '../design-system/EmptyState';
+import { ErrorState } from '../design-system/ErrorState';
+import { GroupedItem } from '../design-system/RowGroup';
+import { SearchBox } from '../design-system/SearchBox';
+import { SkeletonRows } from '../design-system/SkeletonRows';
+import { ExternalTag } from '../ExternalTag';
+import { PersonAvatar } from '../PersonAvatar';
+
+type PeoplePickerProps = {
+  picked: Person[];
+  onChange(picked: Person[]): void;
+  /** Whether people at other companies can be found, by their exact address. */
+  withOutsiders: boolean;
+  /** Besides the user, who is never offered. */
+  excludedIds?: string[];
+};
+
+/** Fills its parent with a search field, the people picked so far, and a list to tick. */
+export function PeoplePicker({ picked, onChange, withOutsiders, excludedIds = [] }: PeoplePickerProps) {
+  const t = useTranslate();
+  const user = useUser();
+  const [query, setQuery] = useState('');
+  const search = usePeopleSearch(query, { withOutsiders });
+  const offered = search.people.filter(({ id }) => id !== user.id && !excludedIds.includes(id));
+
+  const drop = (person: Person) => onChange(picked.filter(({ id }) => id !== person.id));
+
+  function pick(person: Person) {
+    onChange([...picked, person]);
+    setQuery('');
+  }
+
+  function renderPerson({ item: person, index }: { item: Person; index: number }) {
+    const isOutsider = isExternal(person, user);
+    return (
+      <GroupedItem isFirst={index === 0} isLast={index === offered.length - 1}>
+        <CheckRow
+          label={person.displayName}
+          detail={isOutsider ? `${person.companyName} · ${person.email}` : (person.title ?? person.email)}
+          leading={<PersonAvatar person={person} />}
+          tag={isOutsider && <ExternalTag />}
+          checked={picked.some(({ id }) => id === person.id)}
+          onChange={(checked) => (checked ? pick(person) : drop(person))}
+        />
+      </GroupedItem>
+    );
+  }
+
+  function renderWithoutPeople() {
+    if (search.error) return <ErrorState error={search.error} onRetry={search.retry} />;
+    if (search.isLoading) return <SkeletonRows count={3} className="px-4" />;
+    const title = t(query ? 'common.people.noMatch' : 'common.people.noColleagues');
+    const message = t(withOutsiders ? 'common.people.outsiderHint' : 'common.people.colleagueHint');
+    return <EmptyState icon={UserSearch} title={title} message={message} />;
+  }
+
+  return (
+    <View className="w-full max-w-2xl flex-1 self-center">
+      <View className="gap-1 px-4 py-3">
+        <SearchBox
+          label={t(withOutsiders ? 'common.people.searchAll' : 'common.people.searchColleagues')}
+          value={query}
+          onChangeText={setQuery}
+        />
+        {picked.length > 0 && (
+          <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2">
+            {picked.map((person) => (
+              <Chip
+                key={person.id}
+                chosen
+                icon={X}
+                text={person.displayName}
+                label={t('common.removeNamed', { name: person.displayName })}
+                onPress={() => drop(person)}
+              />
+            ))}
+          </ScrollView>
+        )}
+      </View>
+      {offered.length === 0 ? (
+        renderWithoutPeople()
+      ) : (
+        <FlashList
+          data={offered}
+          keyExtractor={({ id }) => id}
+          renderItem={renderPerson}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import type { KeysOf } from '..';
+import type { Language } from '../bilingual';
+import { account } from './account';
+import { company } from './company';
+
+export const mailTexts = <L extends Language>(language: L) => ({
+  account: account[language],
+  company: company[language],
+});
+
+export type MailTextKey = KeysOf<ReturnType<typeof mailTexts<'en'>>>;

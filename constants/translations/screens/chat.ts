@@ -1,0 +1,56 @@
+import { bilingual } from '../bilingual';
+
+export const chat = bilingual({
+  en: {
+    unread: '%{count} unread',
+    offline: 'Offline. Messages go out when you reconnect.',
+    list: {
+      search: 'Search chats',
+      emptyTitle: 'No conversations yet — start one',
+      emptyMessage: 'Pick a colleague, or find someone at another company by email.',
+      noMatch: 'No chat has “%{query}” in its title.',
+    },
+    noneOpen: { title: 'No chat is open', message: 'Choose one from the list, or start a new one.' },
+    new: { title: 'New chat', groupTitle: 'Group title', start: 'Start chat', createGroup: 'Create group of %{count}' },
+    room: {
+      thread: 'Conversation',
+      members: { one: '1 member', other: '%{count} members' },
+      outsiders: '%{count} external',
+      outsiderNotice: 'People from %{companies} are in this chat',
+      emptyTitle: 'No messages yet',
+      emptyMessage: 'Write the first one below.',
+      loadEarlier: 'Load earlier messages',
+      goneTitle: 'This chat is not available',
+      goneMessage: 'It does not exist, or you are not one of its members.',
+      backToChats: 'Back to chats',
+    },
+    composer: { label: 'Message', send: 'Send' },
+    status: { sending: 'Sending', sent: 'Sent', failed: 'Failed', discardQuestion: 'Discard this unsent message?' },
+  },
+  ko: {
+    unread: '안 읽음 %{count}개',
+    offline: '오프라인입니다. 다시 연결되면 메시지가 전송됩니다.',
+    list: {
+      search: '대화 검색',
+      emptyTitle: '아직 대화가 없습니다 — 시작해 보세요',
+      emptyMessage: '동료를 고르거나 이메일로 다른 회사 사람을 찾아보세요.',
+      noMatch: '이름에 “%{query}”이(가) 들어간 대화가 없습니다.',
+    },
+    noneOpen: { title: '열려 있는 대화가 없습니다', message: '목록에서 대화를 고르거나 새로 시작하세요.' },
+    new: { title: '새 대화', groupTitle: '그룹 이름', start: '대화 시작', createGroup: '%{count}명 그룹 만들기' },
+    room: {
+      thread: '대화 내용',
+      members: '멤버 %{count}명',
+      outsiders: '외부 %{count}명',
+      outsiderNotice: '%{companies} 소속 외부 멤버가 있는 대화입니다',
+      emptyTitle: '아직 메시지가 없습니다',
+      emptyMessage: '아래에 첫 메시지를 써 보세요.',
+      loadEarlier: '이전 메시지 불러오기',
+      goneTitle: '볼 수 없는 대화입니다',
+      goneMessage: '없는 대화이거나 멤버가 아닙니다.',
+      backToChats: '대화 목록으로',
+    },
+    composer: { label: '메시지', send: '보내기' },
+    status: { sending: '보내는 중', sent: '보냄', failed: '실패', discardQuestion: '보내지 못한 메시지를 버릴까요?' },
+  },
+});

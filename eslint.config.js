@@ -1,0 +1,65 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+// A folder may import from those after it, never from those before.
+const APP_LAYERS = ['app', 'screens', 'components', 'hooks', 'contexts', 'services', 'stores', 'lib'];
+const SHARED_LAYERS = ['domain', 'types', 'constants'];
+const LAYERS = [...APP_LAYERS, ...SHARED_LAYERS];
+const BACKEND_ENTRANCES = ['backend/http', 'backend/trpc', 'backend/realtime', 'backend/jobs'];
+const TOOLING = ['dev', 'test', 'bench', 'scripts'];
+
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
+  { target: [...LAYERS, 'backend', 'index.tsx', 'Root.tsx'], from: TOOLING },
+  { target: 'backend', from: APP_LAYERS },
+  { target: SHARED_LAYERS, from: 'backend' },
+  { target: [...APP_LAYERS, 'index.tsx', 'Root.tsx'], from: 'backend', except: ['./trpc/router.ts'] },
+  { target: 'backend/services', from: BACKEND_ENTRANCES },
+  { target: ['backend/db', 'backend/adapters'], from: [...BACKEND_ENTRANCES, 'backend/services'] },
+  { target: ['backend/http', 'backend/trpc'], from: 'backend/db' },
+];
+
+const under = (folders) => folders.map((folder) => `${folder}/**/*.{ts,tsx}`);
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'data', 'test-results']),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: { project: __dirname } } },
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': ['error', { name: '__DEV__', message: 'The dev entry hands things in.' }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      // These parse every imported module again to find what the type checker already does.
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error', '@typescript-eslint/no-non-null-assertion': 'error' },
+  },
+  {
+    files: under(APP_LAYERS),
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            { name: 'lucide-react-native', allowTypeImports: true, message: 'Import each icon by its own path.' },
+          ],
+          patterns: [
+            { group: ['**/backend/**'], allowTypeImports: true, message: 'The app takes only the router’s type.' },
+          ],
+        },
+      ],
+      'react/jsx-no-literals': 'error',
+    },
+  },
+  { files: TOOLING.map((folder) => `${folder}/**`), rules: { 'no-console': 'off' } },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+]);

@@ -1,0 +1,35 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
+import type { Translate } from '@/lib/i18n';
+import { askToConfirm } from '@/stores/overlays';
+import { useTranslate } from './useTranslate';
+
+export const confirmDiscard = (t: Translate) =>
+  askToConfirm({
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    destructive: true,
+  });
+
+/** Asks before a screen with unsaved changes is left, by any way out. Call `lift` once they are saved. */
+export function useLeaveGuard(hasChanges: boolean) {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  const isLifted = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (isLifted.current || (await confirmDiscard(t))) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !hasChanges) return;
+    const ask = (event: BeforeUnloadEvent) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [hasChanges]);
+
+  return { lift: () => void (isLifted.current = true) };
+}

@@ -1,0 +1,44 @@
+import type { Clock } from '../clock';
+import type { Unsubscribe } from '../Signal';
+
+export type SecretStore = {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+};
+
+export type KeyValueStore = SecretStore & {
+  /** The values of all keys that start with the prefix. */
+  values(prefix: string): Promise<string[]>;
+  clear(prefix: string): Promise<void>;
+};
+
+/** The other tabs of a browser, which share its storage and its cookie. A phone has none. */
+export type SiblingTabs = {
+  /** Runs the task while no other tab runs one of this name. */
+  exclusive<Result>(name: string, task: () => Promise<Result>): Promise<Result>;
+  tell(topic: string, detail?: string): void;
+  listen(topic: string, listener: (detail?: string) => void): Unsubscribe;
+};
+
+export type SocketHandlers = { onOpen(): void; onFrame(text: string): void; onClose(code: number): void };
+export type SocketLine = { send(text: string): void; close(): void };
+
+/** All that the app needs from the phone or browser. An entry file hands it to `Root`. */
+export type Device = {
+  /** The address that the phone app was built with, or the site's own. */
+  defaultServerUrl: string;
+  /** Absent in a browser, where an HttpOnly cookie holds the refresh token. */
+  secrets?: SecretStore;
+  storage: KeyValueStore;
+  tabs: SiblingTabs;
+  clock: Clock;
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  openSocket(url: string, handlers: SocketHandlers): SocketLine;
+  onNetworkChange(listener: (isConnected: boolean) => void): Unsubscribe;
+  onForeground(listener: () => void): Unsubscribe;
+  randomId(): string;
+  openInBrowser(url: string): Promise<unknown>;
+  /** Absent in a browser, which lets no page open its settings. */
+  openSettings?(): Promise<void>;
+};

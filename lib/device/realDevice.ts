@@ -1,0 +1,27 @@
+import { getRandomValues } from 'expo-crypto';
+import { addNetworkStateListener } from 'expo-network';
+import { openBrowserAsync } from 'expo-web-browser';
+import { AppState } from 'react-native';
+import { v4 } from 'uuid';
+import { systemClock } from '../clock';
+import type { Device } from './Device';
+import { platform } from './platform';
+import { openWebSocket } from './webSocket';
+
+export const realDevice: Device = {
+  ...platform,
+  clock: systemClock,
+  fetch: (url, init) => fetch(url, init),
+  openSocket: openWebSocket,
+  openInBrowser: (url) => openBrowserAsync(url),
+  // Hermes has no global `crypto` for uuid to draw from.
+  randomId: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
+  onNetworkChange(listener) {
+    const subscription = addNetworkStateListener(({ isConnected }) => listener(isConnected === true));
+    return () => subscription.remove();
+  },
+  onForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: findChromium(), args: ['--disable-background-networking'] },
+  },
+});

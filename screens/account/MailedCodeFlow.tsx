@@ -1,0 +1,68 @@
+import { useMutation } from '@tanstack/react-query';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/design-system/Button';
+import { useServices } from '@/contexts/ServicesContext';
+import { useTranslate } from '@/hooks/useTranslate';
+import { showToast } from '@/stores/overlays';
+import type { CodeRequest } from '@/types/account';
+import { AddressStep } from './AddressStep';
+import { EntranceFrame } from './EntranceFrame';
+import { FooterLink } from './FooterLink';
+
+type MailedCodeFlowProps = {
+  purpose: CodeRequest['purpose'];
+  /** The form that takes the code, once it is on its way to this address. */
+  children(email: string): ReactNode;
+};
+
+/** The two steps that sign-up and password reset share: give an address, then prove it. */
+export function MailedCodeFlow({ purpose, children }: MailedCodeFlowProps) {
+  const t = useTranslate();
+  const router = useRouter();
+  const { trpc } = useServices();
+  const { email: invitedEmail = '' } = useLocalSearchParams<{ email?: string }>();
+  const [request, setRequest] = useState<CodeRequest | null>(null);
+  const resend = useMutation(
+    trpc.account.requestCode.mutationOptions({
+      onSuccess: () => showToast({ tone: 'good', message: t('account.code.resent') }),
+      onError: (error) => showToast({ tone: 'bad', message: t.failure(error) }),
+    }),
+  );
+
+  const footer = (
+    <FooterLink
+      question={t(`account.${purpose}.wayBack`)}
+      label={t('account.signIn.action')}
+      onPress={() => router.dismissTo('/')}
+    />
+  );
+
+  if (!request) {
+    return (
+      <EntranceFrame title={t(`account.${purpose}.title`)} message={t(`account.${purpose}.message`)} footer={footer}>
+        <AddressStep purpose={purpose} email={invitedEmail} onMailed={setRequest} />
+      </EntranceFrame>
+    );
+  }
+
+  return (
+    <EntranceFrame
+      title={t('account.code.title')}
+      message={t('account.code.sentTo', { email: request.email })}
+      footer={footer}
+    >
+      {children(request.email)}
+      <View className="flex-row flex-wrap justify-between">
+        <Button
+          kind="link"
+          label={t('account.code.resend')}
+          busy={resend.isPending}
+          onPress={() => resend.mutate(request)}
+        />
+        <Button kind="link" label={t('account.code.changeAddress')} onPress={() => setRequest(null)} />
+      </View>
+    </EntranceFrame>
+  );
+}

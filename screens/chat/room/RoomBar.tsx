@@ -1,0 +1,41 @@
+import Building from 'lucide-react-native/icons/building';
+import { Banner } from '@/components/design-system/Banner';
+import { CompactBar } from '@/components/design-system/CompactBar';
+import { outsidersIn, partnerIn, titleOf } from '@/domain/chat/rooms';
+import { useViewpoint } from '@/hooks/chat/useChat';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Room } from '@/types/chat';
+
+type RoomBarProps = { room: Room };
+
+export function RoomBar({ room }: RoomBarProps) {
+  const t = useTranslate();
+  const goBack = useGoBack('/chats');
+  const isBesideList = useIsWide();
+  const viewpoint = useViewpoint();
+  const partner = partnerIn(room, viewpoint);
+  const outsiders = outsidersIn(room, viewpoint);
+  const companies = [...new Set(outsiders.map((person) => person.companyName))].join(', ');
+
+  const facts = partner
+    ? [partner.title, partner.companyName]
+    : [
+        t('chat.room.members', { count: room.memberIds.length }),
+        outsiders.length > 0 && t('chat.room.outsiders', { count: outsiders.length }),
+      ];
+
+  return (
+    <>
+      <CompactBar
+        title={titleOf(room, viewpoint)}
+        subtitle={facts.filter(Boolean).join(' · ')}
+        onBack={isBesideList ? undefined : goBack}
+      />
+      {outsiders.length > 0 && (
+        <Banner flush icon={Building} tone="external" message={t('chat.room.outsiderNotice', { companies })} />
+      )}
+    </>
+  );
+}

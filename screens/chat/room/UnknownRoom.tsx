@@ -1,0 +1,39 @@
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { CompactBar } from '@/components/design-system/CompactBar';
+import { EmptyState } from '@/components/design-system/EmptyState';
+import { Screen } from '@/components/design-system/Screen';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useTranslate } from '@/hooks/useTranslate';
+import { AwaitingRooms } from '../AwaitingRooms';
+
+/** The address names a room that the device does not hold. It may be new, so the server is asked before saying so. */
+export function UnknownRoom() {
+  const t = useTranslate();
+  const goBack = useGoBack('/chats');
+  const { sync } = useWorkspace().chat;
+  const { error } = useStore(sync.status);
+  const [hasAsked, setHasAsked] = useState(false);
+
+  useEffect(() => {
+    void sync.catchUp().then(() => setHasAsked(true));
+  }, [sync]);
+
+  return (
+    <Screen>
+      <CompactBar title="" onBack={goBack} />
+      {hasAsked && !error ? (
+        <EmptyState
+          icon={MessageCircleOff}
+          title={t('chat.room.goneTitle')}
+          message={t('chat.room.goneMessage')}
+          action={{ label: t('chat.room.backToChats'), onPress: goBack }}
+        />
+      ) : (
+        <AwaitingRooms />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import moment from 'moment';
+import { View } from 'react-native';
+import { AppText } from '@/components/design-system/AppText';
+import { CompactBar } from '@/components/design-system/CompactBar';
+import { Screen, ScreenBody } from '@/components/design-system/Screen';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { useUser } from '@/contexts/WorkspaceContext';
+import { useNow } from '@/hooks/useNow';
+import { useTranslate } from '@/hooks/useTranslate';
+import { formatDate } from '@/lib/dates';
+import { InvitePrompt } from './InvitePrompt';
+import { UnreadCard } from './UnreadCard';
+
+function partOfDay(now: number) {
+  const hour = moment(now).hour();
+  if (hour >= 5 && hour < 12) return 'morning';
+  return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
+}
+
+export function HomeScreen() {
+  const t = useTranslate();
+  const now = useNow();
+  const user = useUser();
+
+  return (
+    <Screen>
+      <CompactBar title={formatDate(t, now, 'longDay')} />
+      <OfflineBanner />
+      <ScreenBody>
+        <View>
+          <AppText variant="title">{t(`home.greeting.${partOfDay(now)}`, { name: user.displayName })}</AppText>
+          <AppText variant="control" tone="secondary">
+            {user.companyName}
+          </AppText>
+        </View>
+        <InvitePrompt />
+        <View className="flex-row gap-3">
+          <UnreadCard />
+        </View>
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused, useRouter } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { AppText } from '@/components/design-system/AppText';
+import { Button } from '@/components/design-system/Button';
+import { FadedCard } from '@/components/design-system/Card';
+import { useServices } from '@/contexts/ServicesContext';
+import { useUser } from '@/contexts/WorkspaceContext';
+import { useCanAdminister } from '@/hooks/account/useCanAdminister';
+import { useTranslate } from '@/hooks/useTranslate';
+
+/** The first step for an admin who is still alone in their company. */
+export function InvitePrompt() {
+  const t = useTranslate();
+  const router = useRouter();
+  const { companyName } = useUser();
+  const { trpc } = useServices();
+  const canAdminister = useCanAdminister();
+  const isFocused = useIsFocused();
+  const colleagues = useQuery(trpc.people.colleagues.queryOptions(undefined, { enabled: canAdminister && isFocused }));
+
+  if (!canAdminister || colleagues.data?.length !== 1) return null;
+  return (
+    <FadedCard className="gap-3">
+      <AppText variant="lead">{t('home.invite.title')}</AppText>
+      <AppText tone="secondary">{t('home.invite.message', { company: companyName })}</AppText>
+      <Button
+        icon={UserPlus}
+        label={t('company.invite.title')}
+        onPress={() => router.navigate('/admin')}
+        className="self-start"
+      />
+    </FadedCard>
+  );
+}

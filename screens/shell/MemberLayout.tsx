@@ -1,0 +1,30 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useStore } from 'zustand';
+import { useServices } from '@/contexts/ServicesContext';
+import { useSignInState } from '@/hooks/account/useSignInState';
+import { useIsWide } from '@/hooks/useIsWide';
+import { SignInScreen } from '../account/SignInScreen';
+import { TabNavigation } from './TabNavigation';
+import { TABS } from './tabs';
+
+/** Signed out, every address shows sign-in in place, so a pasted link still lands where it should afterwards. */
+export function MemberLayout() {
+  const { user } = useSignInState();
+  const { workspace } = useStore(useServices().current);
+  const isWide = useIsWide();
+
+  if (!user) return <SignInScreen />;
+  if (!workspace) return null;
+  return (
+    <Tabs
+      key={user.id}
+      backBehavior="history"
+      tabBar={(props) => <TabNavigation {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+    >
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}

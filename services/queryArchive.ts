@@ -1,0 +1,34 @@
+import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import * as z from 'zod';
+import { DAY } from '@/constants/time';
+import type { Device } from '@/lib/device/Device';
+import { recordsIn, tolerateCacheFailure } from '@/lib/records';
+import { ARCHIVED_QUERIES } from './archivedQueries';
+import { storagePrefixes } from './storagePrefixes';
+
+const KEPT_FOR_MS = 30 * DAY;
+
+const recordSchema = z.object({ key: z.array(z.unknown()), data: z.unknown(), savedAt: z.number() });
+
+const schemaFor = ([path]: QueryKey) => (Array.isArray(path) ? ARCHIVED_QUERIES[path.join('.')] : undefined);
+
+/** Query results on disk, so that their screens open without a network. */
+export function queryArchive({ storage, clock }: Device, queryClient: QueryClient, userId: string) {
+  const records = recordsIn(storage, `${storagePrefixes(userId).cache}queries/`, recordSchema);
+
+  /** Fills the query cache with what was read, marked as due for a refetch, and saves each later result. */
+  function start(stored: z.infer<typeof recordSchema>[]) {
+    for (const { key, data, savedAt } of stored) {
+      const parsed = savedAt > clock.now() - KEPT_FOR_MS ? schemaFor(key)?.safeParse(data) : undefined;
+      if (parsed?.success) queryClient.setQueryData(key, parsed.data, { updatedAt: 0 });
+      else records.remove(hashKey(key)).catch(tolerateCacheFailure);
+    }
+    return queryClient.getQueryCache().subscribe((event) => {
+      const { queryKey, queryHash, state } = event.query;
+      if (event.type !== 'updated' || event.action.type !== 'success' || !schemaFor(queryKey)) return;
+      records.put(queryHash, { key: queryKey, data: state.data, savedAt: clock.now() }).catch(tolerateCacheFailure);
+    });
+  }
+
+  return { read: records.all, start };
+}

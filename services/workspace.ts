@@ -1,0 +1,60 @@
+import type { ApiClient } from '@/lib/api/client';
+import type { Device } from '@/lib/device/Device';
+import { unsubscribeAll } from '@/lib/Signal';
+import type { ServerEvent } from '@/types/events';
+import type { Account } from './account/Account';
+import { openChat } from './chat/openChat';
+import { LiveSocket } from './LiveSocket';
+import { queryArchive } from './queryArchive';
+
+export type Foundation = ApiClient & { device: Device; account: Account };
+
+/** Everything that belongs to one signed-in user. Opening reads the device only; `start` goes to the network. */
+export async function openWorkspace({ device, account, api, queryClient }: Foundation, userId: string) {
+  function refreshUser() {
+    api.account.me.query().then(
+      (user) => account.updateUser(user),
+      () => {
+        // Offline, the stored profile serves. If the sign-in has ended, the refused refresh has signed the user out.
+      },
+    );
+  }
+
+  const socket = new LiveSocket(device, {
+    address: async () => `${account.serverUrl.replace(/^http/, 'ws')}/ws?token=${await account.accessToken()}`,
+    checkSignIn: refreshUser,
+  });
+  const queries = queryArchive(device, queryClient, userId);
+  const [chat, storedQueries] = await Promise.all([openChat(device, api, socket, userId), queries.read()]);
+
+  /** The one path for whatever may have been missed. */
+  function catchUp() {
+    void chat.sync.catchUp();
+    void queryClient.invalidateQueries();
+    refreshUser();
+  }
+
+  function hear(event: ServerEvent) {
+    if (event.type === 'stale') catchUp();
+    if (event.type === 'person.updated' && event.person.id === userId) refreshUser();
+  }
+
+  function start() {
+    const stop = unsubscribeAll(
+      queries.start(storedQueries),
+      chat.start(),
+      socket.opened.listen(catchUp),
+      socket.events.listen(hear),
+      device.onForeground(catchUp),
+      socket.start(),
+      () => queryClient.clear(),
+    );
+    // Rooms need not wait for the socket, and they still load on a network that lets no socket through.
+    void chat.sync.catchUp();
+    return stop;
+  }
+
+  return { userId, socket, chat, start };
+}
+
+export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;

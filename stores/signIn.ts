@@ -1,0 +1,14 @@
+import { createStore } from 'zustand/vanilla';
+import type { User } from '@/types/account';
+
+export type SignInState = {
+  /** False until the device has been asked who was signed in. */
+  restored: boolean;
+  user: User | null;
+  serverUrl: string;
+  /** The server ended the last sign-in, and the sign-in screen should say so. */
+  wasEnded: boolean;
+};
+
+export const createSignInStore = (serverUrl: string) =>
+  createStore<SignInState>(() => ({ restored: false, user: null, serverUrl, wasEnded: false }));

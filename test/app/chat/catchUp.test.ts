@@ -1,0 +1,152 @@
+import { sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { applyEvent } from '@/stores/chat/reducer';
+import { createCompany, createRoom } from '../../support/accounts';
+import { launchApp, newPhone } from '../../support/app';
+import { suiteServer } from '../../support/suiteServer';
+
+const server = await suiteServer();
+
+async function setUp() {
+  const [mina, jun] = await createCompany(server, 'Hanul', ['Mina', 'Jun']);
+  const { id: roomId } = await createRoom(mina, [jun]);
+  const phone = newPhone(server);
+  const app = await launchApp(phone, mina);
+  await app.settled();
+  const junLine = await jun.connect();
+
+  const texts = () => app.room(roomId).thread.map(({ text }) => text);
+  const junSays = (...lines) => Promise.all(lines.map((text) => junLine.say(roomId, text)));
+  async function freshRoom() {
+    const fresh = await launchApp(newPhone(server), mina);
+    await fresh.settled();
+    await fresh.chat.sync.loadOlder(roomId);
+    return fresh.room(roomId);
+  }
+  return { mina, jun, roomId, phone, app, junLine, junSays, texts, freshRoom };
+}
+
+test('a snapshot plus events equals a fresh snapshot, however the events are repeated', async () => {
+  const { app, roomId, junLine, junSays, texts, freshRoom } = await setUp();
+  const snapshot = app.chat.store.getState();
+  await junSays('one', 'two');
+  await app.chat.queue.enqueue({ roomId, text: 'three' });
+  await expect.poll(texts).toEqual(['one', 'two', 'three']);
+  await junLine.flush();
+
+  const events = junLine.received('message.new');
+  const replayed = [...events.toReversed(), ...events, ...events].reduce(applyEvent, snapshot);
+  expect(replayed.rooms[roomId]).toEqual(await freshRoom());
+  expect(app.room(roomId)).toEqual(replayed.rooms[roomId]);
+  expect(app.room(roomId).unreadCount).toBe(2);
+});
+
+test('what was written offline, or lost from an open socket, is caught up on', async () => {
+  const { phone, junSays, texts } = await setUp();
+  phone.setOnline(false);
+  await junSays('while away');
+  phone.setOnline(true);
+  await expect.poll(texts).toEqual(['while away']);
+
+  phone.loses = (event) => event.message?.text.startsWith('lost');
+  await junSays('lost', 'after the gap');
+  await expect.poll(texts).toEqual(['while away', 'lost', 'after the gap']);
+
+  await junSays('lost last');
+  phone.comeToForeground();
+  await expect.poll(texts).toContain('lost last');
+});
+
+test('a message that arrives while a catch-up is under way is not undone by its reply', async () => {
+  const { app, phone, junSays, texts } = await setUp();
+  const { fetch } = phone;
+  phone.fetch = async (url, init) => {
+    const reply = await fetch(url, init);
+    phone.fetch = fetch;
+    await junSays('meanwhile');
+    await expect.poll(texts).toEqual(['meanwhile']);
+    return reply;
+  };
+  await app.chat.sync.catchUp();
+  expect(texts()).toEqual(['meanwhile']);
+});
+
+test('a room that is far behind is reloaded, with its whole unread count', async () => {
+  const { app, roomId, phone, junSays, freshRoom } = await setUp();
+  await junSays('before');
+  phone.setOnline(false);
+  await junSays(...Array.from({ length: 250 }, (_, index) => `Note ${index}`));
+  phone.setOnline(true);
+  await app.settled();
+  await app.chat.sync.loadOlder(roomId);
+
+  expect(app.room(roomId).unreadCount).toBe(251);
+  expect(app.room(roomId)).toEqual(await freshRoom());
+});
+
+test('a message whose ack is lost is stored once and leaves the queue', async () => {
+  const { app, jun, roomId, phone } = await setUp();
+  phone.loses = (event) => event.type === 'message.ack';
+  await app.chat.queue.enqueue({ roomId, text: 'only once' });
+
+  await expect.poll(app.unsent, { timeout: 5000 }).toEqual([]);
+  expect((await jun.api.messages.list.query({ roomId })).items).toHaveLength(1);
+});
+
+test('what is read offline, or on another device, ends up read everywhere', async () => {
+  const { app, mina, roomId, phone, junSays, texts } = await setUp();
+  await junSays('one', 'two', 'three');
+  await expect.poll(texts).toHaveLength(3);
+  const laptop = await launchApp(newPhone(server), mina);
+  await laptop.settled();
+
+  phone.setOnline(false);
+  app.chat.sync.markRead(roomId, 1);
+  expect(app.room(roomId).unreadCount).toBe(2);
+  phone.setOnline(true);
+  await expect.poll(() => laptop.room(roomId).unreadCount).toBe(2);
+});
+
+test('a name changed during a gap is picked up', async () => {
+  const { app, jun, phone } = await setUp();
+  phone.setOnline(false);
+  await jun.api.account.updateProfile.mutate({ displayName: 'Jun Park' });
+  phone.setOnline(true);
+  await expect.poll(() => app.chat.store.getState().people[jun.id].displayName).toBe('Jun Park');
+});
+
+test('a new epoch drops the cache and keeps what is unsent', async () => {
+  const { app, roomId, phone, junSays, texts } = await setUp();
+  await junSays('gone with the restore');
+  await expect.poll(texts).toHaveLength(1);
+  phone.setOnline(false);
+  await app.chat.queue.enqueue({ roomId, text: 'unsent' });
+
+  const { db } = server.context;
+  await db.execute(sql`update messages set text = 'from the backup' where room_id = ${roomId}`);
+  await db.execute(sql`update server_state set epoch = gen_random_uuid()`);
+  phone.setOnline(true);
+  await app.settled();
+  await expect.poll(texts).toContain('unsent');
+  await app.chat.sync.loadOlder(roomId);
+  expect(texts()).toEqual(['from the backup', 'unsent']);
+});
+
+test('the app opens without a network on what it saved, and a damaged record is fetched again', async () => {
+  const { app, roomId, phone, junSays } = await setUp();
+  await junSays('saved');
+  const record = () => [...phone.storage.entries].find(([, value]) => value.includes('"saved"'));
+  await expect.poll(record).toBeDefined();
+  app.quit();
+
+  phone.setOnline(false);
+  const offline = await launchApp(phone);
+  expect(offline.room(roomId).thread).toMatchObject([{ text: 'saved' }]);
+  offline.quit();
+
+  phone.storage.entries.set(record()[0], '{"room": 5');
+  phone.setOnline(true);
+  const mended = await launchApp(phone);
+  await mended.settled();
+  expect(mended.room(roomId).thread).toMatchObject([{ text: 'saved' }]);
+});

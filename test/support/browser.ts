@@ -1,0 +1,76 @@
+import { test as base, expect } from '@playwright/test';
+import { startBuiltServer } from './builtServer';
+
+export { expect };
+
+export const PHONE = { width: 390, height: 844 };
+export const DESKTOP = { width: 1280, height: 760 };
+
+export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+export const field = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true });
+export const tab = (page, name) => page.getByRole('tab', { name });
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
+export async function submitSignIn(page, { email, password }) {
+  await page.locator('input[autocomplete=username]').fill(email);
+  await page.locator('input[autocomplete=current-password]').fill(password);
+  await page.keyboard.press('Enter');
+}
+
+export const test = base.extend({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, provide) => {
+      const server = await startBuiltServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** Opens a browser of its own at a path, signed in if a member is given. An uncaught error fails the test. */
+  async visit({ browser, server }, provide) {
+    const contexts = [];
+    const errors = [];
+    await provide(async (path, member, options = {}) => {
+      const context = await browser.newContext({ baseURL: server.url, viewport: PHONE, locale: 'en-US', ...options });
+      contexts.push(context);
+      context.on('weberror', (error) => errors.push(error.error().stack));
+      const page = await context.newPage();
+      await options.prepare?.(page);
+      await page.goto(path);
+      if (member) {
+        await submitSignIn(page, member);
+        await expect(page.locator('input[autocomplete=username]')).toHaveCount(0);
+      }
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors).toEqual([]);
+  },
+});
+
+/**
+ * Pass the result as `visit`'s options, then call `set(true)`. Playwright's own offline mode leaves open sockets
+ * hanging, so they are closed here too.
+ */
+export function airplaneMode() {
+  const sockets = new Set();
+  let context;
+  let isOn = false;
+  return {
+    async prepare(page) {
+      context = page.context();
+      await context.routeWebSocket(/\/ws\?/, (socket) => {
+        if (isOn) return socket.close();
+        sockets.add(socket).add(socket.connectToServer());
+      });
+    },
+    async set(on) {
+      isOn = on;
+      await context.setOffline(on);
+      if (on) await Promise.all([...sockets].map((socket) => socket.close()));
+      sockets.clear();
+    },
+  };
+}
