@@ -56,6 +56,8 @@ runCommand(async () => {
 
   const expo = spawnExpo(['start', 'dev', '--port', String(expoPort)], {
     EXPO_PUBLIC_SERVER_URL: `http://${host}:${port}`,
+    // Metro cannot serve a lazily loaded file that lies outside the project root, which here is `dev/`.
+    EXPO_NO_METRO_LAZY: '1',
   });
   process.on('exit', () => expo.kill());
   const stopped = Promise.race([

@@ -43,3 +43,8 @@ test("another site's page can neither call nor open a socket", async () => {
   await expect(mina.connect(server, foreign)).rejects.toThrow('403');
   await expect(mina.connect(server, { origin: server.url })).resolves.toBeDefined();
 });
+
+test('a query can be sent by GET, with no input', async () => {
+  const { body } = await mina.request('/api/trpc/rooms.list');
+  expect(body.result.data.json).toEqual({ items: [], nextCursor: null });
+});

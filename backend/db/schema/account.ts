@@ -53,3 +53,16 @@ export const mailedCodes = pgTable(
   },
   (table) => [primaryKey({ columns: [table.email, table.purpose] })],
 );
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    blockerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    blockedId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] })],
+);

@@ -1,4 +1,4 @@
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../columns';
 
 export const companies = pgTable('companies', {
@@ -7,6 +7,8 @@ export const companies = pgTable('companies', {
   businessNumber: text().notNull(),
   region: text().notNull(),
   timeZone: text().notNull(),
+  // Off, the company's members and everyone else cannot find, link, invite or write to each other.
+  externalChat: boolean().notNull().default(true),
 });
 
 export const invitations = pgTable(

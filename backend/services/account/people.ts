@@ -1,7 +1,7 @@
 import { and, asc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
 import { isAnyId } from '@/backend/db/queries';
-import { users } from '@/backend/db/schema/account';
+import { blocks, users } from '@/backend/db/schema/account';
 import { companies } from '@/backend/db/schema/company';
 import { HOUR } from '@/constants/time';
 import type { Person } from '@/types/account';
@@ -23,6 +23,14 @@ export const publicProfileColumns = {
 
 const isActive = isNull(users.deactivatedAt);
 
+/** For a query on `users` joined to `companies`: a colleague, or an outsider while both companies allow it. */
+const isWithinReachOf = ({ companyId }: Actor) =>
+  sql`(${companies.id} = ${companyId}
+    or ${companies.externalChat} and (select own.external_chat from ${companies} own where own.id = ${companyId}))`;
+
+const hasNotBlocked = ({ id }: Actor) =>
+  sql`not exists (select from ${blocks} where ${blocks.blockerId} = ${users.id} and ${blocks.blockedId} = ${id})`;
+
 const selectPeople = (db: Database, which: SQL | undefined): Promise<Person[]> =>
   db
     .select({ ...publicProfileColumns, active: sql<boolean>`${isActive}` })
@@ -41,13 +49,16 @@ export const listColleagues = ({ db }: ServiceContext, actor: Actor) =>
 /** The only way to find someone at another company: by their whole address. */
 export async function findPersonByEmail({ db, limiter }: ServiceContext, actor: Actor, email: string) {
   await limiter.spend(LOOK_UPS_PER_USER, actor.id);
-  const [person] = await selectPeople(db, and(eq(users.email, email), isActive));
+  const [person] = await selectPeople(db, and(eq(users.email, email), isActive, isWithinReachOf(actor)));
   return person ?? null;
 }
 
 /** The gate for bringing people into something: refuses, without saying who or why, unless all can be reached. */
-export async function requireReachable(db: Database, ids: readonly string[]) {
-  const people = await selectPeople(db, and(isAnyId(users.id, ids), isActive));
+export async function requireReachable(db: Database, actor: Actor, ids: readonly string[]) {
+  const people = await selectPeople(
+    db,
+    and(isAnyId(users.id, ids), isActive, isWithinReachOf(actor), hasNotBlocked(actor)),
+  );
   if (people.length < new Set(ids).size) throw notFound('person_not_found');
   return people;
 }

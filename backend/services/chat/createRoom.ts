@@ -17,7 +17,7 @@ export async function createRoom(context: ServiceContext, actor: Actor, request:
   const others = request.memberIds.filter((id) => id !== actor.id);
   if (others.length === 0) throw badRequest('no_members');
   await context.limiter.spend(ROOMS_PER_USER, actor.id);
-  await requireReachable(db, others);
+  await requireReachable(db, actor, others);
 
   const memberIds = [actor.id, ...others].sort();
   const pairKey = memberIds.join();
