@@ -28,3 +28,18 @@ export type InvitationOutcome = {
   unmailed: string[];
   alreadyMembers: string[];
 };
+
+/** What the company's log records: admins' acts, and anyone's bulk exports. */
+export type ActKind =
+  | 'companyEdited'
+  | 'externalChatOn'
+  | 'externalChatOff'
+  | 'invited'
+  | 'invitationRevoked'
+  | 'madeAdmin'
+  | 'madeMember'
+  | 'deactivated'
+  | 'reactivated'
+  | 'accountDeleted'
+  | 'contactsExported'
+  | 'calendarExported';

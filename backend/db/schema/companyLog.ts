@@ -1,0 +1,25 @@
+import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { ActKind } from '@/types/company';
+import { instant } from '../columns';
+import { users } from './account';
+import { companies } from './company';
+
+// People are kept by id, so that a deleted account's name leaves the log too.
+export const loggedActs = pgTable(
+  'logged_acts',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id, { onDelete: 'cascade' }),
+    kind: text().$type<ActKind>().notNull(),
+    actorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    personId: uuid().references(() => users.id),
+    detail: text(),
+    count: integer(),
+    at: instant().notNull(),
+  },
+  (table) => [index().on(table.companyId, table.id)],
+);
