@@ -2,6 +2,7 @@ import { trpcServer } from '@hono/trpc-server';
 import { Hono } from 'hono';
 import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
+import { attachmentRoutes } from './http/attachments';
 import { authRoutes } from './http/auth';
 import { describeFailure } from './http/failures';
 import { healthRoutes } from './http/health';
@@ -37,6 +38,7 @@ export function createHonoApp(context: ServiceContext, site: Hono) {
     })
     .route('/health', healthRoutes(context))
     .route('/auth', authRoutes(context))
+    .route('/attachments', attachmentRoutes(context))
     .use('/api/trpc/*', limitJsonBody, compress(), api)
     .route('/', site)
     .notFound((c) => c.json({ error: 'not_found' }, 404))

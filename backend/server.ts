@@ -5,7 +5,8 @@ import type { Duplex } from 'node:stream';
 import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 import type { Logger } from 'pino';
-import { SECOND } from '@/constants/time';
+import { HOUR, SECOND } from '@/constants/time';
+import { createFileStore } from './adapters/fileStore';
 import { createSmtpMailer } from './adapters/mailer';
 import { migrateDatabase, openDatabase } from './db/database';
 import { createHonoApp } from './hono';
@@ -19,6 +20,8 @@ import { Limiter } from './services/limiter';
 import type { Settings } from './settings';
 
 const CLOSE_GRACE_MS = 5 * SECOND;
+// Long enough to upload the largest file on a poor signal.
+const REQUEST_TIMEOUT_MS = HOUR;
 
 export type ServerParts = {
   settings: Settings;
@@ -41,12 +44,14 @@ export async function startServer({ settings, log, migrationsFolder, site, now =
     publisher,
     log,
     now,
+    files: createFileStore(settings.FILES_DIR),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     limiter: new Limiter(pool, settings.RATE_LIMIT_SCALE),
   };
 
   const sockets = startSockets(context, hub);
   const http = createServer(getRequestListener(createHonoApp(context, site.routes).fetch));
+  http.requestTimeout = REQUEST_TIMEOUT_MS;
   http.on('upgrade', (request, stream, head) => {
     if (request.url?.split('?')[0] === '/ws') void sockets.upgrade(request, stream, head);
     else if (site.upgrade) site.upgrade(request, stream, head);

@@ -1,10 +1,12 @@
 import { forgetExpiredCodes } from '@/backend/services/account/codes';
 import { endIdleSignIns } from '@/backend/services/account/signIns';
 import { forgetExpiredInvitations } from '@/backend/services/company/invitations';
+import { sweepFiles } from '@/backend/services/files/erasing';
 import { HOUR } from '@/constants/time';
 import type { Job } from './scheduler';
 
 export const jobs: Job[] = [
+  { name: 'sweep-files', everyMs: HOUR, run: sweepFiles },
   {
     name: 'forget-expired',
     everyMs: HOUR,

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { FileStore } from '@/backend/adapters/fileStore';
 import type { Mailer } from '@/backend/adapters/mailer';
 import type { Database } from '@/backend/db/database';
 import type { Settings } from '@/backend/settings';
@@ -26,6 +27,7 @@ export type ServiceContext = {
   settings: Settings;
   publisher: Publisher;
   mailer: Mailer;
+  files: FileStore;
   limiter: Limiter;
   log: Logger;
   now(): Date;

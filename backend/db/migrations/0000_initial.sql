@@ -103,6 +103,26 @@ CREATE TABLE "logged_acts" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "attachments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"file_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"use" text,
+	"use_id" uuid,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"mime" text NOT NULL,
+	"width" integer,
+	"height" integer,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stored_files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -126,6 +146,7 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk
 ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_id_stored_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."stored_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_room_id_seq_index" ON "messages" USING btree ("room_id","seq");--> statement-breakpoint
@@ -133,4 +154,7 @@ CREATE UNIQUE INDEX "messages_sender_id_client_id_index" ON "messages" USING btr
 CREATE INDEX "messages_room_id_rev_index" ON "messages" USING btree ("room_id","rev") WHERE "messages"."revised";--> statement-breakpoint
 CREATE INDEX "room_members_user_id_index" ON "room_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
-CREATE INDEX "logged_acts_company_id_id_index" ON "logged_acts" USING btree ("company_id","id");
+CREATE INDEX "logged_acts_company_id_id_index" ON "logged_acts" USING btree ("company_id","id");--> statement-breakpoint
+CREATE INDEX "attachments_file_id_index" ON "attachments" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "attachments_use_id_index" ON "attachments" USING btree ("use_id");--> statement-breakpoint
+CREATE INDEX "attachments_created_at_index" ON "attachments" USING btree ("created_at") WHERE "attachments"."use" is null;

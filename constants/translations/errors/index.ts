@@ -3,12 +3,14 @@ import { account } from './account';
 import { chat } from './chat';
 import { common } from './common';
 import { company } from './company';
+import { files } from './files';
 
 export const errorTexts = <L extends Language>(language: L) => ({
   ...common[language],
   ...account[language],
   ...company[language],
   ...chat[language],
+  ...files[language],
 });
 
 const english = errorTexts('en');
