@@ -7,7 +7,8 @@ import { runCommand } from './runCommand';
 async function buildServer() {
   await rm('dist/server', { recursive: true, force: true });
   const { metafile } = await build({
-    entryPoints: ['backend/main.ts'],
+    entryPoints: ['backend/main.ts', 'backend/workers/*.ts'],
+    outbase: 'backend',
     outdir: 'dist/server',
     outExtension: { '.js': '.mjs' },
     bundle: true,

@@ -1,0 +1,50 @@
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { Worker } from 'node:worker_threads';
+
+const THREADS_AT_ONCE = 2;
+
+export type WorkerLimits = { timeMs: number; memoryMb: number };
+
+/** The work ran out of time or memory, and was stopped. */
+export class WorkerLimitError extends Error {}
+
+/** The build puts each of `backend/workers/` beside the server's bundle. Unbuilt, a thread needs a loader of its own. */
+function locate(name: string) {
+  const [path, execArgv] = import.meta.url.endsWith('.mjs')
+    ? [`workers/${name}.mjs`, []]
+    : [`../workers/${name}.ts`, ['--require', 'tsx/cjs']];
+  return { file: fileURLToPath(new URL(path, import.meta.url).href), execArgv };
+}
+
+let running = 0;
+const waiting: (() => void)[] = [];
+
+async function takeTurn() {
+  if (running < THREADS_AT_ONCE) running++;
+  else await new Promise<void>((start) => waiting.push(start));
+}
+
+function passTurn() {
+  const next = waiting.shift();
+  if (next) next();
+  else running--;
+}
+
+/** Runs `backend/workers/<name>.ts` in a thread of its own, and resolves with the one message that it posts. */
+export async function runInThread(name: string, workerData: unknown, limits: WorkerLimits): Promise<unknown> {
+  const { file, execArgv } = locate(name);
+  let worker: Worker | undefined;
+  await takeTurn();
+  try {
+    worker = new Worker(file, { execArgv, workerData, resourceLimits: { maxOldGenerationSizeMb: limits.memoryMb } });
+    const [reply] = await once(worker, 'message', { signal: AbortSignal.timeout(limits.timeMs) });
+    return reply;
+  } catch (cause) {
+    const { code } = cause as NodeJS.ErrnoException;
+    throw code === 'ABORT_ERR' || code === 'ERR_WORKER_OUT_OF_MEMORY' ? new WorkerLimitError(name, { cause }) : cause;
+  } finally {
+    void worker?.terminate();
+    passTurn();
+  }
+}
