@@ -26,9 +26,18 @@ module.exports = ({ projectRoot }) => {
     plugins: [
       'expo-router',
       'expo-font',
+      'expo-image',
       'expo-localization',
       'expo-sqlite',
       'expo-web-browser',
+      [
+        'expo-image-picker',
+        {
+          photosPermission: 'Madang uses the photos that you pick as attachments and as your profile picture.',
+          cameraPermission: 'Madang uses the camera for photo attachments, your profile picture and QR sign-in.',
+          microphonePermission: false,
+        },
+      ],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',

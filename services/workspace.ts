@@ -4,6 +4,7 @@ import { unsubscribeAll } from '@/lib/Signal';
 import type { ServerEvent } from '@/types/events';
 import type { Account } from './account/Account';
 import { openChat } from './chat/openChat';
+import { openFiles } from './files/openFiles';
 import { LiveSocket } from './LiveSocket';
 import { queryArchive } from './queryArchive';
 
@@ -24,6 +25,7 @@ export async function openWorkspace({ device, account, api, queryClient }: Found
     address: async () => `${account.serverUrl.replace(/^http/, 'ws')}/ws?token=${await account.accessToken()}`,
     checkSignIn: refreshUser,
   });
+  const files = openFiles(device, account, userId);
   const queries = queryArchive(device, queryClient, userId);
   const [chat, storedQueries] = await Promise.all([openChat(device, api, socket, userId), queries.read()]);
 
@@ -42,6 +44,7 @@ export async function openWorkspace({ device, account, api, queryClient }: Found
   function start() {
     const stop = unsubscribeAll(
       queries.start(storedQueries),
+      files.start(),
       chat.start(),
       socket.opened.listen(catchUp),
       socket.events.listen(hear),
@@ -54,7 +57,7 @@ export async function openWorkspace({ device, account, api, queryClient }: Found
     return stop;
   }
 
-  return { userId, socket, chat, start };
+  return { userId, socket, files, chat, start };
 }
 
 export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;

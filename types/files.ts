@@ -1,13 +1,14 @@
 import * as z from 'zod';
+import type { ErrorCode } from '@/constants/translations/errors';
 
-export const attachmentSchema = z.object({
+export const fileDetailsSchema = z.object({ name: z.string(), mime: z.string(), sizeBytes: z.number() });
+export type FileDetails = z.infer<typeof fileDetailsSchema>;
+
+export const attachmentSchema = fileDetailsSchema.extend({
   id: z.string(),
   ownerId: z.string(),
   /** `image` only for what the server has re-encoded, which alone is ever displayed. */
   kind: z.enum(['file', 'image']),
-  name: z.string(),
-  sizeBytes: z.number(),
-  mime: z.string(),
   /** A path on the server, which answers only to a bearer token. */
   url: z.string(),
   width: z.number().nullable(),
@@ -21,5 +22,8 @@ export type AttachmentUse = 'message' | 'event' | 'profile';
 /** Only images have a thumbnail. */
 export const renditionSchema = z.enum(['full', 'thumbnail']);
 export type Rendition = z.infer<typeof renditionSchema>;
+
+/** An upload or a download as it is shown: under way, from 0 to 1, or failed. */
+export type Transfer = { progress?: number; failure?: ErrorCode };
 
 export const attachmentPath = (id: string) => `/attachments/${id}`;

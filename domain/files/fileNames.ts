@@ -16,3 +16,6 @@ export function cleanFileName(given: string) {
   while (byteLength(stem.join('') + extension) > MAX_NAME_BYTES) stem.pop();
   return stem.join('') + extension;
 }
+
+/** "plan (2).pdf" */
+export const numberedName = (name: string, copy: number) => name.replace(/(\.\w+)?$/, ` (${copy})$1`);

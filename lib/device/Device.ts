@@ -1,5 +1,7 @@
 import type { Clock } from '../clock';
 import type { Unsubscribe } from '../Signal';
+import type { DeviceFiles } from './files/DeviceFiles';
+import type { DevicePermissions } from './permissions/DevicePermissions';
 
 export type SecretStore = {
   get(key: string): Promise<string | null>;
@@ -31,6 +33,8 @@ export type Device = {
   /** Absent in a browser, where an HttpOnly cookie holds the refresh token. */
   secrets?: SecretStore;
   storage: KeyValueStore;
+  files: DeviceFiles;
+  permissions: DevicePermissions;
   tabs: SiblingTabs;
   clock: Clock;
   fetch(url: string, init: RequestInit): Promise<Response>;

@@ -5,11 +5,15 @@ import { AppState } from 'react-native';
 import { v4 } from 'uuid';
 import { systemClock } from '../clock';
 import type { Device } from './Device';
+import { realFiles } from './files/realFiles';
+import { realPermissions } from './permissions/realPermissions';
 import { platform } from './platform';
 import { openWebSocket } from './webSocket';
 
 export const realDevice: Device = {
   ...platform,
+  files: realFiles,
+  permissions: realPermissions,
   clock: systemClock,
   fetch: (url, init) => fetch(url, init),
   openSocket: openWebSocket,

@@ -121,7 +121,7 @@ export class Account {
     this.store.setState({ user: null, wasEnded });
     await this.device.storage.remove(USER_KEY);
     this.device.tabs.tell(TOPIC);
-    await this.device.storage.clear(prefixToClear);
+    await Promise.all([this.device.storage.clear(prefixToClear), this.device.files.clear(prefixToClear)]);
   }
 
   /** Needs no network: whoever was signed in still is, until the server says otherwise. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { systemClock } from '@/lib/clock';
 import { Signal } from '@/lib/Signal';
+import { testFiles, testPermissions } from './deviceFiles';
 
 export function memoryStore() {
   const entries = new Map();
@@ -22,10 +23,17 @@ export function testPhone(server, network) {
   const sockets = new Set();
   let isOnline = true;
 
+  function dial(url) {
+    if (!isOnline) throw new TypeError('Network request failed');
+    phone.requests.push(url.replace(server.url, ''));
+  }
+
   const phone = {
     defaultServerUrl: server.url,
     storage: memoryStore(),
     secrets: memoryStore(),
+    files: testFiles(dial),
+    permissions: testPermissions(),
     tabs: { exclusive: (_name, task) => task(), tell() {}, listen: () => () => {} },
     clock: systemClock,
     randomId: randomUUID,
@@ -44,8 +52,7 @@ export function testPhone(server, network) {
     },
 
     async fetch(url, { method, headers, body }) {
-      if (!isOnline) throw new TypeError('Network request failed');
-      phone.requests.push(url.replace(server.url, ''));
+      dial(url);
       return network.fetch(url, { method, headers, body });
     },
 

@@ -6,6 +6,7 @@ export const files = bilingual({
     file_missing: 'The upload holds no file',
     upload_broken: 'The upload was cut short. Try again',
     attachment_not_found: 'That file no longer exists, or is not yours to see',
+    transfer_cancelled: 'The transfer was cancelled',
     file_unreadable: 'This file cannot be read on this device',
   },
   ko: {
@@ -13,6 +14,7 @@ export const files = bilingual({
     file_missing: '업로드할 파일이 없습니다',
     upload_broken: '업로드가 중단되었습니다. 다시 시도하세요',
     attachment_not_found: '삭제되었거나 볼 수 없는 파일입니다',
+    transfer_cancelled: '전송을 취소했습니다',
     file_unreadable: '기기에서 이 파일을 읽을 수 없습니다',
   },
 });

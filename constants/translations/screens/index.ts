@@ -4,6 +4,7 @@ import { chat } from './chat';
 import { common } from './common';
 import { company } from './company';
 import { dates } from './dates';
+import { files } from './files';
 import { home } from './home';
 
 export const screenTexts = <L extends Language>(language: L) => ({
@@ -12,5 +13,6 @@ export const screenTexts = <L extends Language>(language: L) => ({
   common: common[language],
   company: company[language],
   dates: dates[language],
+  files: files[language],
   home: home[language],
 });

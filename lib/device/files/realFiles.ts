@@ -1,0 +1,91 @@
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { numberedName } from '@/domain/files/fileNames';
+import type { DeviceFiles } from './DeviceFiles';
+import { pickFiles } from './pickFiles';
+
+const ROOT = 'files';
+
+// The system may empty its cache folder at any time, so what exists nowhere else lies with the documents.
+const fileAt = (key: string) => new File(key.includes('/cache/') ? Paths.cache : Paths.document, ROOT, key);
+
+function withFolder(file: File) {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function freeNameIn(folder: Directory, name: string) {
+  const taken = new Set(folder.list().map((entry) => entry.name.normalize('NFC')));
+  let free = name;
+  for (let copy = 1; taken.has(free); copy++) free = numberedName(name, copy);
+  return free;
+}
+
+let downloadCount = 0;
+
+export const realFiles: DeviceFiles = {
+  pick: pickFiles,
+  keep: async (key, { uri }) => new File(uri).copy(withFolder(fileAt(key)), { overwrite: true }),
+
+  async find(key) {
+    const file = fileAt(key);
+    return file.exists ? file.uri : null;
+  },
+
+  async clear(prefix) {
+    for (const base of [Paths.cache, Paths.document]) {
+      const folder = new Directory(base, ROOT, prefix);
+      if (folder.exists) folder.delete();
+    }
+  },
+
+  async upload({ uri, mime }, { url, headers, signal, onProgress }) {
+    const { status, body } = await new File(uri).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: mime,
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent, totalBytes),
+    });
+    return { status, text: body };
+  },
+
+  async download(key, { url, headers, signal, onProgress }) {
+    // Android writes as it reads, so a broken download must not lie under the key itself.
+    const partial = withFolder(fileAt(`${key}.part${downloadCount++}`));
+    try {
+      await File.downloadFileAsync(url, partial, {
+        headers,
+        signal,
+        idempotent: true,
+        onProgress: ({ bytesWritten, totalBytes }) => onProgress(bytesWritten, totalBytes),
+      });
+    } catch (error) {
+      if (partial.exists) partial.delete();
+      // expo-file-system reports a refusal's status only in its message.
+      const status = /response has status:? (\d{3})/.exec(String(error))?.[1];
+      if (!status) throw error;
+      return { status: Number(status) };
+    }
+    await partial.move(fileAt(key), { overwrite: true });
+    return { status: 200 };
+  },
+
+  async save({ uri, name, mime }) {
+    // The picker rejects when it is dismissed.
+    const folder = await Directory.pickDirectoryAsync().catch(() => null);
+    if (!folder) return false;
+    const copy = folder.createFile(freeNameIn(folder, name), mime);
+    copy.write(await new File(uri).bytes());
+    return true;
+  },
+
+  async share({ uri, name, mime }) {
+    // The receiving app shows the name on disk.
+    const original = new File(uri);
+    const named = withFolder(new File(original.parentDirectory, 'shared', name));
+    await original.copy(named, { overwrite: true });
+    await shareAsync(named.uri, { mimeType: mime });
+  },
+};
