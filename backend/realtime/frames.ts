@@ -1,18 +1,17 @@
 import type { MessageWriter } from '@/backend/services/chat/MessageWriter';
-import { markRead } from '@/backend/services/chat/readMarks';
+import { markRead } from '@/backend/services/chat/marks';
+import { announceTyping } from '@/backend/services/chat/typing';
 import type { ServiceContext } from '@/backend/services/context';
 import type { Allowance } from '@/backend/services/limiter';
 import { badRequest, Refusal } from '@/backend/services/refusal';
 import { SECOND } from '@/constants/time';
 import { parseJson } from '@/domain/json';
 import { clientFrameSchema, type ClientFrame, type ServerEvent } from '@/types/events';
-import { sendFrameSchema } from '@/types/events/chat';
+import { sendHeaderSchema } from '@/types/events/chat';
 import { errorCodeOf } from '@/types/fields';
 import type { Connection } from './Connection';
 
 const FRAMES_PER_USER: Allowance = { name: 'frames', points: 600, perMs: 10 * SECOND, inMemory: true };
-
-const sendHeaderSchema = sendFrameSchema.pick({ type: true, clientId: true });
 
 /** Answers one frame from a client. A bad frame gets an error, and the socket stays open. */
 export function createFrameHandler(context: ServiceContext, writer: MessageWriter) {
@@ -24,6 +23,8 @@ export function createFrameHandler(context: ServiceContext, writer: MessageWrite
       }
       case 'room.read':
         return markRead(context, connection.actor, frame.roomId, frame.seq);
+      case 'room.typing':
+        return announceTyping(context, connection.actor, frame.roomId);
       case 'ping':
         return connection.send({ type: 'pong' });
     }

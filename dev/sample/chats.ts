@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createRoom } from '@/backend/services/chat/createRoom';
 import { MessageWriter } from '@/backend/services/chat/MessageWriter';
-import { markRead } from '@/backend/services/chat/readMarks';
+import { markRead } from '@/backend/services/chat/marks';
 import type { ServiceContext } from '@/backend/services/context';
 import { DAY, HOUR, MINUTE } from '@/constants/time';
 import { actAs, type Nickname } from './companies';

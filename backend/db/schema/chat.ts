@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import type { Room } from '@/types/chat';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { MessageExtras, Notice, Room } from '@/types/chat';
 import { instant, randomId } from '../columns';
 import { users } from './account';
 
@@ -13,6 +13,7 @@ export const rooms = pgTable('rooms', {
   createdBy: uuid()
     .notNull()
     .references(() => users.id),
+  ownerId: uuid().references(() => users.id),
   lastMessageAt: instant().notNull(),
   lastSeq: integer().notNull().default(0),
   rev: integer().notNull().default(1),
@@ -35,7 +36,15 @@ export const roomMembers = pgTable(
     joinedAt: instant().notNull(),
     // The member sees only the messages after this one.
     sinceSeq: integer().notNull().default(0),
+    // The room's last message when they joined. It is past `sinceSeq` when earlier messages were shared.
+    joinedSeq: integer().notNull().default(0),
     readSeq: integer().notNull().default(0),
+    // The member wrote `talliedOwn` of the messages after `readSeq`, up to `talliedSeq`.
+    talliedSeq: integer().notNull().default(0),
+    talliedOwn: integer().notNull().default(0),
+    pinned: boolean().notNull().default(false),
+    muted: boolean().notNull().default(false),
+    hiddenAtSeq: integer(),
   },
   (table) => [primaryKey({ columns: [table.roomId, table.userId] }), index().on(table.userId)],
 );
@@ -53,6 +62,8 @@ export const messages = pgTable(
     senderId: uuid().notNull(),
     clientId: uuid().notNull(),
     text: text(),
+    extras: jsonb().$type<MessageExtras>(),
+    notice: jsonb().$type<Notice>(),
     sentAt: instant().notNull(),
     deletedAt: instant(),
   },
@@ -62,5 +73,8 @@ export const messages = pgTable(
     index()
       .on(table.roomId, table.rev)
       .where(sql`${table.revised}`),
+    index('messages_never_unread_index')
+      .on(table.roomId, table.seq)
+      .where(sql`${table.deletedAt} is not null or ${table.notice} is not null`),
   ],
 );

@@ -3,7 +3,7 @@ import { setImmediate as afterPendingInput } from 'node:timers/promises';
 import { isUniqueViolation } from '@/backend/db/queries';
 import type { SendFrame } from '@/types/events/chat';
 import type { Delivery, ServiceContext } from '../context';
-import { notFound } from '../refusal';
+import { forbidden, notFound } from '../refusal';
 import { toMessage } from './messageViews';
 import { MAX_BATCH, prepareSendStatement, type Send } from './sendStatement';
 
@@ -28,9 +28,11 @@ export class MessageWriter {
   }
 
   /** Resolves with the message's id once it is committed and fanned out. A repeat resolves with the first one's id. */
-  write(senderId: string, { roomId, clientId, text }: Omit<SendFrame, 'type'>): Promise<string> {
+  write(senderId: string, frame: Omit<SendFrame, 'type'> & Partial<SendFrame>): Promise<string> {
+    const { type: _type, roomId, clientId, text, ...rest } = frame;
+    const extras = Object.keys(rest).length > 0 ? rest : null;
     const lane = this.lanes[roomId.charCodeAt(0) % 2 === 0 ? 0 : 1];
-    const send = { id: randomUUID(), roomId, senderId, clientId: clientId.toLowerCase(), text };
+    const send = { id: randomUUID(), roomId, senderId, clientId: clientId.toLowerCase(), text: text || null, extras };
     return new Promise((resolve, reject) => {
       lane.waiting.push({ send, attempts: 0, resolve, reject });
       lane.draining ??= this.drain(lane);
@@ -71,7 +73,14 @@ export class MessageWriter {
       const outcome = verdicts[index];
       switch (outcome?.verdict) {
         case 'stored': {
-          const message = toMessage({ seq: outcome.seq, rev: outcome.rev, sentAt, deletedAt: null, ...send });
+          const message = toMessage({
+            seq: outcome.seq,
+            rev: outcome.rev,
+            sentAt,
+            deletedAt: null,
+            notice: null,
+            ...send,
+          });
           deliveries.push({ userIds: audiences?.[send.roomId] ?? [], event: { type: 'message.new', message } });
           return waiting.resolve(send.id);
         }
@@ -79,8 +88,10 @@ export class MessageWriter {
           return waiting.resolve(outcome.earlierId);
         case 'members_changed':
           return undecided.push(waiting);
-        default:
+        case 'not_a_member':
           return waiting.reject(notFound('not_a_member'));
+        default:
+          return waiting.reject(forbidden(outcome?.verdict));
       }
     });
     publisher.deliverHere(deliveries);

@@ -8,8 +8,9 @@ import type { CatchUp, CatchUpRequest, Room, RoomChange } from '@/types/chat';
 import { readPeople } from '../account/people';
 import type { Actor, ServiceContext } from '../context';
 import { chatPartnerIds, membershipOf } from './gate';
-import { toMessage } from './messageViews';
+import { peopleNamedIn, toMessage } from './messageViews';
 import { markColumns, readRooms } from './roomViews';
+import { tallyBacklogs } from './unread';
 
 /** A client that is further behind than this reloads the room. */
 const MAX_REVS_BEHIND = 200;
@@ -54,7 +55,8 @@ async function readChanges(db: Database, changed: Room[], held: CatchUpRequest['
 }
 
 /** Everything that differs between what a client holds and the actor's chats now. */
-export function catchUp({ db }: ServiceContext, actor: Actor, request: CatchUpRequest): Promise<CatchUp> {
+export async function catchUp({ db }: ServiceContext, actor: Actor, request: CatchUpRequest): Promise<CatchUp> {
+  await tallyBacklogs(db, actor.id);
   return db.transaction(async (tx) => {
     const { epoch } = onlyRow(await tx.select().from(serverState));
     const known: CatchUpRequest = request.epoch === epoch ? request : { epoch, rooms: {}, peopleVersion: null };
@@ -75,8 +77,8 @@ export function catchUp({ db }: ServiceContext, actor: Actor, request: CatchUpRe
         ? []
         : await readChanges(tx, await readRooms(tx, actor, isAnyId(rooms.id, changedIds)), known.rooms);
 
-    const senderIds = changes.flatMap((change) => change.messages.map((message) => message.senderId));
-    const people = await readPeople(tx, [...(await chatPartnerIds(tx, actor.id)), ...senderIds]);
+    const namedIds = changes.flatMap((change) => peopleNamedIn(change.messages));
+    const people = await readPeople(tx, [...(await chatPartnerIds(tx, actor.id)), ...namedIds]);
     const peopleVersion = hash('sha1', JSON.stringify(people), 'base64url');
 
     return {

@@ -7,6 +7,8 @@ import { requireReachable } from '../account/people';
 import type { Actor, ServiceContext } from '../context';
 import type { Allowance } from '../limiter';
 import { badRequest } from '../refusal';
+import { pairKeyOf } from './gate';
+import { revealRoom } from './marks';
 import { readRooms } from './roomViews';
 
 const ROOMS_PER_USER: Allowance = { name: 'new-rooms', points: 300, perMs: HOUR };
@@ -19,10 +21,12 @@ export async function createRoom(context: ServiceContext, actor: Actor, request:
   await context.limiter.spend(ROOMS_PER_USER, actor.id);
   await requireReachable(db, actor, others);
 
-  const memberIds = [actor.id, ...others].sort();
-  const pairKey = memberIds.join();
+  const memberIds = [actor.id, ...others];
+  const pairKey = pairKeyOf(memberIds);
   const kind =
-    others.length === 1 ? ({ type: 'direct', pairKey } as const) : ({ type: 'group', title: request.title } as const);
+    others.length === 1
+      ? ({ type: 'direct', pairKey } as const)
+      : ({ type: 'group', title: request.title, ownerId: actor.id } as const);
   const now = context.now();
 
   const created = await db.transaction(async (tx) => {
@@ -39,5 +43,6 @@ export async function createRoom(context: ServiceContext, actor: Actor, request:
 
   if (created)
     await context.publisher.publish(memberIds, { type: 'room.updated', roomId: created.id, rev: created.rev });
-  return onlyRow(await readRooms(db, actor, created ? eq(rooms.id, created.id) : eq(rooms.pairKey, pairKey)));
+  const room = onlyRow(await readRooms(db, actor, created ? eq(rooms.id, created.id) : eq(rooms.pairKey, pairKey)));
+  return room.hiddenAtSeq === null ? room : { ...room, ...(await revealRoom(context, actor, room.id)) };
 }

@@ -1,13 +1,22 @@
 import { and, desc, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
-import { messages, roomMembers, rooms } from '@/backend/db/schema/chat';
+import { roomMembers, rooms } from '@/backend/db/schema/chat';
 import { LIMITS } from '@/constants/limits';
 import type { Room, RoomsPageRequest } from '@/types/chat';
 import type { Page } from '@/types/fields';
 import type { Actor, ServiceContext } from '../context';
-import { membershipOf } from './gate';
+import { memberIdsColumn, membershipOf, writingBar } from './gate';
+import { tallyBacklogs, unreadCountColumn } from './unread';
 
-export const markColumns = { id: roomMembers.roomId, readSeq: roomMembers.readSeq };
+export const markColumns = {
+  id: roomMembers.roomId,
+  readSeq: roomMembers.readSeq,
+  pinned: roomMembers.pinned,
+  muted: roomMembers.muted,
+  hiddenAtSeq: roomMembers.hiddenAtSeq,
+  // To someone who was blocked, the room looks as it always did.
+  readOnly: sql<Room['readOnly']>`nullif(${writingBar(rooms, roomMembers.userId)}, 'not_delivered')`,
+};
 
 const roomColumns = {
   ...markColumns,
@@ -18,16 +27,9 @@ const roomColumns = {
   lastSeq: rooms.lastSeq,
   rev: rooms.rev,
   sinceSeq: roomMembers.sinceSeq,
-  memberIds: sql<string[]>`(
-    select json_agg(everyone.user_id order by everyone.joined_at, everyone.user_id)
-    from ${roomMembers} everyone where everyone.room_id = ${rooms.id}
-  )`,
-  // Counted when read, so that a send writes nothing for each member.
-  unreadCount: sql<number>`(
-    select count(*)::int from ${messages}
-    where ${messages.roomId} = ${rooms.id} and ${messages.seq} > ${roomMembers.readSeq}
-      and ${messages.senderId} <> ${roomMembers.userId} and ${messages.deletedAt} is null
-  )`,
+  ownerId: rooms.ownerId,
+  memberIds: memberIdsColumn,
+  unreadCount: unreadCountColumn,
 };
 
 /** The actor's rooms that match, as the actor sees them, the latest first. */
@@ -44,7 +46,9 @@ export async function readRooms(db: Database, actor: Actor, which?: SQL, limit?:
 export async function listRooms({ db }: ServiceContext, actor: Actor, { cursor }: RoomsPageRequest) {
   const [lastMessageAt, id] = cursor ?? [];
   const older = cursor ? sql`(${rooms.lastMessageAt}, ${rooms.id}) < (${lastMessageAt}, ${id})` : undefined;
-  const found = await readRooms(db, actor, older, LIMITS.roomsPerPage + 1);
+  const isListed = sql`${roomMembers.hiddenAtSeq} is distinct from ${rooms.lastSeq}`;
+  await tallyBacklogs(db, actor.id);
+  const found = await readRooms(db, actor, and(isListed, older), LIMITS.roomsPerPage + 1);
   const items = found.slice(0, LIMITS.roomsPerPage);
   const last = found.length > items.length ? items.at(-1) : undefined;
   return { items, nextCursor: last ? `${last.lastMessageAt}/${last.id}` : null } satisfies Page<Room>;

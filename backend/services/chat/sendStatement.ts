@@ -3,16 +3,26 @@ import type { Database } from '@/backend/db/database';
 import { CHANNEL } from '@/backend/db/notifications';
 import { onlyRow } from '@/backend/db/queries';
 import { messages, roomMembers, rooms } from '@/backend/db/schema/chat';
+import type { SentExtras } from '@/types/chat';
+import { writingBar, type WritingBar } from './gate';
 
 /** So that a batch's ids fit one notification, which carries at most 8,000 bytes. */
 export const MAX_BATCH = 180;
 
-export type Send = { id: string; roomId: string; senderId: string; clientId: string; text: string };
+export type Send = {
+  id: string;
+  roomId: string;
+  senderId: string;
+  clientId: string;
+  text: string | null;
+  extras: SentExtras | null;
+};
 
 export type Verdict =
   | { verdict: 'stored'; seq: number; rev: number }
   | { verdict: 'duplicate'; earlierId: string }
   | { verdict: 'not_a_member' }
+  | { verdict: WritingBar }
   /** The room's members changed while the statement waited for its lock, so it has to be judged again. */
   | { verdict: 'members_changed' };
 
@@ -30,14 +40,14 @@ export function prepareSendStatement(db: Database) {
     'sends',
     sql`select * from rows from (
           json_to_recordset(${sql.placeholder('sends')}::json)
-          as (id uuid, "roomId" uuid, "senderId" uuid, "clientId" uuid, text text)
-        ) with ordinality as send(id, room_id, sender_id, client_id, text, position)`,
+          as (id uuid, "roomId" uuid, "senderId" uuid, "clientId" uuid, text text, extras jsonb)
+        ) with ordinality as send(id, room_id, sender_id, client_id, text, extras, position)`,
   );
 
   // In id order, so that two batches cannot deadlock. A locked row is current; all else is as the statement began.
   const locked = step(
     'locked',
-    sql`select id, last_seq, rev, members_rev from ${rooms}
+    sql`select id, pair_key, last_seq, rev, members_rev from ${rooms}
         where id = any(array(select room_id from sends)) order by id for no key update`,
   );
 
@@ -49,20 +59,24 @@ export function prepareSendStatement(db: Database) {
         from locked`,
   );
 
+  const bar = writingBar({ id: sql`open.id`, pairKey: sql`open.pair_key` }, sql`sends.sender_id`);
+
+  // `offset 0` keeps the planner from working the verdict out anew for each later mention of it.
   const judged = step(
     'judged',
     sql`select sends.*, open.last_seq, open.rev as last_rev, earlier.id as earlier_id,
           case
             when earlier.id is not null then 'duplicate'
             when open.members_changed then 'members_changed'
-            when sends.sender_id = any(open.member_ids) then 'stored'
+            when sends.sender_id = any(open.member_ids) then coalesce(${bar}, 'stored')
             else 'not_a_member'
           end as verdict
         from sends
         left join open on open.id = sends.room_id
         left join lateral (
           select id from ${messages} where sender_id = sends.sender_id and client_id = sends.client_id limit 1
-        ) earlier on true`,
+        ) earlier on true
+        offset 0`,
   );
 
   const numbered = step(
@@ -73,8 +87,9 @@ export function prepareSendStatement(db: Database) {
 
   const inserted = step(
     'inserted',
-    sql`insert into ${messages} (id, room_id, seq, rev, sender_id, client_id, text, sent_at)
-        select id, room_id, seq, rev, sender_id, client_id, text, ${sentAt} from numbered where verdict = 'stored'
+    sql`insert into ${messages} (id, room_id, seq, rev, sender_id, client_id, text, extras, sent_at)
+        select id, room_id, seq, rev, sender_id, client_id, text, extras, ${sentAt}
+        from numbered where verdict = 'stored'
         returning id, room_id, seq, rev`,
   );
 
