@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '@/constants/limits';
 import type { Person } from './account';
 import { failsWith, idSchema, typedText, type Page } from './fields';
+import { attachmentSchema } from './files';
 
 /** What a sender adds to a text. It travels and is stored as one value, so a new field here needs no other plumbing. */
 export const sentExtrasSchema = z.object({
@@ -38,7 +39,7 @@ export const messageSchema = extrasSchema.extend({
   senderId: z.string(),
   clientId: z.string(),
   text: z.string().nullable(),
-  attachment: z.null(),
+  attachment: attachmentSchema.nullable(),
   sentAt: z.string(),
   status: z.enum(['sent', 'deleted']),
   notice: noticeSchema.optional(),

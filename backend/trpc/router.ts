@@ -1,12 +1,13 @@
 import { router } from './procedures';
 import { accountRouter, peopleRouter } from './routes/account';
-import { messagesRouter, roomsRouter } from './routes/chat';
+import { blocksRouter, messagesRouter, roomsRouter } from './routes/chat';
 import { companyRouter } from './routes/company';
 
 export const apiRouter = router({
   account: accountRouter,
   people: peopleRouter,
   company: companyRouter,
+  blocks: blocksRouter,
   rooms: roomsRouter,
   messages: messagesRouter,
 });

@@ -83,7 +83,7 @@ export async function addChats(present: ServiceContext) {
     for (const [nickname, text] of lines) {
       time += 3 * MINUTE;
       const sender = await actAs(context, nickname);
-      await writer.write(sender.id, { roomId: room.id, clientId: randomUUID(), text });
+      await writer.write(sender, { roomId: room.id, clientId: randomUUID(), text });
       await markRead(context, sender, room.id);
     }
   }

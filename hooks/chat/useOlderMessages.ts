@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { LIMITS } from '@/constants/limits';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { hasOlderMessages, type HeldRoom } from '@/stores/chat/state';
+import { hasOlderMessages, type HeldRoom } from '@/stores/chat/heldRoom';
 import { useIsOffline } from '../useIsOffline';
 
 /** Fills a short thread with its first page, and loads further pages when asked. */

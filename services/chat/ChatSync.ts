@@ -3,9 +3,10 @@ import type { ApiClient } from '@/lib/api/client';
 import { backoffMs } from '@/lib/backoff';
 import type { CancelTimer, Clock } from '@/lib/clock';
 import { unsubscribeAll } from '@/lib/Signal';
-import { applyCatchUp, applyEvent, applyHistoryPage, isBehind } from '@/stores/chat/reducer';
-import { hasOlderMessages, oldestHeldSeq, type ChatState, type ChatStore } from '@/stores/chat/state';
-import type { CatchUp, CatchUpRequest } from '@/types/chat';
+import { hasOlderMessages, oldestHeldSeq } from '@/stores/chat/heldRoom';
+import { applyCatchUp, applyEvent, applyHistoryPage, applyRead, isBehind } from '@/stores/chat/reducer';
+import type { ChatState, ChatStore } from '@/stores/chat/state';
+import { revisionsOf, type CatchUp, type CatchUpRequest, type HistoryPage } from '@/types/chat';
 import type { ServerEvent } from '@/types/events';
 import type { LiveSocket } from '../LiveSocket';
 
@@ -56,26 +57,35 @@ export class ChatSync {
     }));
   }
 
+  /** Lengthens the room's thread by a page. */
   async loadOlder(roomId: string) {
-    const held = () => this.store.getState().rooms[roomId];
-    const before = held();
-    // A page is asked for again when the room changed under it.
-    for (
-      let room = before;
-      room && hasOlderMessages(room) && room.thread[0]?.id === before?.thread[0]?.id;
-      room = held()
-    ) {
-      const page = await this.api.messages.list.query({ roomId, cursor: String(oldestHeldSeq(room)) });
-      this.apply((state) => applyHistoryPage(state, roomId, page));
-      if (held() === room) return this.catchUp();
-    }
+    const room = this.store.getState().rooms[roomId];
+    if (room && hasOlderMessages(room)) await this.loadBefore(roomId, oldestHeldSeq(room));
+  }
+
+  loadBefore(roomId: string, seq: number) {
+    return this.loadPage(roomId, () => this.api.messages.list.query({ roomId, cursor: String(seq) }));
+  }
+
+  loadQuoted(roomId: string, id: string) {
+    return this.loadPage(roomId, () => this.api.messages.quoted.query({ roomId, id }));
   }
 
   /** Takes effect here at once; if the server misses it, the next catch-up tells it again. */
   markRead(roomId: string, seq: number) {
     if (seq <= (this.store.getState().rooms[roomId]?.readSeq ?? seq)) return;
-    this.apply((state) => applyEvent(state, { type: 'room.marked', mark: { id: roomId, readSeq: seq } }));
+    this.apply((state) => applyRead(state, roomId, seq));
     this.socket.send({ type: 'room.read', roomId, seq });
+  }
+
+  private async loadPage(roomId: string, fetchPage: () => Promise<HistoryPage>): Promise<void> {
+    const before = this.store.getState().rooms[roomId];
+    const page = await fetchPage();
+    const room = this.store.getState().rooms[roomId];
+    if (!before || !room) return;
+    if (page.revisions >= revisionsOf(room)) return this.apply((state) => applyHistoryPage(state, roomId, page));
+    // Either the room changed under the page, or the server is behind what is held, as after a restore.
+    return revisionsOf(room) > revisionsOf(before) ? this.loadPage(roomId, fetchPage) : this.catchUp();
   }
 
   private hear(event: ServerEvent) {

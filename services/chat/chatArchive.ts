@@ -4,7 +4,8 @@ import type { CancelTimer } from '@/lib/clock';
 import type { Device } from '@/lib/device/Device';
 import { recordsIn, tolerateCacheFailure } from '@/lib/records';
 import { unsubscribeAll } from '@/lib/Signal';
-import { emptyChat, heldRoomSchema, type ChatState, type ChatStore } from '@/stores/chat/state';
+import { heldMessages, heldRoomSchema, holding, type HeldRoom } from '@/stores/chat/heldRoom';
+import { emptyChat, type ChatState, type ChatStore } from '@/stores/chat/state';
 import { personSchema } from '@/types/account';
 import { storagePrefixes } from '../storagePrefixes';
 
@@ -19,6 +20,13 @@ const headSchema = z.object({
 // A room's record is whole in itself, so whichever tab wrote it last, a catch-up from its `rev` completes it.
 const roomRecordSchema = z.object({ epoch: z.string().nullable(), room: heldRoomSchema });
 
+/** The last page of the thread, and what it quotes. */
+function withRecentMessages(room: HeldRoom) {
+  const recent = room.thread.slice(-LIMITS.messagesPerPage);
+  const quotedIds = new Set(recent.map(({ replyToId }) => replyToId));
+  return holding(room, [...heldMessages(room).filter(({ id }) => quotedIds.has(id)), ...recent]);
+}
+
 /** Rooms and their recent messages on disk, so that the app opens without a network. */
 export function chatArchive({ storage, clock }: Device, userId: string) {
   const { cache } = storagePrefixes(userId);
@@ -32,7 +40,7 @@ export function chatArchive({ storage, clock }: Device, userId: string) {
     for (const id of Object.keys(saved.rooms)) if (!rooms[id]) yield roomRecords.remove(id);
     for (const room of Object.values(rooms)) {
       if (room === saved.rooms[room.id]) continue;
-      yield roomRecords.put(room.id, { epoch, room: { ...room, thread: room.thread.slice(-LIMITS.messagesPerPage) } });
+      yield roomRecords.put(room.id, { epoch, room: withRecentMessages(room) });
     }
   }
 

@@ -1,10 +1,22 @@
 import type { Person } from '@/types/account';
-import { revisionsOf, type CatchUp, type HistoryPage, type Message, type Room, type RoomMark } from '@/types/chat';
+import { revisionsOf, type CatchUp, type HistoryPage } from '@/types/chat';
 import type { ServerEvent } from '@/types/events';
-import { emptyChat, oldestHeldSeq, type ChatState, type HeldRoom } from './state';
+import {
+  heldMessages,
+  holding,
+  readUpTo,
+  withMark,
+  withNewMessage,
+  withRevisedMessage,
+  type HeldRoom,
+} from './heldRoom';
+import { emptyChat, type ChatState } from './state';
 
-const withRoom = (state: ChatState, room: HeldRoom): ChatState =>
-  state.rooms[room.id] === room ? state : { ...state, rooms: { ...state.rooms, [room.id]: room } };
+function inRoom(state: ChatState, roomId: string, change: (room: HeldRoom) => HeldRoom): ChatState {
+  const held = state.rooms[roomId];
+  const room = held && change(held);
+  return room && room !== held ? { ...state, rooms: { ...state.rooms, [roomId]: room } } : state;
+}
 
 function withPeople(state: ChatState, people: Person[]): ChatState {
   // Someone unchanged keeps their object, so that their rows are not drawn again.
@@ -13,53 +25,19 @@ function withPeople(state: ChatState, people: Person[]): ChatState {
   return { ...state, people: { ...state.people, ...Object.fromEntries(changed.map((person) => [person.id, person])) } };
 }
 
-const countsAsUnread = (message: Message, readSeq: number, userId: string) =>
-  message.seq > readSeq && message.senderId !== userId && message.status === 'sent';
-
-/** The unbroken run of messages that ends at the room's last. Of two copies, the higher `rev` wins. */
-function threadOf(room: Room, messages: Message[]) {
-  const bySeq = new Map<number, Message>();
-  for (const message of messages) {
-    if (message.seq > room.sinceSeq && message.rev > (bySeq.get(message.seq)?.rev ?? 0))
-      bySeq.set(message.seq, message);
-  }
-  const thread: Message[] = [];
-  for (let next = bySeq.get(room.lastSeq); next; next = bySeq.get(next.seq - 1)) thread.push(next);
-  return thread.reverse();
-}
-
-const holdsAllAfter = (room: HeldRoom, seq: number) => oldestHeldSeq(room) <= seq + 1;
-
-/** The mark only moves forward, and only when what stays unread can be counted here. */
-function withMark(room: HeldRoom, { readSeq }: RoomMark, userId: string): HeldRoom {
-  if (readSeq <= room.readSeq || !holdsAllAfter(room, readSeq)) return room;
-  const unreadCount = room.thread.filter((message) => countsAsUnread(message, readSeq, userId)).length;
-  return { ...room, readSeq, unreadCount };
-}
-
-function withNewMessage(room: HeldRoom, message: Message, userId: string): HeldRoom {
-  if (message.rev !== room.rev + 1) return room;
-  return {
-    ...room,
-    rev: message.rev,
-    lastSeq: message.seq,
-    lastMessageAt: message.sentAt,
-    unreadCount: room.unreadCount + Number(countsAsUnread(message, room.readSeq, userId)),
-    thread: [...room.thread, message],
-  };
-}
+export const applyRead = (state: ChatState, roomId: string, seq: number) =>
+  inRoom(state, roomId, (room) => readUpTo(room, seq, state.userId));
 
 /** Applies a room's events strictly in `rev` order. A repeat changes nothing, and so does one that comes too early. */
 export function applyEvent(state: ChatState, event: ServerEvent): ChatState {
   switch (event.type) {
-    case 'message.new': {
-      const room = state.rooms[event.message.roomId];
-      return room ? withRoom(state, withNewMessage(room, event.message, state.userId)) : state;
-    }
-    case 'room.marked': {
-      const room = state.rooms[event.mark.id];
-      return room ? withRoom(state, withMark(room, event.mark, state.userId)) : state;
-    }
+    case 'message.new':
+      return inRoom(state, event.message.roomId, (room) => withNewMessage(room, event.message, state.userId));
+    case 'message.updated':
+    case 'message.deleted':
+      return inRoom(state, event.message.roomId, (room) => withRevisedMessage(room, event.message, state.userId));
+    case 'room.marked':
+      return inRoom(state, event.mark.id, (room) => withMark(room, event.mark, state.userId));
     case 'person.updated':
       return { ...withPeople(state, [event.person]), peopleVersion: null };
     default:
@@ -71,7 +49,12 @@ export function applyEvent(state: ChatState, event: ServerEvent): ChatState {
 export function isBehind({ rooms }: ChatState, event: ServerEvent): boolean {
   switch (event.type) {
     case 'message.new':
+    case 'message.updated':
+    case 'message.deleted':
       return (rooms[event.message.roomId]?.rev ?? 0) < event.message.rev;
+    case 'message.refused':
+      // The room may have become read-only, or be gone.
+      return event.final;
     case 'room.updated':
       return (rooms[event.roomId]?.rev ?? 0) < event.rev;
     case 'room.marked':
@@ -91,12 +74,12 @@ export function applyCatchUp(asked: ChatState, reply: CatchUp): ChatState {
     const held = state.rooms[mark.id];
     const change = changes.get(mark.id);
     if (change) {
-      const kept = held && !change.reload ? held.thread : [];
-      const room = { ...change.room, thread: threadOf(change.room, [...kept, ...change.messages]) };
+      const kept = held && !change.reload ? heldMessages(held) : [];
+      const room = holding(change.room, [...kept, ...change.messages]);
       // What was read here while offline stays read.
-      rooms[mark.id] = held ? withMark(room, held, state.userId) : room;
+      rooms[mark.id] = held ? readUpTo(room, held.readSeq, state.userId) : room;
     } else if (held) {
-      rooms[mark.id] = held;
+      rooms[mark.id] = withMark(held, mark, state.userId);
     }
   }
   return { ...withPeople(state, reply.people), epoch: reply.epoch, peopleVersion: reply.peopleVersion, rooms };
@@ -106,6 +89,5 @@ export function applyCatchUp(asked: ChatState, reply: CatchUp): ChatState {
 export function applyHistoryPage(state: ChatState, roomId: string, page: HistoryPage): ChatState {
   const room = state.rooms[roomId];
   if (!room || page.revisions < revisionsOf(room)) return state;
-  const thread = threadOf(room, [...room.thread, ...page.items]);
-  return withRoom(withPeople(state, page.people), { ...room, thread });
+  return inRoom(withPeople(state, page.people), roomId, () => holding(room, [...heldMessages(room), ...page.items]));
 }

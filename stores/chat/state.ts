@@ -1,13 +1,6 @@
-import * as z from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Person } from '@/types/account';
-import { messageSchema, roomSchema } from '@/types/chat';
-
-export const heldRoomSchema = roomSchema.extend({
-  /** The room's newest messages, oldest first, with no gap and ending at `lastSeq`. */
-  thread: z.array(messageSchema),
-});
-export type HeldRoom = z.infer<typeof heldRoomSchema>;
+import type { HeldRoom } from './heldRoom';
 
 export type ChatState = {
   userId: string;
@@ -28,12 +21,9 @@ export const emptyChat = (userId: string): ChatState => ({
   peopleVersion: null,
 });
 
-export const oldestHeldSeq = (room: HeldRoom) => room.thread[0]?.seq ?? room.lastSeq + 1;
-
-export const hasOlderMessages = (room: HeldRoom) => oldestHeldSeq(room) > room.sinceSeq + 1;
-
 export const countUnreadRooms = ({ rooms }: ChatState) =>
   Object.values(rooms).filter((room) => room.unreadCount > 0).length;
 
+/** For the badge that calls for attention, so muted rooms are left out. */
 export const countUnreadMessages = ({ rooms }: ChatState) =>
-  Object.values(rooms).reduce((sum, room) => sum + room.unreadCount, 0);
+  Object.values(rooms).reduce((sum, room) => sum + (room.muted ? 0 : room.unreadCount), 0);

@@ -6,8 +6,13 @@ import { failsWith, idSchema } from '../fields';
 export const sendHeaderSchema = z.object({ type: z.literal('message.send'), clientId: z.uuid() });
 
 const sendFrameSchema = sendHeaderSchema
-  .extend({ roomId: idSchema, text: messageTextSchema.nullish(), ...sentExtrasSchema.shape })
-  .refine(({ text }) => text, failsWith('empty_message'));
+  .extend({
+    roomId: idSchema,
+    text: messageTextSchema.nullish(),
+    attachmentId: idSchema.nullish(),
+    ...sentExtrasSchema.shape,
+  })
+  .refine(({ text, attachmentId }) => text || attachmentId, failsWith('empty_message'));
 export type SendFrame = z.infer<typeof sendFrameSchema>;
 
 export const chatFrames = [

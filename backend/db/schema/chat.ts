@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { MessageExtras, Notice, Room } from '@/types/chat';
+import type { Attachment } from '@/types/files';
 import { instant, randomId } from '../columns';
 import { users } from './account';
 
@@ -62,6 +63,8 @@ export const messages = pgTable(
     senderId: uuid().notNull(),
     clientId: uuid().notNull(),
     text: text(),
+    // A copy of what its row in `attachments` says, which never changes, so that reading messages needs no join.
+    attachment: jsonb().$type<Attachment>(),
     extras: jsonb().$type<MessageExtras>(),
     notice: jsonb().$type<Notice>(),
     sentAt: instant().notNull(),
@@ -73,6 +76,9 @@ export const messages = pgTable(
     index()
       .on(table.roomId, table.rev)
       .where(sql`${table.revised}`),
+    index('messages_with_files_index')
+      .on(table.roomId, table.seq)
+      .where(sql`${table.attachment} is not null`),
     index('messages_never_unread_index')
       .on(table.roomId, table.seq)
       .where(sql`${table.deletedAt} is not null or ${table.notice} is not null`),

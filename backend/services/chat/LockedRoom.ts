@@ -7,6 +7,8 @@ import { MINUTE } from '@/constants/time';
 import type { Notice } from '@/types/chat';
 import type { ServerEvent } from '@/types/events';
 import type { Actor, Delivery, ServiceContext } from '../context';
+import { eraseUnusedFiles } from '../files/erasing';
+import { releaseUses } from '../files/uses';
 import type { Allowance } from '../limiter';
 import { badRequest, forbidden } from '../refusal';
 import { requireRoom, type RoomAccess } from './gate';
@@ -19,6 +21,7 @@ type RoomRow = RoomAccess['room'];
 /** A room under its row lock, as one member changes it. The events that it gathers leave after the commit. */
 export class LockedRoom {
   readonly deliveries: Delivery[] = [];
+  readonly releasedFileIds: string[] = [];
   row: RoomRow;
 
   constructor(
@@ -47,6 +50,10 @@ export class LockedRoom {
     const next = { ...changes, rev: this.row.rev + 1 };
     this.row = onlyRow(await this.tx.update(rooms).set(next).where(eq(rooms.id, this.row.id)).returning());
     return next.rev;
+  }
+
+  async releaseFilesOf(messageIds: string[]) {
+    for (const fileId of await releaseUses(this.tx, 'message', messageIds)) this.releasedFileIds.push(fileId);
   }
 
   tell(userIds: string[], event: ServerEvent) {
@@ -78,7 +85,7 @@ type Change = (room: LockedRoom) => Promise<void>;
 
 /** The way of every change to a room but a send. */
 export async function withLockedRoom(context: ServiceContext, memberId: string, roomId: string, change: Change) {
-  const { deliveries } = await context.db.transaction(async (tx) => {
+  const { deliveries, releasedFileIds } = await context.db.transaction(async (tx) => {
     // Locked by a statement of its own, so that the gate sees whatever the previous holder changed.
     await tx.select({ id: rooms.id }).from(rooms).where(eq(rooms.id, roomId)).for('no key update');
     const room = new LockedRoom(tx, await requireRoom(tx, { id: memberId }, roomId), context.now());
@@ -86,6 +93,7 @@ export async function withLockedRoom(context: ServiceContext, memberId: string, 
     return room;
   });
   for (const { userIds, event } of deliveries) await context.publisher.publish(userIds, event);
+  await eraseUnusedFiles(context, releasedFileIds);
 }
 
 /** A change that the member asked for, which counts against their allowance. */

@@ -1,15 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as afterPendingInput } from 'node:timers/promises';
-import { isUniqueViolation } from '@/backend/db/queries';
+import { eq } from 'drizzle-orm';
+import { isUniqueViolation, onlyRow } from '@/backend/db/queries';
+import { messages } from '@/backend/db/schema/chat';
 import type { SendFrame } from '@/types/events/chat';
-import type { Delivery, ServiceContext } from '../context';
+import type { Actor, Delivery, ServiceContext } from '../context';
+import { attachFiles } from '../files/uses';
 import { forbidden, notFound } from '../refusal';
 import { toMessage } from './messageViews';
 import { MAX_BATCH, prepareSendStatement, type Send } from './sendStatement';
 
 const MAX_ATTEMPTS = 5;
 
-type Waiting = { send: Send; attempts: number; resolve(id: string): void; reject(error: unknown): void };
+type WantedFile = { sender: Actor; attachmentId: string };
+type Waiting = {
+  send: Send;
+  file: WantedFile | null;
+  attempts: number;
+  resolve(id: string): void;
+  reject(error: unknown): void;
+};
 type Lane = { waiting: Waiting[]; draining: Promise<void> | null };
 
 /**
@@ -28,13 +38,21 @@ export class MessageWriter {
   }
 
   /** Resolves with the message's id once it is committed and fanned out. A repeat resolves with the first one's id. */
-  write(senderId: string, frame: Omit<SendFrame, 'type'> & Partial<SendFrame>): Promise<string> {
-    const { type: _type, roomId, clientId, text, ...rest } = frame;
+  write(sender: Actor, frame: Omit<SendFrame, 'type'> & Partial<SendFrame>): Promise<string> {
+    const { type: _type, roomId, clientId, text, attachmentId, ...rest } = frame;
     const extras = Object.keys(rest).length > 0 ? rest : null;
     const lane = this.lanes[roomId.charCodeAt(0) % 2 === 0 ? 0 : 1];
-    const send = { id: randomUUID(), roomId, senderId, clientId: clientId.toLowerCase(), text: text || null, extras };
+    const send = {
+      id: randomUUID(),
+      roomId,
+      senderId: sender.id,
+      clientId: clientId.toLowerCase(),
+      text: text || null,
+      extras,
+    };
+    const file = attachmentId ? { sender, attachmentId } : null;
     return new Promise((resolve, reject) => {
-      lane.waiting.push({ send, attempts: 0, resolve, reject });
+      lane.waiting.push({ send, file, attempts: 0, resolve, reject });
       lane.draining ??= this.drain(lane);
     });
   }
@@ -64,7 +82,10 @@ export class MessageWriter {
     const { publisher, now } = this.context;
     const sentAt = now();
     const sends = batch.map(({ send }) => send);
-    const { verdicts, audiences } = await this.store(sends, sentAt, publisher.processId);
+    const [first] = batch;
+    const withFile = first?.file && (await this.storeWithFile(first.send, first.file, sentAt));
+    const { verdicts, audiences } = withFile ?? (await this.store(sends, sentAt, publisher.processId));
+    const attachment = withFile?.attachment ?? null;
 
     const deliveries: Delivery[] = [];
     const undecided: Waiting[] = [];
@@ -73,14 +94,8 @@ export class MessageWriter {
       const outcome = verdicts[index];
       switch (outcome?.verdict) {
         case 'stored': {
-          const message = toMessage({
-            seq: outcome.seq,
-            rev: outcome.rev,
-            sentAt,
-            deletedAt: null,
-            notice: null,
-            ...send,
-          });
+          const { seq, rev } = outcome;
+          const message = toMessage({ seq, rev, sentAt, attachment, deletedAt: null, notice: null, ...send });
           deliveries.push({ userIds: audiences?.[send.roomId] ?? [], event: { type: 'message.new', message } });
           return waiting.resolve(send.id);
         }
@@ -97,13 +112,29 @@ export class MessageWriter {
     publisher.deliverHere(deliveries);
     return undecided;
   }
+
+  /** The file is attached only to a message that was stored just now, and a refused file undoes the message. */
+  private storeWithFile(send: Send, { sender, attachmentId }: WantedFile, sentAt: Date) {
+    const { db, publisher } = this.context;
+    return db.transaction(async (tx) => {
+      const result = await prepareSendStatement(tx)([send], sentAt, publisher.processId);
+      if (onlyRow(result.verdicts).verdict !== 'stored') return { ...result, attachment: null };
+      const attachment = onlyRow(await attachFiles(tx, sender, 'message', [{ attachmentId, useId: send.id }]));
+      await tx.update(messages).set({ attachment }).where(eq(messages.id, send.id));
+      return { ...result, attachment };
+    });
+  }
 }
 
-/** Stops before a repeated send: the statement only recognises a duplicate of what is already committed. */
+/**
+ * A send with a file goes alone. A batch also stops before a repeated send: the statement only recognises a duplicate
+ * of what is already committed.
+ */
 function takeBatch(waiting: Waiting[]) {
+  if (waiting[0]?.file) return waiting.splice(0, 1);
   const clientIds = new Set<string>();
-  for (const { send } of waiting) {
-    if (clientIds.size === MAX_BATCH || clientIds.has(send.clientId)) break;
+  for (const { send, file } of waiting) {
+    if (file || clientIds.size === MAX_BATCH || clientIds.has(send.clientId)) break;
     clientIds.add(send.clientId);
   }
   return waiting.splice(0, clientIds.size);

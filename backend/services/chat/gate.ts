@@ -1,6 +1,7 @@
-import { and, eq, gt, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '@/backend/db/database';
+import { isAnyId } from '@/backend/db/queries';
 import { blocks, users } from '@/backend/db/schema/account';
 import { messages, roomMembers, rooms } from '@/backend/db/schema/chat';
 import { companies } from '@/backend/db/schema/company';
@@ -65,16 +66,22 @@ export async function requireRoom(db: Database, actor: Pick<Actor, 'id'>, roomId
 
 export type RoomAccess = Awaited<ReturnType<typeof requireRoom>>;
 
-/** A message in one of the actor's rooms, from the part of it that they may see. */
-export async function requireMessage(db: Database, actor: Actor, id: string) {
-  const [found] = await db
-    .select({ message: messages })
+/** Of these messages, the ones in the actor's rooms, from the part of each that they may see. */
+const selectReadable = (db: Database, actor: Actor, ids: string[]) =>
+  db
+    .select(getTableColumns(messages))
     .from(messages)
     .innerJoin(roomMembers, and(eq(roomMembers.roomId, messages.roomId), eq(roomMembers.userId, actor.id)))
-    .where(and(eq(messages.id, id), gt(messages.seq, roomMembers.sinceSeq)));
-  if (!found) throw notFound();
-  return found.message;
+    .where(and(isAnyId(messages.id, ids), gt(messages.seq, roomMembers.sinceSeq)));
+
+export async function requireMessage(db: Database, actor: Actor, id: string) {
+  const [message] = await selectReadable(db, actor, [id]);
+  if (!message) throw notFound();
+  return message;
 }
+
+export const readableMessageIds = async (db: Database, actor: Actor, ids: string[]) =>
+  (await selectReadable(db, actor, ids)).map(({ id }) => id);
 
 /** Everyone who is in a room with this person, the person included. */
 export async function chatPartnerIds(db: Database, userId: string) {

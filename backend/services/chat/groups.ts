@@ -1,6 +1,6 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { users } from '@/backend/db/schema/account';
-import { roomMembers, rooms } from '@/backend/db/schema/chat';
+import { messages, roomMembers, rooms } from '@/backend/db/schema/chat';
 import { LIMITS } from '@/constants/limits';
 import type { MemberRemoval, NewMembers, RoomRename } from '@/types/chat';
 import { readPeople, requireReachable } from '../account/people';
@@ -62,18 +62,25 @@ export async function passOwnershipFrom(room: LockedRoom, ownerId: string) {
 const dropMember = ({ tx, row }: LockedRoom, userId: string) =>
   tx.delete(roomMembers).where(and(eq(roomMembers.roomId, row.id), eq(roomMembers.userId, userId)));
 
+async function deleteGroup(room: LockedRoom) {
+  const { tx, row, access } = room;
+  await room.advance();
+  room.askToCatchUp(access.memberIds);
+  const withFiles = await tx
+    .select({ id: messages.id })
+    .from(messages)
+    .where(and(eq(messages.roomId, row.id), isNotNull(messages.attachment)));
+  await room.releaseFilesOf(withFiles.map(({ id }) => id));
+  await tx.delete(rooms).where(eq(rooms.id, row.id));
+}
+
 /** The last to leave takes the group with them. */
 export async function leaveGroup(room: LockedRoom) {
   const { member, memberIds } = room.access;
-  if (memberIds.length > 1) {
-    await dropMember(room, member.userId);
-    await room.record({ kind: 'left' });
-    await passOwnershipFrom(room, member.userId);
-  } else {
-    await room.advance();
-    room.askToCatchUp(memberIds);
-    await room.tx.delete(rooms).where(eq(rooms.id, room.row.id));
-  }
+  if (memberIds.length === 1) return deleteGroup(room);
+  await dropMember(room, member.userId);
+  await room.record({ kind: 'left' });
+  await passOwnershipFrom(room, member.userId);
 }
 
 export async function leaveRoom(context: ServiceContext, actor: Actor, roomId: string) {

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, lt, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
 import { messages } from '@/backend/db/schema/chat';
 import { LIMITS } from '@/constants/limits';
@@ -17,7 +17,7 @@ export const toMessage = (row: MessageRow): Message => ({
   senderId: row.senderId,
   clientId: row.clientId,
   text: row.text,
-  attachment: null,
+  attachment: row.attachment,
   sentAt: row.sentAt.toISOString(),
   status: row.deletedAt ? 'deleted' : 'sent',
   ...(row.notice && { notice: row.notice }),
@@ -58,6 +58,15 @@ export async function listMessages({ db }: ServiceContext, actor: Actor, { roomI
   const after = Math.max(sinceSeq, before - LIMITS.messagesPerPage - 1);
   const rows = await selectVisible(db, access, and(gt(messages.seq, after), lt(messages.seq, before)));
   return toPage(db, access, rows, after > sinceSeq ? String(after + 1) : null);
+}
+
+/** The room's messages that have a file. */
+export async function listFiles({ db }: ServiceContext, actor: Actor, { roomId, cursor }: HistoryPageRequest) {
+  const access = await requireRoom(db, actor, roomId);
+  const withFile = and(isNotNull(messages.attachment), lt(messages.seq, cursor ?? access.room.lastSeq + 1));
+  const found = await selectVisible(db, access, withFile).limit(LIMITS.messagesPerPage + 1);
+  const firstLeftOut = found[LIMITS.messagesPerPage];
+  return toPage(db, access, found.slice(0, LIMITS.messagesPerPage), firstLeftOut ? String(firstLeftOut.seq + 1) : null);
 }
 
 /** A page with the message that a reply quotes. It is empty when that is not the actor's to see. */

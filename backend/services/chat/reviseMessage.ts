@@ -41,7 +41,8 @@ export const deleteMessage = (context: ServiceContext, actor: Actor, id: string)
   revise(context, actor, id, async (message, room) => {
     requireOwn(message, actor);
     if (message.deletedAt) return null;
-    return { text: null, extras: null, deletedAt: room.now };
+    if (message.attachment) await room.releaseFilesOf([id]);
+    return { text: null, attachment: null, extras: null, deletedAt: room.now };
   });
 
 export const editMessage = (context: ServiceContext, actor: Actor, { id, text, mentionIds }: MessageEdit) =>
@@ -49,7 +50,7 @@ export const editMessage = (context: ServiceContext, actor: Actor, { id, text, m
     requireOwn(message, actor);
     room.requireWritable();
     if (message.deletedAt) throw notFound();
-    if (!text) throw badRequest('empty_message');
+    if (!text && !message.attachment) throw badRequest('empty_message');
     if (text === (message.text ?? '')) return null;
     return { text: text || null, extras: { ...message.extras, mentionIds, editedAt: room.now.toISOString() } };
   });

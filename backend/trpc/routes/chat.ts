@@ -3,7 +3,7 @@ import { catchUp } from '@/backend/services/chat/catchUp';
 import { createRoom } from '@/backend/services/chat/createRoom';
 import { addMembers, leaveRoom, removeMember, renameGroup } from '@/backend/services/chat/groups';
 import { listReaders, setRoomPreferences } from '@/backend/services/chat/marks';
-import { listMessages, readQuoted } from '@/backend/services/chat/messageViews';
+import { listFiles, listMessages, readQuoted } from '@/backend/services/chat/messageViews';
 import { deleteMessage, editMessage, reactToMessage } from '@/backend/services/chat/reviseMessage';
 import { listRooms } from '@/backend/services/chat/roomViews';
 import {
@@ -56,6 +56,7 @@ export const messagesRouter = router({
   list: memberProcedure
     .input(historyPageSchema)
     .query(({ ctx, input }) => listMessages(ctx.services, ctx.actor, input)),
+  files: memberProcedure.input(historyPageSchema).query(({ ctx, input }) => listFiles(ctx.services, ctx.actor, input)),
   quoted: memberProcedure
     .input(quoteRequestSchema)
     .query(({ ctx, input }) => readQuoted(ctx.services, ctx.actor, input)),

@@ -13,7 +13,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
 import { shortStamp } from '@/lib/dates';
 import type { Translate } from '@/lib/i18n';
-import type { HeldRoom } from '@/stores/chat/state';
+import type { HeldRoom } from '@/stores/chat/heldRoom';
 
 function previewOf(t: Translate, room: HeldRoom, { userId, people }: Viewpoint) {
   const last = room.thread.at(-1);

@@ -10,7 +10,7 @@ import { useUnsent } from '@/hooks/chat/useChat';
 import { useOlderMessages } from '@/hooks/chat/useOlderMessages';
 import { useReadMark } from '@/hooks/chat/useReadMark';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { HeldRoom } from '@/stores/chat/state';
+import type { HeldRoom } from '@/stores/chat/heldRoom';
 import { MessageRow } from './MessageRow';
 import { threadRows, type ThreadRow } from './threadRows';
 import { UnsentRow } from './UnsentRow';
