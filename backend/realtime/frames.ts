@@ -18,7 +18,7 @@ export function createFrameHandler(context: ServiceContext, writer: MessageWrite
   async function act(connection: Connection, frame: ClientFrame) {
     switch (frame.type) {
       case 'message.send': {
-        const id = await writer.write(connection.actor.id, frame);
+        const id = await writer.write(connection.actor, frame);
         return connection.send({ type: 'message.ack', clientId: frame.clientId, id });
       }
       case 'room.read':

@@ -49,6 +49,9 @@ CREATE TABLE "messages" (
 	"sender_id" uuid NOT NULL,
 	"client_id" uuid NOT NULL,
 	"text" text,
+	"attachment" jsonb,
+	"extras" jsonb,
+	"notice" jsonb,
 	"sent_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone
 );
@@ -58,7 +61,13 @@ CREATE TABLE "room_members" (
 	"user_id" uuid NOT NULL,
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	"since_seq" integer DEFAULT 0 NOT NULL,
+	"joined_seq" integer DEFAULT 0 NOT NULL,
 	"read_seq" integer DEFAULT 0 NOT NULL,
+	"tallied_seq" integer DEFAULT 0 NOT NULL,
+	"tallied_own" integer DEFAULT 0 NOT NULL,
+	"pinned" boolean DEFAULT false NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
+	"hidden_at_seq" integer,
 	CONSTRAINT "room_members_room_id_user_id_pk" PRIMARY KEY("room_id","user_id")
 );
 --> statement-breakpoint
@@ -68,6 +77,7 @@ CREATE TABLE "rooms" (
 	"title" text,
 	"pair_key" text,
 	"created_by" uuid NOT NULL,
+	"owner_id" uuid,
 	"last_message_at" timestamp (3) with time zone NOT NULL,
 	"last_seq" integer DEFAULT 0 NOT NULL,
 	"rev" integer DEFAULT 1 NOT NULL,
@@ -142,6 +152,7 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -152,6 +163,8 @@ CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> 
 CREATE UNIQUE INDEX "messages_room_id_seq_index" ON "messages" USING btree ("room_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_sender_id_client_id_index" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
 CREATE INDEX "messages_room_id_rev_index" ON "messages" USING btree ("room_id","rev") WHERE "messages"."revised";--> statement-breakpoint
+CREATE INDEX "messages_with_files_index" ON "messages" USING btree ("room_id","seq") WHERE "messages"."attachment" is not null;--> statement-breakpoint
+CREATE INDEX "messages_never_unread_index" ON "messages" USING btree ("room_id","seq") WHERE "messages"."deleted_at" is not null or "messages"."notice" is not null;--> statement-breakpoint
 CREATE INDEX "room_members_user_id_index" ON "room_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "logged_acts_company_id_id_index" ON "logged_acts" USING btree ("company_id","id");--> statement-breakpoint
