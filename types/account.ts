@@ -11,23 +11,26 @@ export const userSchema = z.object({
   email: z.string(),
   displayName: z.string(),
   title: z.string().nullable(),
+  photoUrl: z.string().nullable().default(null),
   phone: z.string().nullable(),
   phoneSharedOutside: z.boolean(),
   companyId: z.string(),
   companyName: z.string(),
   role: z.enum(ROLES),
   language: languageSchema,
+  /** Of the phone that last approved a QR login. */
+  deviceId: z.string().nullable().default(null),
 });
 export type User = z.infer<typeof userSchema>;
 
 /** What a colleague or a chat partner may know of someone. */
 export const personSchema = userSchema
-  .pick({ id: true, email: true, displayName: true, title: true, companyId: true, companyName: true })
+  .pick({ id: true, email: true, displayName: true, title: true, photoUrl: true, companyId: true, companyName: true })
   .extend({ active: z.boolean() });
 export type Person = z.infer<typeof personSchema>;
 
-export const CODE_PURPOSES = ['signUp', 'resetPassword'] as const;
-export type CodePurpose = (typeof CODE_PURPOSES)[number];
+const SIGNED_OUT_PURPOSES = ['signUp', 'resetPassword'] as const;
+export type CodePurpose = (typeof SIGNED_OUT_PURPOSES)[number] | 'changeEmail';
 
 const codeSchema = z
   .string()
@@ -39,7 +42,7 @@ const newPasswordSchema = passwordSchema.min(LIMITS.passwordMinLength, failsWith
 
 export const requestCodeSchema = z.object({
   email: emailSchema,
-  purpose: z.enum(CODE_PURPOSES),
+  purpose: z.enum(SIGNED_OUT_PURPOSES),
   language: languageSchema.default('en'),
 });
 export type CodeRequest = z.infer<typeof requestCodeSchema>;
@@ -68,6 +71,20 @@ export const credentialsSchema = z.object({
   password: passwordSchema.min(1, failsWith('required')),
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const passwordConfirmationSchema = credentialsSchema.pick({ password: true });
+
+export const passwordChangeSchema = passwordConfirmationSchema.extend({ newPassword: newPasswordSchema });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const emailChangeSchema = credentialsSchema.extend({ code: codeSchema });
+export type EmailChange = z.infer<typeof emailChangeSchema>;
+
+export type SignInMethod = 'password' | 'qr' | 'lowerTrustQr';
+
+/** Null for a part that could not be told. */
+export const deviceNameSchema = z.object({ browser: z.string().nullable(), system: z.string().nullable() });
+export type DeviceName = z.infer<typeof deviceNameSchema>;
 
 export const loginRequestSchema = credentialsSchema.extend({ cookie: z.boolean().default(false) });
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '@/constants/limits';
+import { ROLES, type Person, type Role } from './account';
 import { businessNumberSchema, emailSchema, failsWith, idSchema, nameSchema, timeZoneSchema } from './fields';
 
 export const companyDetailsSchema = z.object({
@@ -9,7 +10,7 @@ export const companyDetailsSchema = z.object({
   timeZone: timeZoneSchema,
 });
 export type CompanyDetails = z.infer<typeof companyDetailsSchema>;
-export type Company = CompanyDetails & { id: string };
+export type Company = CompanyDetails & { id: string; externalChat: boolean };
 
 export const setupSchema = z.object({ setupToken: z.string().max(1000) });
 export const newCompanySchema = companyDetailsSchema.extend(setupSchema.shape);
@@ -29,6 +30,17 @@ export type InvitationOutcome = {
   alreadyMembers: string[];
 };
 
+/** A colleague as an admin sees them. */
+export type Member = Person & { role: Role };
+
+export const oneMemberSchema = z.object({ userId: idSchema });
+
+export const roleChangeSchema = oneMemberSchema.extend({ role: z.enum(ROLES) });
+export type RoleChange = z.infer<typeof roleChangeSchema>;
+
+export const deactivationSchema = oneMemberSchema.extend({ successorId: idSchema.optional() });
+export type Deactivation = z.infer<typeof deactivationSchema>;
+
 /** What the company's log records: admins' acts, and anyone's bulk exports. */
 export type ActKind =
   | 'companyEdited'
@@ -43,3 +55,20 @@ export type ActKind =
   | 'accountDeleted'
   | 'contactsExported'
   | 'calendarExported';
+
+export type LoggedAct = {
+  id: number;
+  kind: ActKind;
+  actorName: string;
+  personName: string | null;
+  detail: string | null;
+  count: number | null;
+  at: string;
+};
+
+export const logPageSchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .nullish(),
+});

@@ -10,6 +10,8 @@ const canned = (id: string, displayName: string, role: User['role']): User => ({
   displayName,
   role,
   title: null,
+  photoUrl: null,
+  deviceId: null,
   phone: null,
   phoneSharedOutside: false,
   companyId: 'canned',

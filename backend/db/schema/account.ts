@@ -1,6 +1,6 @@
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { Language } from '@/constants/translations/bilingual';
-import type { CodePurpose, Role } from '@/types/account';
+import type { CodePurpose, Role, SignInMethod } from '@/types/account';
 import { instant, randomId } from '../columns';
 import { companies } from './company';
 
@@ -12,6 +12,8 @@ export const users = pgTable(
     passwordHash: text().notNull(),
     displayName: text().notNull(),
     title: text(),
+    // An attachment's id.
+    photoId: uuid(),
     phone: text(),
     phoneSharedOutside: boolean().notNull().default(false),
     language: text().$type<Language>().notNull(),
@@ -19,7 +21,10 @@ export const users = pgTable(
     role: text().$type<Role>().notNull().default('member'),
     // Setup tokens carry this value, so replacing it ends them.
     setupNonce: uuid().notNull().defaultRandom(),
+    deviceId: text(),
     deactivatedAt: instant(),
+    // A deleted account is also deactivated.
+    deletedAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.companyId)],
@@ -36,6 +41,7 @@ export const signIns = pgTable(
     salt: uuid().notNull().defaultRandom(),
     generation: integer().notNull().default(0),
     userAgent: text().notNull(),
+    method: text().$type<SignInMethod>().notNull().default('password'),
     createdAt: instant().notNull(),
     lastUsedAt: instant().notNull(),
   },

@@ -17,6 +17,7 @@ export const publicProfileColumns = {
   email: users.email,
   displayName: users.displayName,
   title: users.title,
+  photoUrl: sql<string | null>`'/attachments/' || ${users.photoId}`,
   companyId: companies.id,
   companyName: companies.name,
 };
@@ -31,11 +32,20 @@ const isWithinReachOf = ({ companyId }: Actor) =>
 const hasNotBlocked = ({ id }: Actor) =>
   sql`not exists (select from ${blocks} where ${blocks.blockerId} = ${users.id} and ${blocks.blockedId} = ${id})`;
 
+// Rooms still show someone whose account or company has been deleted.
+const personColumns = {
+  ...publicProfileColumns,
+  email: sql<string>`case when ${users.deletedAt} is null then ${users.email} else '' end`,
+  companyId: sql<string>`coalesce(${companies.id}::text, '')`,
+  companyName: sql<string>`coalesce(${companies.name}, '')`,
+  active: sql<boolean>`${isActive} and ${companies.id} is not null`,
+};
+
 const selectPeople = (db: Database, which: SQL | undefined): Promise<Person[]> =>
   db
-    .select({ ...publicProfileColumns, active: sql<boolean>`${isActive}` })
+    .select(personColumns)
     .from(users)
-    .innerJoin(companies, eq(companies.id, users.companyId))
+    .leftJoin(companies, eq(companies.id, users.companyId))
     .where(which)
     .orderBy(asc(users.displayName), asc(users.id));
 

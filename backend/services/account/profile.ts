@@ -8,10 +8,10 @@ import type { Actor, ServiceContext } from '../context';
 import { publicProfileColumns, readPeople } from './people';
 
 export async function readUser({ db }: ServiceContext, userId: string): Promise<User> {
-  const { phone, phoneSharedOutside, role, language } = users;
+  const { phone, phoneSharedOutside, role, language, deviceId } = users;
   return onlyRow(
     await db
-      .select({ ...publicProfileColumns, phone, phoneSharedOutside, role, language })
+      .select({ ...publicProfileColumns, phone, phoneSharedOutside, role, language, deviceId })
       .from(users)
       .innerJoin(companies, eq(companies.id, users.companyId))
       .where(eq(users.id, userId)),

@@ -1,9 +1,10 @@
 import { and, eq, gt, isNull, lt, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
+import type { Database } from '@/backend/db/database';
 import { onlyRow } from '@/backend/db/queries';
 import { signIns, users } from '@/backend/db/schema/account';
 import { DAY } from '@/constants/time';
-import type { LoginReply, Tokens } from '@/types/account';
+import type { LoginReply, SignInMethod, Tokens } from '@/types/account';
 import type { Actor, Caller, ServiceContext } from '../context';
 import { unauthorized } from '../refusal';
 import { readUser } from './profile';
@@ -30,8 +31,9 @@ export async function startSignIn(
   context: ServiceContext,
   { userAgent }: Caller,
   userId: string,
+  method: SignInMethod = 'password',
 ): Promise<Required<LoginReply>> {
-  const values = { userId, userAgent, createdAt: context.now(), lastUsedAt: context.now() };
+  const values = { userId, userAgent, method, createdAt: context.now(), lastUsedAt: context.now() };
   const signIn = onlyRow(await context.db.insert(signIns).values(values).returning());
   return { ...(await tokensOf(context, signIn)), user: await readUser(context, userId) };
 }
@@ -87,6 +89,15 @@ export async function logOut(context: ServiceContext, { accessToken = '', refres
   const signInId = claims?.grant ?? (await findByRefreshToken(context, refreshToken))?.id;
   if (!signInId) throw unauthorized();
   await endSignIns(context, eq(signIns.id, signInId));
+}
+
+/** For a transaction that has changed the user's row. Disconnect the returned sign-ins once it has committed. */
+export async function deleteSignIns(tx: Database, userId: string, which?: SQL) {
+  const ended = await tx
+    .delete(signIns)
+    .where(and(eq(signIns.userId, userId), which))
+    .returning({ id: signIns.id });
+  return ended.map(({ id }) => id);
 }
 
 export async function endSignIns({ db, publisher }: ServiceContext, which: SQL) {

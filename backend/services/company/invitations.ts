@@ -8,7 +8,9 @@ import { readUser } from '../account/profile';
 import type { Actor, ServiceContext } from '../context';
 import type { Allowance } from '../limiter';
 import { composeMail, sendMail } from '../mail';
-import { requireAdmin } from './gate';
+import { notFound } from '../refusal';
+import { asAdmin, requireAdmin } from './gate';
+import { recordAct } from './log';
 
 const INVITATION_LIFE_MS = 7 * DAY;
 const INVITATIONS_PER_COMPANY: Allowance = { name: 'invitations', points: 1000, perMs: DAY };
@@ -54,10 +56,13 @@ export async function invite(context: ServiceContext, actor: Actor, emails: stri
   await context.limiter.spend(INVITATIONS_PER_COMPANY, actor.companyId, invited.length);
   const inviter = await readUser(context, actor.id);
   const terms = { inviterEmail: inviter.email, expiresAt: new Date(context.now().getTime() + INVITATION_LIFE_MS) };
-  await db
-    .insert(invitations)
-    .values(invited.map((email) => ({ companyId: actor.companyId, email, ...terms })))
-    .onConflictDoUpdate({ target: [invitations.companyId, invitations.email], set: terms });
+  await asAdmin(context, actor, async (inside) => {
+    await inside.db
+      .insert(invitations)
+      .values(invited.map((email) => ({ companyId: actor.companyId, email, ...terms })))
+      .onConflictDoUpdate({ target: [invitations.companyId, invitations.email], set: terms });
+    await recordAct(inside, actor, { kind: 'invited', count: invited.length, detail: invited.join(', ') });
+  });
 
   const mailed = await mailInvitations(context, inviter, invited);
   return { mailed, unmailed: invited.filter((email) => !mailed.includes(email)), alreadyMembers };
@@ -71,6 +76,14 @@ export async function listInvitations({ db, now }: ServiceContext, actor: Actor)
     .where(and(eq(invitations.companyId, actor.companyId), gt(invitations.expiresAt, now())))
     .orderBy(asc(invitations.email));
   return open.map(({ email, expiresAt }) => ({ email, expiresAt: expiresAt.toISOString() }));
+}
+
+export function revokeInvitation(context: ServiceContext, actor: Actor, email: string) {
+  return asAdmin(context, actor, async (inside) => {
+    const thatInvitation = and(eq(invitations.companyId, actor.companyId), eq(invitations.email, email));
+    if (!(await inside.db.delete(invitations).where(thatInvitation)).rowCount) throw notFound('invitation_gone');
+    await recordAct(inside, actor, { kind: 'invitationRevoked', detail: email });
+  });
 }
 
 export async function forgetExpiredInvitations({ db, now }: ServiceContext) {

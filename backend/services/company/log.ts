@@ -1,10 +1,34 @@
+import { and, desc, eq, lt } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { users } from '@/backend/db/schema/account';
 import { loggedActs } from '@/backend/db/schema/companyLog';
-import type { ActKind } from '@/types/company';
+import type { ActKind, LoggedAct } from '@/types/company';
+import type { Page } from '@/types/fields';
 import type { Actor, ServiceContext } from '../context';
+import { requireAdmin } from './gate';
+
+const ACTS_PER_PAGE = 50;
 
 type Act = { kind: ActKind; personId?: string; detail?: string; count?: number };
 
 /** Adds a line to the log that the company's admins read. An export gives only its `count`, never what was in it. */
 export async function recordAct({ db, now }: Pick<ServiceContext, 'db' | 'now'>, actor: Actor, act: Act) {
   await db.insert(loggedActs).values({ ...act, companyId: actor.companyId, actorId: actor.id, at: now() });
+}
+
+/** The latest first. */
+export async function readLog({ db }: ServiceContext, actor: Actor, cursor?: string | null): Promise<Page<LoggedAct>> {
+  requireAdmin(actor);
+  const { id, kind, detail, count, at } = loggedActs;
+  const people = alias(users, 'people');
+  const found = await db
+    .select({ id, kind, detail, count, at, actorName: users.displayName, personName: people.displayName })
+    .from(loggedActs)
+    .innerJoin(users, eq(users.id, loggedActs.actorId))
+    .leftJoin(people, eq(people.id, loggedActs.personId))
+    .where(and(eq(loggedActs.companyId, actor.companyId), cursor ? lt(id, Number(cursor)) : undefined))
+    .orderBy(desc(id))
+    .limit(ACTS_PER_PAGE + 1);
+  const items = found.slice(0, ACTS_PER_PAGE).map((act) => ({ ...act, at: act.at.toISOString() }));
+  return { items, nextCursor: found.length > items.length ? String(items.at(-1)?.id) : null };
 }

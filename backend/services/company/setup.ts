@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, asc, eq, gt, isNull } from 'drizzle-orm';
+import { and, asc, eq, isNull } from 'drizzle-orm';
 import { getCountries, isSupportedCountry } from 'libphonenumber-js';
 import type { Database } from '@/backend/db/database';
 import { onlyRow } from '@/backend/db/queries';
@@ -9,8 +9,9 @@ import type { Role } from '@/types/account';
 import type { Company, CompanyDetails } from '@/types/company';
 import { readToken } from '../account/tokens';
 import type { ServiceContext } from '../context';
-import { badRequest, notFound, unauthorized } from '../refusal';
-import { readCompany } from './gate';
+import { badRequest, forbidden, notFound, unauthorized } from '../refusal';
+import { isOpenTo, mayFoundCompany } from './admission';
+import { lockCompany, readCompany } from './gate';
 
 /** The company-less user behind a setup token, locked so that the token serves once. */
 async function requireNewcomer(context: ServiceContext, db: Database, setupToken: string) {
@@ -29,9 +30,6 @@ async function admit(tx: Database, userId: string, companyId: string, role: Role
   await tx.update(users).set({ companyId, role, setupNonce: randomUUID() }).where(eq(users.id, userId));
 }
 
-const isOpenTo = (context: ServiceContext, email: string) =>
-  and(eq(invitations.email, email), gt(invitations.expiresAt, context.now()));
-
 /** What a newcomer can choose from. */
 export async function readSetupOptions(context: ServiceContext, setupToken: string) {
   const { email } = await requireNewcomer(context, context.db, setupToken);
@@ -41,13 +39,14 @@ export async function readSetupOptions(context: ServiceContext, setupToken: stri
     .innerJoin(companies, eq(companies.id, invitations.companyId))
     .where(isOpenTo(context, email))
     .orderBy(asc(invitations.expiresAt));
-  return { invitations: open, regions: getCountries() };
+  return { invitations: open, regions: getCountries(), canCreate: mayFoundCompany(context, email) };
 }
 
 export function createCompany(context: ServiceContext, setupToken: string, details: CompanyDetails): Promise<Company> {
   if (!isSupportedCountry(details.region)) throw badRequest('invalid_region');
   return context.db.transaction(async (tx) => {
     const founder = await requireNewcomer(context, tx, setupToken);
+    if (!mayFoundCompany(context, founder.email)) throw forbidden('founders_only');
     const company = onlyRow(await tx.insert(companies).values(details).returning());
     await admit(tx, founder.id, company.id, 'admin');
     return company;
@@ -57,6 +56,7 @@ export function createCompany(context: ServiceContext, setupToken: string, detai
 export function joinCompany(context: ServiceContext, setupToken: string, companyId: string): Promise<Company> {
   return context.db.transaction(async (tx) => {
     const newcomer = await requireNewcomer(context, tx, setupToken);
+    await lockCompany(tx, companyId);
     const used = await tx
       .delete(invitations)
       .where(and(eq(invitations.companyId, companyId), isOpenTo(context, newcomer.email)));

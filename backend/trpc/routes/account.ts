@@ -1,9 +1,22 @@
 import * as z from 'zod';
+import { changeEmail, changePassword, requestEmailChange } from '@/backend/services/account/credentials';
+import { deleteAccount } from '@/backend/services/account/deletion';
+import { listDevices, signOutDevice } from '@/backend/services/account/devices';
 import { findPersonByEmail, listColleagues } from '@/backend/services/account/people';
+import { setPhoto } from '@/backend/services/account/photo';
 import { readUser, updateProfile } from '@/backend/services/account/profile';
 import { createAccount, requestCode, resetPassword } from '@/backend/services/account/registration';
-import { newAccountSchema, profileChangesSchema, requestCodeSchema, resetPasswordSchema } from '@/types/account';
-import { emailSchema } from '@/types/fields';
+import {
+  credentialsSchema,
+  emailChangeSchema,
+  newAccountSchema,
+  passwordChangeSchema,
+  passwordConfirmationSchema,
+  profileChangesSchema,
+  requestCodeSchema,
+  resetPasswordSchema,
+} from '@/types/account';
+import { emailSchema, idSchema } from '@/types/fields';
 import { memberProcedure, publicProcedure, router } from '../procedures';
 
 export const accountRouter = router({
@@ -18,6 +31,27 @@ export const accountRouter = router({
   updateProfile: memberProcedure
     .input(profileChangesSchema)
     .mutation(({ ctx, input }) => updateProfile(ctx.services, ctx.actor, input)),
+  setPhoto: memberProcedure
+    .input(z.object({ attachmentId: idSchema.nullable() }))
+    .mutation(({ ctx, input }) => setPhoto(ctx.services, ctx.actor, input.attachmentId)),
+  serverFeatures: memberProcedure.query(({ ctx }) => ({ weather: ctx.services.settings.WEATHER_URL !== undefined })),
+
+  changePassword: memberProcedure
+    .input(passwordChangeSchema)
+    .mutation(({ ctx, input }) => changePassword(ctx.services, ctx.caller, ctx.actor, input)),
+  requestEmailChange: memberProcedure
+    .input(credentialsSchema)
+    .mutation(({ ctx, input }) => requestEmailChange(ctx.services, ctx.caller, ctx.actor, input)),
+  changeEmail: memberProcedure
+    .input(emailChangeSchema)
+    .mutation(({ ctx, input }) => changeEmail(ctx.services, ctx.caller, ctx.actor, input)),
+  devices: memberProcedure.query(({ ctx }) => listDevices(ctx.services, ctx.actor)),
+  signOutDevice: memberProcedure
+    .input(z.object({ id: idSchema }))
+    .mutation(({ ctx, input }) => signOutDevice(ctx.services, ctx.actor, input.id)),
+  delete: memberProcedure
+    .input(passwordConfirmationSchema)
+    .mutation(({ ctx, input }) => deleteAccount(ctx.services, ctx.caller, ctx.actor, input.password)),
 });
 
 export const peopleRouter = router({

@@ -1,6 +1,23 @@
-import { invite, listInvitations } from '@/backend/services/company/invitations';
+import * as z from 'zod';
+import { deleteCompany } from '@/backend/services/company/dissolution';
+import { invite, listInvitations, revokeInvitation } from '@/backend/services/company/invitations';
+import { readLog } from '@/backend/services/company/log';
+import { deactivate, listMembers, reactivate, setRole } from '@/backend/services/company/members';
+import { readCompanyProfile, setExternalChat, updateCompany } from '@/backend/services/company/profile';
 import { createCompany, joinCompany, readSetupOptions } from '@/backend/services/company/setup';
-import { inviteSchema, joinCompanySchema, newCompanySchema, setupSchema } from '@/types/company';
+import { passwordConfirmationSchema } from '@/types/account';
+import {
+  companyDetailsSchema,
+  deactivationSchema,
+  inviteSchema,
+  joinCompanySchema,
+  logPageSchema,
+  newCompanySchema,
+  oneMemberSchema,
+  roleChangeSchema,
+  setupSchema,
+} from '@/types/company';
+import { emailSchema } from '@/types/fields';
 import { memberProcedure, publicProcedure, router } from '../procedures';
 
 export const companyRouter = router({
@@ -13,8 +30,36 @@ export const companyRouter = router({
   join: publicProcedure
     .input(joinCompanySchema)
     .mutation(({ ctx, input }) => joinCompany(ctx.services, input.setupToken, input.companyId)),
+
+  profile: memberProcedure.query(({ ctx }) => readCompanyProfile(ctx.services, ctx.actor)),
+  update: memberProcedure
+    .input(companyDetailsSchema)
+    .mutation(({ ctx, input }) => updateCompany(ctx.services, ctx.actor, input)),
+  setExternalChat: memberProcedure
+    .input(z.object({ enabled: z.boolean() }))
+    .mutation(({ ctx, input }) => setExternalChat(ctx.services, ctx.actor, input.enabled)),
+  delete: memberProcedure
+    .input(passwordConfirmationSchema)
+    .mutation(({ ctx, input }) => deleteCompany(ctx.services, ctx.caller, ctx.actor, input.password)),
+
   invite: memberProcedure
     .input(inviteSchema)
     .mutation(({ ctx, input }) => invite(ctx.services, ctx.actor, input.emails)),
   invitations: memberProcedure.query(({ ctx }) => listInvitations(ctx.services, ctx.actor)),
+  revokeInvitation: memberProcedure
+    .input(z.object({ email: emailSchema }))
+    .mutation(({ ctx, input }) => revokeInvitation(ctx.services, ctx.actor, input.email)),
+
+  members: memberProcedure.query(({ ctx }) => listMembers(ctx.services, ctx.actor)),
+  setRole: memberProcedure
+    .input(roleChangeSchema)
+    .mutation(({ ctx, input }) => setRole(ctx.services, ctx.actor, input)),
+  deactivate: memberProcedure
+    .input(deactivationSchema)
+    .mutation(({ ctx, input }) => deactivate(ctx.services, ctx.actor, input)),
+  reactivate: memberProcedure
+    .input(oneMemberSchema)
+    .mutation(({ ctx, input }) => reactivate(ctx.services, ctx.actor, input.userId)),
+
+  log: memberProcedure.input(logPageSchema).query(({ ctx, input }) => readLog(ctx.services, ctx.actor, input.cursor)),
 });
