@@ -7,7 +7,9 @@ import { authRoutes } from './http/auth';
 import { describeFailure } from './http/failures';
 import { healthRoutes } from './http/health';
 import { requireOwnOrigin } from './http/origin';
+import { qrLoginRoutes } from './http/qrLogin';
 import { bearerTokenOf, callerOf, limitJsonBody } from './http/requests';
+import { weatherRoutes } from './http/weather';
 import type { ServiceContext } from './services/context';
 import type { CallContext } from './trpc/procedures';
 import { apiRouter } from './trpc/router';
@@ -38,6 +40,8 @@ export function createHonoApp(context: ServiceContext, site: Hono) {
     })
     .route('/health', healthRoutes(context))
     .route('/auth', authRoutes(context))
+    .route('/qr', qrLoginRoutes(context))
+    .route('/weather', weatherRoutes(context))
     .route('/attachments', attachmentRoutes(context))
     .use('/api/trpc/*', limitJsonBody, compress(), api)
     .route('/', site)

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { splitEmailList } from '@/domain/emailList';
 
 const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address such as ${example}` });
@@ -13,6 +14,12 @@ const settingsSchema = z.object({
   HOST: z.string().optional(),
   FILES_DIR: z.string().default('data/files'),
   WEATHER_URL: address(/^https?$/, 'https://weather.example.com').optional(),
+  FOUNDER_EMAILS: z
+    .string()
+    .toLowerCase()
+    .transform(splitEmailList)
+    .pipe(z.array(z.email('must be email addresses, separated by commas')))
+    .optional(),
   RATE_LIMIT_SCALE: z.coerce.number('must be a number').positive('must be above 0').default(1),
 });
 

@@ -12,6 +12,7 @@ import { freePort } from './ports';
 import { addSampleData } from './sample';
 import { describeLogins } from './sample/companies';
 import { startMailServer, type ReceivedMail } from './standIns/mailServer';
+import { startWeatherServer } from './standIns/weatherServer';
 
 const USUAL_EXPO_PORT = 8081;
 
@@ -48,6 +49,7 @@ runCommand(async () => {
       JWT_SECRET: database.secret,
       SMTP_URL: mailServer.url,
       MAIL_FROM: 'Madang <madang@dev.example>',
+      WEATHER_URL: (await startWeatherServer()).url,
       FILES_DIR: 'data/dev-files',
     }),
   });

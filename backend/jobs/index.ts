@@ -1,4 +1,5 @@
 import { forgetExpiredCodes } from '@/backend/services/account/codes';
+import { forgetOldQrSessions } from '@/backend/services/account/qrLogin';
 import { endIdleSignIns } from '@/backend/services/account/signIns';
 import { forgetExpiredInvitations } from '@/backend/services/company/invitations';
 import { sweepFiles } from '@/backend/services/files/erasing';
@@ -13,6 +14,7 @@ export const jobs: Job[] = [
     async run(context) {
       await forgetExpiredCodes(context);
       await forgetExpiredInvitations(context);
+      await forgetOldQrSessions(context);
       await endIdleSignIns(context);
     },
   },

@@ -19,6 +19,7 @@ CREATE TABLE "sign_ins" (
 	"salt" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"generation" integer DEFAULT 0 NOT NULL,
 	"user_agent" text NOT NULL,
+	"method" text DEFAULT 'password' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"last_used_at" timestamp (3) with time zone NOT NULL
 );
@@ -29,13 +30,16 @@ CREATE TABLE "users" (
 	"password_hash" text NOT NULL,
 	"display_name" text NOT NULL,
 	"title" text,
+	"photo_id" uuid,
 	"phone" text,
 	"phone_shared_outside" boolean DEFAULT false NOT NULL,
 	"language" text NOT NULL,
 	"company_id" uuid,
 	"role" text DEFAULT 'member' NOT NULL,
 	"setup_nonce" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"device_id" text,
 	"deactivated_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
@@ -133,6 +137,20 @@ CREATE TABLE "stored_files" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "qr_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"nonce_hash" text NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"user_agent" text NOT NULL,
+	"ip" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"approved_by" uuid,
+	"approving_sign_in_id" uuid,
+	"device_id" text,
+	"lat" double precision,
+	"lng" double precision
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -158,6 +176,8 @@ ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_company_id_companies_id_fk
 ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_id_stored_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."stored_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qr_sessions" ADD CONSTRAINT "qr_sessions_approved_by_users_id_fk" FOREIGN KEY ("approved_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qr_sessions" ADD CONSTRAINT "qr_sessions_approving_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("approving_sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_room_id_seq_index" ON "messages" USING btree ("room_id","seq");--> statement-breakpoint
@@ -170,4 +190,5 @@ CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--
 CREATE INDEX "logged_acts_company_id_id_index" ON "logged_acts" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "attachments_file_id_index" ON "attachments" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "attachments_use_id_index" ON "attachments" USING btree ("use_id");--> statement-breakpoint
-CREATE INDEX "attachments_created_at_index" ON "attachments" USING btree ("created_at") WHERE "attachments"."use" is null;
+CREATE INDEX "attachments_created_at_index" ON "attachments" USING btree ("created_at") WHERE "attachments"."use" is null;--> statement-breakpoint
+CREATE INDEX "qr_sessions_approving_sign_in_id_index" ON "qr_sessions" USING btree ("approving_sign_in_id");

@@ -1,10 +1,14 @@
 import type { Database } from '@/backend/db/database';
 import type { AttachmentUse } from '@/types/files';
 import { readableMessageIds } from '../chat/gate';
+import { keepVisibleProfiles } from '../account/photo';
 import type { Actor } from '../context';
 
 /** Of these messages, events or users, the ids of those whose files the actor may read now. */
 type ReadCheck = (db: Database, actor: Actor, useIds: string[]) => Promise<string[]>;
 
 /** Each area decides who reads its own files. A function, since those areas import this one in turn. */
-export const readChecks = (): Partial<Record<AttachmentUse, ReadCheck>> => ({ message: readableMessageIds });
+export const readChecks = (): Partial<Record<AttachmentUse, ReadCheck>> => ({
+  profile: keepVisibleProfiles,
+  message: readableMessageIds,
+});
