@@ -3,11 +3,14 @@ import { Hono } from 'hono';
 import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
 import { attachmentRoutes } from './http/attachments';
+import { refuseOutdatedApps } from './http/appVersion';
 import { authRoutes } from './http/auth';
+import { findClientAddress } from './http/clientAddress';
 import { describeFailure } from './http/failures';
 import { healthRoutes } from './http/health';
 import { requireOwnOrigin } from './http/origin';
 import { qrLoginRoutes } from './http/qrLogin';
+import { logRequests } from './http/requestLog';
 import { bearerTokenOf, callerOf, limitJsonBody } from './http/requests';
 import { weatherRoutes } from './http/weather';
 import type { ServiceContext } from './services/context';
@@ -32,7 +35,12 @@ export function createHonoApp(context: ServiceContext, site: Hono) {
   });
 
   return new Hono()
-    .use(secureHeaders({ strictTransportSecurity: false }))
+    .use(logRequests(context.log), findClientAddress(context.settings.TRUSTED_PROXIES), refuseOutdatedApps)
+    .use(
+      secureHeaders({
+        strictTransportSecurity: context.settings.PUBLIC_URL.startsWith('https:') && 'max-age=15552000',
+      }),
+    )
     .use(async (c, next) => {
       requireOwnOrigin(context.settings, { origin: c.req.header('origin'), host: c.req.header('host') });
       await next();

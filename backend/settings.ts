@@ -20,6 +20,15 @@ const settingsSchema = z.object({
     .transform(splitEmailList)
     .pipe(z.array(z.email('must be email addresses, separated by commas')))
     .optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.trim().split(/[\s,]+/))
+    .pipe(
+      z.array(
+        z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list addresses or ranges such as 10.0.0.0/8'),
+      ),
+    )
+    .default([]),
   RATE_LIMIT_SCALE: z.coerce.number('must be a number').positive('must be above 0').default(1),
 });
 

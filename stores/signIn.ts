@@ -8,7 +8,9 @@ export type SignInState = {
   serverUrl: string;
   /** The server ended the last sign-in, and the sign-in screen should say so. */
   wasEnded: boolean;
+  /** The server no longer serves this version of the app. */
+  isOutdated: boolean;
 };
 
 export const createSignInStore = (serverUrl: string) =>
-  createStore<SignInState>(() => ({ restored: false, user: null, serverUrl, wasEnded: false }));
+  createStore<SignInState>(() => ({ restored: false, user: null, serverUrl, wasEnded: false, isOutdated: false }));

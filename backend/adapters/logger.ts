@@ -1,3 +1,4 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { pino, type LevelWithSilent } from 'pino';
 
@@ -7,4 +8,8 @@ function describe(error: unknown) {
   return cause instanceof Error ? { message: cause.message, stack: cause.stack } : { message: String(cause) };
 }
 
-export const createLogger = (level: LevelWithSilent = 'info') => pino({ level, serializers: { err: describe } });
+/** Fields that every line logged within the scope carries. */
+export const logScope = new AsyncLocalStorage<{ requestId: string }>();
+
+export const createLogger = (level: LevelWithSilent = 'info') =>
+  pino({ level, mixin: () => ({ ...logScope.getStore() }), serializers: { err: describe } });

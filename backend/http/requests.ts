@@ -1,4 +1,3 @@
-import { getConnInfo } from '@hono/node-server/conninfo';
 import type { Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type * as z from 'zod';
@@ -18,7 +17,7 @@ export const limitJsonBody = bodyLimit({
 });
 
 export const callerOf = (c: Context): Caller => ({
-  ip: getConnInfo(c).remote.address ?? '',
+  ip: c.get('clientAddress'),
   userAgent: (c.req.header('user-agent') ?? '').slice(0, MAX_USER_AGENT_LENGTH),
 });
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { SECOND } from '@/constants/time';
 import { isErrorCode } from '@/constants/translations/errors';
+import { APP_VERSION, APP_VERSION_HEADER } from '@/constants/versions';
 import { parseJsonAs } from '@/domain/json';
 import type { Device } from '../device/Device';
 import { Failure } from './failures';
@@ -19,7 +20,8 @@ export const transportTo =
     const abort = new AbortController();
     const cancelTimeout = clock.after(TIMEOUT_MS, () => abort.abort());
     try {
-      const response = await fetch(serverUrl + path, { ...request, signal: abort.signal });
+      const headers = { ...request?.headers, [APP_VERSION_HEADER]: String(APP_VERSION) };
+      const response = await fetch(serverUrl + path, { ...request, headers, signal: abort.signal });
       return { status: response.status, text: await response.text() };
     } catch {
       throw new Failure('unreachable');

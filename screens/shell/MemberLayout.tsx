@@ -6,14 +6,16 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { SignInScreen } from '../account/SignInScreen';
 import { TabNavigation } from './TabNavigation';
 import { TABS } from './tabs';
+import { UpdateRequiredScreen } from './UpdateRequiredScreen';
 
 /** Signed out, every address shows sign-in in place, so a pasted link still lands where it should afterwards. */
 export function MemberLayout() {
-  const { user } = useSignInState();
+  const { user, isOutdated } = useSignInState();
   const { workspace } = useStore(useServices().current);
   const isWide = useIsWide();
 
   if (!user) return <SignInScreen />;
+  if (isOutdated) return <UpdateRequiredScreen />;
   if (!workspace) return null;
   return (
     <Tabs

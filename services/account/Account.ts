@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { UPDATE_REQUIRED } from '@/constants/versions';
 import { parseJsonAs } from '@/domain/json';
 import { Failure } from '@/lib/api/failures';
 import { postJson, readReply, transportTo, type Transport } from '@/lib/api/http';
@@ -54,7 +55,7 @@ export class Account {
 
   /** Carries the bearer token whenever someone is signed in. */
   readonly transport: Transport = (path, request) => {
-    const send = transportTo(this.device, this.serverUrl);
+    const send = this.transportTo(this.serverUrl);
     if (!this.tokens) return send(path, request);
     return this.withAccess((token) =>
       send(path, { ...request, headers: { ...request?.headers, authorization: `Bearer ${token}` } }),
@@ -93,13 +94,22 @@ export class Account {
     this.store.setState({ serverUrl });
   }
 
+  private transportTo(serverUrl: string): Transport {
+    return async (path, request) => {
+      const reply = await transportTo(this.device, serverUrl)(path, request);
+      const isOutdated = reply.status === UPDATE_REQUIRED;
+      if (isOutdated !== this.store.getState().isOutdated) this.store.setState({ isOutdated });
+      return reply;
+    };
+  }
+
   private requireTokens() {
     if (!this.tokens) throw new Failure('unauthorized');
     return this.tokens;
   }
 
   private keeperFor(user: User, serverUrl: string) {
-    const keeper = new TokenKeeper(this.device, transportTo(this.device, serverUrl), user.id, async () => {
+    const keeper = new TokenKeeper(this.device, this.transportTo(serverUrl), user.id, async () => {
       await keeper.surrender();
       // The user did not choose this, so what they have not sent waits for their return.
       await this.leave(storagePrefixes(user.id).cache, { wasEnded: true });

@@ -52,6 +52,11 @@ export const common = bilingual({
       message: 'The address may be mistyped or out of date.',
       action: 'Go to Home',
     },
+    update: {
+      onPhone: 'This version is too old for your server. Install the latest one; unsent messages are kept.',
+      onSite: 'The server has been upgraded. Reload the page; unsent messages are kept.',
+      reload: 'Reload',
+    },
     crash: {
       title: 'Something went wrong',
       message: 'This screen could not be shown. Messages that are waiting to go out are kept.',
@@ -100,6 +105,11 @@ export const common = bilingual({
       colleagueHint: '동료가 회사에 합류하면 여기에 표시됩니다.',
     },
     missingPage: { title: '없는 페이지입니다', message: '주소가 잘못되었거나 바뀌었을 수 있습니다.', action: '홈으로' },
+    update: {
+      onPhone: '서버에 비해 앱이 오래되었습니다. 최신 버전을 설치하세요. 보내지 못한 메시지는 보관됩니다.',
+      onSite: '서버가 업그레이드되었습니다. 페이지를 새로 고치세요. 보내지 못한 메시지는 보관됩니다.',
+      reload: '새로 고침',
+    },
     crash: {
       title: '문제가 생겼습니다',
       message: '화면을 표시하지 못했습니다. 전송 대기 중인 메시지는 그대로 보관됩니다.',

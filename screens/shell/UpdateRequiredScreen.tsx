@@ -1,0 +1,20 @@
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import { Platform } from 'react-native';
+import { EmptyState } from '@/components/design-system/EmptyState';
+import { Screen } from '@/components/design-system/Screen';
+import { useTranslate } from '@/hooks/useTranslate';
+
+export function UpdateRequiredScreen() {
+  const t = useTranslate();
+  const isSite = Platform.OS === 'web';
+  return (
+    <Screen>
+      <EmptyState
+        icon={CircleArrowUp}
+        title={t('errors.app_outdated')}
+        message={t(isSite ? 'common.update.onSite' : 'common.update.onPhone')}
+        action={isSite ? { label: t('common.update.reload'), onPress: () => window.location.reload() } : undefined}
+      />
+    </Screen>
+  );
+}
