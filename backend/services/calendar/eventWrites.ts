@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Database } from '@/backend/db/database';
+import { events } from '@/backend/db/schema/calendar';
+import { MINUTE } from '@/constants/time';
+import type { Calendar, EventChanges, EventFields, EventRemoval, EventTarget, NewEvent } from '@/types/calendar';
+import { readPeople, requireReachable } from '../account/people';
+import type { Actor, ServiceContext } from '../context';
+import type { Allowance } from '../limiter';
+import { badRequest, forbidden, Refusal } from '../refusal';
+import { announceRows } from './announce';
+import { describeEvent } from './eventViews';
+import { requireCalendar, requireEditableEvent } from './gate';
+import { mailNotices } from './mail/delivery';
+import { noticesFor } from './mail/notices';
+import { copyReminders } from './reminders';
+import { editSeries, removeFromSeries, type Outcome } from './series/edit';
+import { BLANK_EVENT, nextOccurrence, occurrenceAt, resolveTarget, rowsOf, type Series } from './series/series';
+import { replaceRows } from './series/store';
+import { toPeriod } from './time/periods';
+
+export const EVENT_WRITES_PER_USER: Allowance = { name: 'event-writes', points: 600, perMs: MINUTE, inMemory: true };
+
+type Stored = { outcome: Outcome; version: number };
+
+const inviteesOf = (rows: Outcome['now']) => [...new Set(rows.flatMap((row) => row.inviteeIds))];
+
+function requireVersion({ event }: Series, version = event.version) {
+  if (version !== event.version) throw new Refusal('CONFLICT', 'event_changed');
+}
+
+async function findByUid(tx: Database, calendarId: string, uid: string) {
+  const isThatEvent = and(eq(events.calendarId, calendarId), eq(events.uid, uid), isNull(events.seriesId));
+  return (await tx.select({ id: events.id }).from(events).where(isThatEvent)).at(0);
+}
+
+/** Writes an outcome under the next version. `before` is undefined for a new event. */
+async function store(tx: Database, before: Series | undefined, outcome: Outcome): Promise<Stored> {
+  const version = (before?.event.version ?? 0) + 1;
+  const remaining = outcome.remaining.map((series) => ({ ...series, event: { ...series.event, version } }));
+  await replaceRows(tx, rowsOf(before), remaining.flatMap(rowsOf));
+  return { outcome: { ...outcome, remaining }, version };
+}
+
+/** Tells screens and invitees of a change that has been committed. */
+async function makeKnown(context: ServiceContext, actor: Actor, { outcome, version }: Stored) {
+  await announceRows(context, [...outcome.was, ...outcome.remaining.flatMap(rowsOf)]);
+  return { unmailed: await mailNotices(context, actor, noticesFor(outcome, version)) };
+}
+
+type Edit = { series: Series; calendar: Calendar; isNew?: boolean; changes: Partial<EventFields> & EventTarget };
+
+async function applyEdit(tx: Database, actor: Actor, { series, calendar, isNew, changes }: Edit) {
+  const { row: target, scope } = resolveTarget(series, changes);
+  await requireReachable(tx, actor, changes.inviteeIds?.filter((id) => !target.inviteeIds.includes(id)) ?? []);
+
+  const edit = editSeries(series, target, scope, changes);
+  if (calendar.scope === 'company') {
+    const invitees = await readPeople(tx, inviteesOf(edit.now));
+    if (invitees.some(({ companyId }) => companyId !== actor.companyId))
+      throw forbidden('outsider_on_company_calendar');
+  }
+  if (calendar.id !== series.event.calendarId && (await findByUid(tx, calendar.id, series.event.uid))) {
+    throw badRequest('event_already_in_calendar');
+  }
+
+  const stored = await (isNew ? store(tx, undefined, { ...edit, was: [] }) : store(tx, series, edit));
+  const edited = stored.outcome.remaining.at(-1);
+  const row = edited && (occurrenceAt(edited, edit.originalStart) ?? nextOccurrence(edited));
+  if (!row) throw badRequest('repeats_never');
+  if (edit.head) await copyReminders(tx, series.event.id, edited.event.id);
+  return { ...stored, event: await describeEvent(tx, actor, { series: edited, calendar }, row) };
+}
+
+async function save(context: ServiceContext, actor: Actor, open: (tx: Database) => Promise<Edit>) {
+  await context.limiter.spend(EVENT_WRITES_PER_USER, actor.id);
+  const saved = await context.db.transaction(async (tx) => applyEdit(tx, actor, await open(tx)));
+  return { ...saved.event, ...(await makeKnown(context, actor, saved)) };
+}
+
+/** A new event is a blank one, edited: both obey the same rules. */
+export const createEvent = (context: ServiceContext, actor: Actor, { timeZone, clientId, ...fields }: NewEvent) =>
+  save(context, actor, async (tx) => {
+    const { calendarId, title } = fields;
+    const calendar = await requireCalendar(tx, actor, calendarId, 'edit');
+    if (clientId) {
+      await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${clientId}))`);
+      const first = await findByUid(tx, calendarId, clientId);
+      if (first) return { ...(await requireEditableEvent(tx, actor, first.id)), changes: { ...fields, ...first } };
+    }
+    const id = randomUUID();
+    const identity = { id, uid: clientId ?? id, calendarId, createdBy: actor.id };
+    const event = { ...BLANK_EVENT, ...identity, ...toPeriod(fields), title, timeZone };
+    return { series: { event, exceptions: [] }, calendar, isNew: true, changes: { ...fields, id } };
+  });
+
+export const updateEvent = (context: ServiceContext, actor: Actor, changes: EventChanges) =>
+  save(context, actor, async (tx) => {
+    const { series, calendar: home } = await requireEditableEvent(tx, actor, changes.id);
+    requireVersion(series, changes.version);
+    const calendar = changes.calendarId ? await requireCalendar(tx, actor, changes.calendarId, 'edit') : home;
+    return { series, calendar, changes };
+  });
+
+export async function deleteEvent(context: ServiceContext, actor: Actor, removal: EventRemoval) {
+  await context.limiter.spend(EVENT_WRITES_PER_USER, actor.id);
+  const stored = await context.db.transaction(async (tx) => {
+    const { series } = await requireEditableEvent(tx, actor, removal.id);
+    requireVersion(series, removal.version);
+    const { row, scope } = resolveTarget(series, removal);
+    return store(tx, series, removeFromSeries(series, row, scope));
+  });
+  return makeKnown(context, actor, stored);
+}

@@ -1,0 +1,46 @@
+import type { Mail } from '@/backend/adapters/mailer';
+import type { Language } from '@/constants/translations/bilingual';
+import { eventPath } from '@/domain/calendar/paths';
+import { composeMail, mailText } from '../../mail';
+import { writeMessage, type Party } from '../ics/write';
+import { originalStartText } from '../occurrences';
+import { eventIdOf, type EventRow } from '../series/series';
+import type { Notice } from './notices';
+
+function describeTime({ allDay, start, end, timeZone, repetition }: EventRow, language: Language) {
+  const when = allDay
+    ? new Intl.DateTimeFormat(language, { dateStyle: 'full', timeZone: 'UTC' }).formatRange(start, end - 1)
+    : `${new Intl.DateTimeFormat(language, { dateStyle: 'full', timeStyle: 'short', timeZone }).formatRange(start, end)} (${timeZone})`;
+  return repetition ? mailText(language, 'calendar.andLater', { when }) : when;
+}
+
+/** A message may speak of one UID only, so a series that was cut in two takes a file for each part. */
+function filesFor({ kind, rows, earlierRows, version }: Notice, organizer: Party, attendee: Party) {
+  const file = (filename: string, method: 'REQUEST' | 'CANCEL', content: EventRow[]) => ({
+    filename,
+    contentType: `text/calendar; charset=utf-8; method=${method}`,
+    content: writeMessage(content, { method, version, organizer, attendee }),
+  });
+  const isCancelled = kind === 'cancellation';
+  if (earlierRows.length === 0) return [file('event.ics', isCancelled ? 'CANCEL' : 'REQUEST', rows)];
+  return [...(isCancelled ? [] : [file('event.ics', 'REQUEST', rows)]), file('earlier.ics', 'REQUEST', earlierRows)];
+}
+
+export function composeNotice(
+  notice: Notice,
+  sender: Party,
+  recipient: Party & { language: Language },
+  site: string,
+): Mail {
+  const { subject } = notice;
+  const { email, language } = recipient;
+  const originalStart = subject.seriesId ? originalStartText(subject) : null;
+  const mail = composeMail(email, language, `calendar.${notice.kind}`, {
+    title: subject.title,
+    sender: sender.displayName,
+    senderEmail: sender.email,
+    summary: [subject.title, describeTime(subject, language), subject.location].filter(Boolean).join('\n'),
+    link: site + eventPath({ id: eventIdOf(subject), originalStart }),
+  });
+  return { ...mail, attachments: filesFor(notice, sender, recipient) };
+}

@@ -1,0 +1,126 @@
+import { isDeepStrictEqual } from 'node:util';
+import moment from 'moment';
+import type { Repetition } from '@/backend/db/schema/calendar';
+import { SECOND } from '@/constants/time';
+import type { Recurrence } from '@/types/calendar';
+import { midnightOf } from '../time/clocks';
+import { toRecurrence, toRule } from '../time/patterns';
+import { isSamePeriod, lengthOf, periodOf, type Period } from '../time/periods';
+import { clockOf, settleRepetition, wallOfStart, wallsBetween } from '../time/repetition';
+import {
+  hasSameWords,
+  NO_ANSWERS,
+  originalStartOf,
+  plainOccurrence,
+  wasMoved,
+  type EventRow,
+  type Series,
+} from './series';
+
+/** How every occurrence moves when one is given a new time: by as many days, and to that time of day. */
+type Move = { byDaysMs: number; timeOfDay: number };
+
+function moveBetween(event: EventRow, from: Period, to: Period): Move {
+  const wallOf = ({ allDay, start }: Period) => clockOf({ ...event, allDay }).toWall(start);
+  // Patterns count in whole seconds.
+  const wall = Math.floor(wallOf(to) / SECOND) * SECOND;
+  return { byDaysMs: midnightOf(wall) - midnightOf(wallOf(from)), timeOfDay: wall - midnightOf(wall) };
+}
+
+const movedWall = (event: EventRow, start: number, { byDaysMs, timeOfDay }: Move) =>
+  midnightOf(wallOfStart(event, start)) + byDaysMs + timeOfDay;
+
+const isMonthly = (rule: Pick<Repetition, 'pattern'> | null) => rule?.pattern.includes('FREQ=MONTHLY') ?? false;
+const monthAround = (wall: number) => [+moment.utc(wall).startOf('month'), +moment.utc(wall).endOf('month')] as const;
+
+/** The wall time under the new pattern that stands for an old start, if one does. */
+function counterpart(event: EventRow, next: Repetition, move: Move, start: number) {
+  const moved = movedWall(event, start, move);
+  // Its own day comes first: a holiday stays cancelled when a daily event begins a day later.
+  const exact = [moved - move.byDaysMs, moved].find((wall) => wallsBetween(next, wall, wall).length > 0);
+  if (exact !== undefined || !isMonthly(next) || !isMonthly(event.repetition)) return exact;
+  return wallsBetween(next, ...monthAround(moved))[0];
+}
+
+const holdsOnlyAnswers = (exception: EventRow, event: EventRow) =>
+  !wasMoved(exception, event) &&
+  hasSameWords(exception, event) &&
+  exception.supportRequested === event.supportRequested &&
+  isDeepStrictEqual([exception.inviteeIds, exception.attachmentIds], [event.inviteeIds, event.attachmentIds]);
+
+/** Carries cancelled and edited occurrences over to a new pattern, so that none comes back or shows twice. */
+function carryOver({ event, exceptions }: Series, next: EventRow, repetition: Repetition, move: Move): Series {
+  const { toInstant } = clockOf(next);
+  const shifted = (start: number) => toInstant(movedWall(event, start, move));
+  const { added: addedBefore = [], removed: removedBefore = [] } = event.repetition ?? {};
+  function newStartFor(start: number) {
+    if (addedBefore.includes(start)) return shifted(start);
+    const wall = counterpart(event, repetition, move, start);
+    return wall === undefined ? undefined : toInstant(wall);
+  }
+
+  const added = addedBefore.map(shifted);
+  const carried = new Map<number, EventRow>();
+  for (const exception of exceptions) {
+    const oldStart = originalStartOf(exception);
+    let originalStart = newStartFor(oldStart);
+    if (originalStart === undefined || carried.has(originalStart)) {
+      const isPastTheEnd = movedWall(event, oldStart, move) > (repetition.lastWall ?? Infinity);
+      if (isPastTheEnd || holdsOnlyAnswers(exception, event)) continue;
+      // Somebody wrote into this occurrence, so it stays although the pattern has left its day.
+      originalStart = shifted(oldStart);
+      added.push(originalStart);
+    }
+    const period = periodOf(wasMoved(exception, event) ? exception : plainOccurrence(next, originalStart));
+    carried.set(originalStart, { ...withPeriod(exception, period), originalStart });
+  }
+  const removed = removedBefore.flatMap((start) => newStartFor(start) ?? []).filter((start) => !carried.has(start));
+  return { event: { ...next, repetition: { ...repetition, added, removed } }, exceptions: [...carried.values()] };
+}
+
+/** Moving an event resets its answers and helpers. */
+export const withPeriod = (row: EventRow, period: Period): EventRow =>
+  isSamePeriod(row, period) ? row : { ...row, ...period, ...NO_ANSWERS };
+
+/**
+ * Gives a whole series the time that one of its occurrences, `target`, was given, and a new `recurrence` if there is
+ * one. Also says which start now names that occurrence.
+ */
+export function reschedule(series: Series, target: EventRow, period: Period, recurrence?: Recurrence | null) {
+  const { event } = series;
+  const current = event.repetition && toRecurrence(event.repetition);
+  const wanted = recurrence === undefined ? current : recurrence;
+  const keepsItsTime = isSamePeriod(target, period);
+  if (keepsItsTime && isDeepStrictEqual(wanted, current)) return { series, originalStart: originalStartOf(target) };
+
+  // An exception that keeps a time of its own does not pass that time on to the rest.
+  const usual = plainOccurrence(event, originalStartOf(target));
+  const model = keepsItsTime ? periodOf(usual) : period;
+  const move = moveBetween(event, keepsItsTime ? usual : target, model);
+  const anchorWall = movedWall(event, originalStartOf(target), move);
+  const rule = wanted === 'custom' ? event.repetition : wanted && toRule(wanted, anchorWall);
+  if (!rule) {
+    const single = { ...withPeriod(target, period), id: event.id, seriesId: null, originalStart: null };
+    return { series: { event: { ...single, repetition: null }, exceptions: [] }, originalStart: period.start };
+  }
+
+  const movedFirst = movedWall(event, event.start, move);
+  const staysMonthly = isMonthly(rule) && isMonthly(event.repetition);
+  const firstWall = staysMonthly && move.byDaysMs !== 0 ? monthAround(movedFirst)[0] + move.timeOfDay : movedFirst;
+  const repetition = settleRepetition(
+    { added: [], removed: [], ...event.repetition, ...rule, firstWall: wanted === 'custom' ? movedFirst : firstWall },
+    model,
+  );
+
+  const { toInstant } = clockOf({ ...event, allDay: model.allDay });
+  const start = toInstant(repetition.firstWall);
+  const retimed = withPeriod(event, { allDay: model.allDay, start, end: start + lengthOf(model) });
+  const fallsOnOtherDays =
+    current !== 'custom' ? !current || toRule(current, anchorWall).pattern !== rule.pattern : wanted !== 'custom';
+  const next = { ...retimed, ...(fallsOnOtherDays && NO_ANSWERS), repetition };
+
+  const carried = carryOver(series, next, repetition, move);
+  const exceptions = carried.exceptions.map((row) => (row.id === target.id ? withPeriod(row, period) : row));
+  const originalStart = exceptions.find((row) => row.id === target.id)?.originalStart ?? toInstant(anchorWall);
+  return { series: { ...carried, exceptions }, originalStart };
+}

@@ -1,0 +1,30 @@
+import { isDeepStrictEqual } from 'node:util';
+import { eq } from 'drizzle-orm';
+import type { Database } from '@/backend/db/database';
+import { isAnyId } from '@/backend/db/queries';
+import { events } from '@/backend/db/schema/calendar';
+import { spanOf } from '../time/repetition';
+import type { EventRow, Series } from './series';
+
+export const toStored = (row: EventRow) => ({ ...row, ...spanOf(row) });
+
+/** No access check: for events that a gate has let through. */
+export async function withExceptions(db: Database, rows: EventRow[]): Promise<Series[]> {
+  const byId = new Map(rows.map((event): [string, Series] => [event.id, { event, exceptions: [] }]));
+  const repeating = rows.filter((row) => row.repetition).map((row) => row.id);
+  const exceptions = repeating.length ? await db.select().from(events).where(isAnyId(events.seriesId, repeating)) : [];
+  for (const exception of exceptions) byId.get(exception.seriesId ?? '')?.exceptions.push(exception);
+  return [...byId.values()];
+}
+
+/** Writes the difference. An event must come before its exceptions, and be locked by the caller. */
+export async function replaceRows(tx: Database, before: EventRow[], after: EventRow[]) {
+  const stored = new Map(before.map((row) => [row.id, row]));
+  for (const row of after) {
+    const old = stored.get(row.id);
+    stored.delete(row.id);
+    if (!old) await tx.insert(events).values(toStored(row));
+    else if (!isDeepStrictEqual(old, row)) await tx.update(events).set(toStored(row)).where(eq(events.id, row.id));
+  }
+  if (stored.size > 0) await tx.delete(events).where(isAnyId(events.id, [...stored.keys()]));
+}
