@@ -4,6 +4,7 @@ import { ACCENTS } from '@/constants/tokens';
 import type { ErrorCode } from '@/constants/translations/errors';
 import { personSchema } from './account';
 import { clearable, failsWith, idSchema, nameSchema, timeZoneSchema, typedText } from './fields';
+import { attachmentSchema } from './files';
 
 /** From least to most. `busy` shows when, and nothing else. */
 export const SHARE_LEVELS = ['busy', 'view', 'edit'] as const;
@@ -148,6 +149,7 @@ export const eventSchema = occurrenceSchema.extend({
   /** `custom` is an imported rule that the editor cannot express. */
   recurrence: z.union([recurrenceSchema, z.literal('custom')]).nullable(),
   attachmentIds: z.array(z.string()),
+  attachments: z.array(attachmentSchema),
   inviteeIds: z.array(z.string()),
   responses: z.array(z.object({ eventId: z.string(), userId: z.string(), answer: answerSchema })),
   createdBy: z.string(),

@@ -98,7 +98,8 @@ export const events = pgTable(
     // Every occurrence lies between these two.
     spanStart: epochMs().notNull(),
     spanEnd: epochMs().notNull(),
-    attachmentIds: ids(),
+    // Stored files. The row has an attachment of its own for each.
+    fileIds: ids(),
     inviteeIds: ids(),
     acceptedIds: ids(),
     declinedIds: ids(),
@@ -123,9 +124,6 @@ export const events = pgTable(
     index('events_with_invitees_index')
       .on(table.spanEnd)
       .where(sql`invitee_ids <> '{}'`),
-    index()
-      .using('gin', table.attachmentIds)
-      .where(sql`attachment_ids <> '{}'`),
   ],
 );
 

@@ -9,6 +9,7 @@ import { announceRows } from './announce';
 import { EVENT_WRITES_PER_USER } from './eventWrites';
 import { invites, requireEvent } from './gate';
 import { answerOf, toOccurrence } from './occurrences';
+import { syncEventFiles } from './series/files';
 import { nextOccurrence, resolveTarget, rowsOf, withException, type EventRow } from './series/series';
 import { replaceRows, withExceptions } from './series/store';
 
@@ -44,6 +45,10 @@ export async function replyToEvent(context: ServiceContext, actor: Actor, target
 
     const rows = rowsOf(scope === 'this' ? withException(series, row) : series);
     const replied = rows.map((each) => (reached.includes(each) ? withReply(each, actor.id, reply) : each));
+    // An answer to one occurrence can make it an exception, which needs attachments of its own.
+    const { event } = series;
+    if (!rowsOf(series).includes(row) && scope === 'this')
+      await syncEventFiles(tx, actor, { before: [event], after: [event, row] });
     await replaceRows(tx, rowsOf(series), replied);
     return reached;
   });

@@ -1,17 +1,20 @@
-import { and, eq, sql } from 'drizzle-orm';
-import type { Database } from '@/backend/db/database';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { isAnyId, onlyRow } from '@/backend/db/queries';
 import { calendars, calendarShares, events } from '@/backend/db/schema/calendar';
 import { CALENDAR_LIMITS } from '@/constants/calendar';
 import type { CalendarLook, ShareChange } from '@/types/calendar';
 import { readPeople } from '../account/people';
 import type { Actor, ServiceContext } from '../context';
+import { eraseUnusedFiles } from '../files/erasing';
+import { releaseUses } from '../files/uses';
 import { badRequest, forbidden, notFound } from '../refusal';
 import { announceCalendar, announceTo, audienceOf } from './announce';
 import { requireCalendar } from './gate';
 import { mailNotices } from './mail/delivery';
 import { noticesFor } from './mail/notices';
 import { eventIdOf, type EventRow } from './series/series';
+
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
 export async function createCalendar(context: ServiceContext, actor: Actor, look: CalendarLook) {
   const { db } = context;
@@ -34,24 +37,28 @@ export async function updateCalendar(context: ServiceContext, actor: Actor, id: 
   return requireCalendar(db, actor, id, 'manage');
 }
 
-/** Deletes calendars with all that is in them. Returns whom to tell, and the rows that had invitees or files. */
-export async function eraseCalendars(tx: Database, ids: string[]) {
-  // Locked first, so that no event joins them between the two deletions.
-  await tx.select({ id: calendars.id }).from(calendars).where(isAnyId(calendars.id, ids)).for('update');
-  const viewers = await audienceOf(tx, ids);
-  const rows = await tx
-    .delete(events)
-    .where(and(isAnyId(events.calendarId, ids), sql`(${events.inviteeIds} <> '{}' or ${events.attachmentIds} <> '{}')`))
-    .returning();
-  await tx.delete(calendars).where(isAnyId(calendars.id, ids));
-  return { rows, audience: [...viewers, ...rows.flatMap((row) => row.inviteeIds)] };
+/** Deletes calendars with all that is in them. Resolves with the rows that had invitees or files, and those files. */
+export async function eraseCalendars(context: ServiceContext, which: SQL) {
+  const { viewers, ...erased } = await context.db.transaction(async (tx) => {
+    // Locked first, so that no event joins them between the two deletions.
+    const ids = idsOf(await tx.select().from(calendars).where(which).for('update'));
+    const viewers = await audienceOf(tx, ids);
+    const rows = await tx
+      .delete(events)
+      .where(and(isAnyId(events.calendarId, ids), sql`(${events.inviteeIds} <> '{}' or ${events.fileIds} <> '{}')`))
+      .returning();
+    await tx.delete(calendars).where(isAnyId(calendars.id, ids));
+    return { viewers, rows, released: await releaseUses(tx, 'event', idsOf(rows)) };
+  });
+  await announceTo(context, [...viewers, ...erased.rows.flatMap((row) => row.inviteeIds)]);
+  return erased;
 }
 
 export async function deleteCalendar(context: ServiceContext, actor: Actor, id: string) {
   const calendar = await requireCalendar(context.db, actor, id, 'manage');
   if (calendar.permanent) throw forbidden('calendar_permanent');
-  const { rows, audience } = await context.db.transaction((tx) => eraseCalendars(tx, [id]));
-  await announceTo(context, audience);
+  const { rows, released } = await eraseCalendars(context, eq(calendars.id, id));
+  await eraseUnusedFiles(context, released);
 
   const coming = new Map<string, EventRow[]>();
   for (const row of rows.filter(({ spanEnd }) => spanEnd >= context.now().getTime())) {

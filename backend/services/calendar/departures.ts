@@ -1,24 +1,15 @@
 import { and, eq, gte, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
-import type { Database } from '@/backend/db/database';
 import { calendars, calendarShares, events } from '@/backend/db/schema/calendar';
 import type { ServiceContext } from '../context';
-import { announceRows, announceTo } from './announce';
+import { announceRows } from './announce';
 import { eraseCalendars } from './calendars';
 import { invites } from './gate';
 
-/**
- * For a member who is deactivated or deleted: takes them off events still to come and ends what was shared with them.
- * Their own calendars stay after a deactivation, and go with a deletion. Call what it returns after the commit.
- */
-export async function removeMemberFromCalendars(
-  context: ServiceContext,
-  tx: Database,
-  userId: string,
-  cause: 'deactivated' | 'deleted',
-) {
+/** For a member who is deactivated or deleted: takes them off events still to come, and ends shares with them. */
+export async function removeMemberFromCalendars(context: ServiceContext, userId: string) {
   const without = (ids: AnyPgColumn) => sql`array_remove(${ids}, ${userId}::uuid)`;
-  const left = await tx
+  const left = await context.db
     .update(events)
     .set({
       inviteeIds: without(events.inviteeIds),
@@ -29,15 +20,12 @@ export async function removeMemberFromCalendars(
     })
     .where(and(invites(userId), gte(events.spanEnd, context.now().getTime())))
     .returning({ calendarId: events.calendarId, inviteeIds: events.inviteeIds });
-  await tx.delete(calendarShares).where(eq(calendarShares.userId, userId));
+  await context.db.delete(calendarShares).where(eq(calendarShares.userId, userId));
+  await announceRows(context, left);
+}
 
-  const own = cause === 'deleted' ? await tx.select().from(calendars).where(eq(calendars.ownerId, userId)) : [];
-  const { audience } = await eraseCalendars(
-    tx,
-    own.map(({ id }) => id),
-  );
-  return async () => {
-    await announceRows(context, left);
-    await announceTo(context, audience);
-  };
+/** For a deleted account or company. Resolves with what to hand to `eraseUnusedFiles` after the commit. */
+export async function eraseCalendarsOf(context: ServiceContext, owner: { userId: string } | { companyId: string }) {
+  const which = 'userId' in owner ? eq(calendars.ownerId, owner.userId) : eq(calendars.companyId, owner.companyId);
+  return (await eraseCalendars(context, which)).released;
 }

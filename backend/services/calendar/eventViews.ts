@@ -8,6 +8,7 @@ import { notFound } from '../refusal';
 import { requireEvent, type OpenedEvent } from './gate';
 import { answerOf, toOccurrence } from './occurrences';
 import { readReminderMinutes } from './reminders';
+import { readEventFiles } from './series/files';
 import { nextOccurrence, occurrenceAt, type EventRow } from './series/series';
 import { toRecurrence } from './time/patterns';
 
@@ -15,16 +16,18 @@ import { toRecurrence } from './time/patterns';
 export async function describeEvent(
   db: Database,
   actor: Actor,
-  { series: { event }, calendar }: Omit<OpenedEvent, 'maySee'>,
+  { series: { event, exceptions }, calendar }: Omit<OpenedEvent, 'maySee'>,
   row: EventRow,
 ): Promise<CalendarEvent> {
+  const attachments = await readEventFiles(db, exceptions.includes(row) ? row : event);
   return {
     ...toOccurrence(row, actor.id),
     version: event.version,
     timeZone: event.timeZone,
     notes: row.notes,
     recurrence: event.repetition && toRecurrence(event.repetition),
-    attachmentIds: row.attachmentIds,
+    attachments,
+    attachmentIds: attachments.map(({ id }) => id),
     inviteeIds: row.inviteeIds,
     responses: row.inviteeIds.map((userId) => ({ eventId: event.id, userId, answer: answerOf(row, userId) })),
     createdBy: event.createdBy,

@@ -6,6 +6,8 @@ import { MINUTE } from '@/constants/time';
 import type { Calendar, EventChanges, EventFields, EventRemoval, EventTarget, NewEvent } from '@/types/calendar';
 import { readPeople, requireReachable } from '../account/people';
 import type { Actor, ServiceContext } from '../context';
+import { eraseUnusedFiles } from '../files/erasing';
+import { requireAttachment, type AttachmentRow } from '../files/gate';
 import type { Allowance } from '../limiter';
 import { badRequest, forbidden, Refusal } from '../refusal';
 import { announceRows } from './announce';
@@ -15,13 +17,14 @@ import { mailNotices } from './mail/delivery';
 import { noticesFor } from './mail/notices';
 import { copyReminders } from './reminders';
 import { editSeries, removeFromSeries, type Outcome } from './series/edit';
+import { syncEventFiles } from './series/files';
 import { BLANK_EVENT, nextOccurrence, occurrenceAt, resolveTarget, rowsOf, type Series } from './series/series';
 import { replaceRows } from './series/store';
 import { toPeriod } from './time/periods';
 
 export const EVENT_WRITES_PER_USER: Allowance = { name: 'event-writes', points: 600, perMs: MINUTE, inMemory: true };
 
-type Stored = { outcome: Outcome; version: number };
+type Stored = { outcome: Outcome; version: number; released: string[] };
 
 const inviteesOf = (rows: Outcome['now']) => [...new Set(rows.flatMap((row) => row.inviteeIds))];
 
@@ -34,16 +37,25 @@ async function findByUid(tx: Database, calendarId: string, uid: string) {
   return (await tx.select({ id: events.id }).from(events).where(isThatEvent)).at(0);
 }
 
-/** Writes an outcome under the next version. `before` is undefined for a new event. */
-async function store(tx: Database, before: Series | undefined, outcome: Outcome): Promise<Stored> {
-  const version = (before?.event.version ?? 0) + 1;
-  const remaining = outcome.remaining.map((series) => ({ ...series, event: { ...series.event, version } }));
-  await replaceRows(tx, rowsOf(before), remaining.flatMap(rowsOf));
-  return { outcome: { ...outcome, remaining }, version };
+/** Writes an outcome under the next version. `series` is undefined for a new event. */
+async function store(
+  tx: Database,
+  actor: Actor,
+  series: Series | undefined,
+  outcome: Outcome,
+  offered?: AttachmentRow[],
+): Promise<Stored> {
+  const version = (series?.event.version ?? 0) + 1;
+  const remaining = outcome.remaining.map((part) => ({ ...part, event: { ...part.event, version } }));
+  const [before, after] = [rowsOf(series), remaining.flatMap(rowsOf)];
+  const released = await syncEventFiles(tx, actor, { before, after, offered });
+  await replaceRows(tx, before, after);
+  return { outcome: { ...outcome, remaining }, version, released };
 }
 
 /** Tells screens and invitees of a change that has been committed. */
-async function makeKnown(context: ServiceContext, actor: Actor, { outcome, version }: Stored) {
+async function makeKnown(context: ServiceContext, actor: Actor, { outcome, version, released }: Stored) {
+  await eraseUnusedFiles(context, released);
   await announceRows(context, [...outcome.was, ...outcome.remaining.flatMap(rowsOf)]);
   return { unmailed: await mailNotices(context, actor, noticesFor(outcome, version)) };
 }
@@ -54,7 +66,11 @@ async function applyEdit(tx: Database, actor: Actor, { series, calendar, isNew, 
   const { row: target, scope } = resolveTarget(series, changes);
   await requireReachable(tx, actor, changes.inviteeIds?.filter((id) => !target.inviteeIds.includes(id)) ?? []);
 
-  const edit = editSeries(series, target, scope, changes);
+  const offered: AttachmentRow[] = [];
+  for (const id of changes.attachmentIds ?? []) offered.push(await requireAttachment(tx, actor, id));
+  const fileIds = changes.attachmentIds && [...new Set(offered.map(({ fileId }) => fileId))];
+
+  const edit = editSeries(series, target, scope, { ...changes, fileIds });
   if (calendar.scope === 'company') {
     const invitees = await readPeople(tx, inviteesOf(edit.now));
     if (invitees.some(({ companyId }) => companyId !== actor.companyId))
@@ -64,7 +80,7 @@ async function applyEdit(tx: Database, actor: Actor, { series, calendar, isNew, 
     throw badRequest('event_already_in_calendar');
   }
 
-  const stored = await (isNew ? store(tx, undefined, { ...edit, was: [] }) : store(tx, series, edit));
+  const stored = await store(tx, actor, isNew ? undefined : series, isNew ? { ...edit, was: [] } : edit, offered);
   const edited = stored.outcome.remaining.at(-1);
   const row = edited && (occurrenceAt(edited, edit.originalStart) ?? nextOccurrence(edited));
   if (!row) throw badRequest('repeats_never');
@@ -108,7 +124,7 @@ export async function deleteEvent(context: ServiceContext, actor: Actor, removal
     const { series } = await requireEditableEvent(tx, actor, removal.id);
     requireVersion(series, removal.version);
     const { row, scope } = resolveTarget(series, removal);
-    return store(tx, series, removeFromSeries(series, row, scope));
+    return store(tx, actor, series, removeFromSeries(series, row, scope));
   });
   return makeKnown(context, actor, stored);
 }

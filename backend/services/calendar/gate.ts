@@ -1,5 +1,6 @@
 import { and, asc, desc, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
+import { isAnyId } from '@/backend/db/queries';
 import { users } from '@/backend/db/schema/account';
 import { calendarReminders, calendars, calendarShares, events } from '@/backend/db/schema/calendar';
 import { companies } from '@/backend/db/schema/company';
@@ -67,6 +68,11 @@ export async function requireCalendar(db: Database, actor: Actor, id: string, ne
 export const invites = (userId: string) =>
   sql`(${events.inviteeIds} <> '{}' and ${events.inviteeIds} @> array[${userId}::uuid])`;
 
+export function isInCalendarsOrInvites(some: Calendar[], actor: Actor) {
+  const ids = some.map(({ id }) => id);
+  return or(isAnyId(events.calendarId, ids), invites(actor.id));
+}
+
 export type OpenedEvent = {
   series: Series;
   /** Undefined for someone who is only invited. */
@@ -100,4 +106,14 @@ export async function requireEditableEvent(tx: Database, actor: Actor, id: strin
   const { series, calendar } = await requireEvent(tx, actor, id, { lock: true });
   if (calendar && mayEditEvents(calendar.access)) return { series, calendar };
   throw forbidden(calendar?.scope === 'company' ? 'admins_only' : 'calendar_read_only');
+}
+
+/** Of these events and exceptions, the ids of those whose files the actor may read. */
+export async function keepReadableEvents(db: Database, actor: Actor, rowIds: string[]) {
+  const readable = (await visibleCalendars(db, actor)).filter(({ access }) => mayReadEvents(access));
+  const rows = await db
+    .select({ id: events.id })
+    .from(events)
+    .where(and(isAnyId(events.id, rowIds), isInCalendarsOrInvites(readable, actor)));
+  return rows.map(({ id }) => id);
 }

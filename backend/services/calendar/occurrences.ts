@@ -1,14 +1,13 @@
 import { hash } from 'node:crypto';
 import { and, getTableColumns, gte, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
-import { isAnyId } from '@/backend/db/queries';
 import { events, hasLongSpan, SHORT_SPAN_MS } from '@/backend/db/schema/calendar';
 import { CALENDAR_LIMITS } from '@/constants/calendar';
 import { DAY } from '@/constants/time';
 import type { Answer, EventRange, Occurrence } from '@/types/calendar';
 import type { Actor, ServiceContext } from '../context';
 import { badRequest } from '../refusal';
-import { invites, visibleCalendars } from './gate';
+import { isInCalendarsOrInvites, visibleCalendars } from './gate';
 import { BLANK_EVENT, eventIdOf, originalStartOf, plainOccurrence, type EventRow } from './series/series';
 import { ianaClock, isoDate, isoInstant, midnightOf } from './time/clocks';
 import { isDateOnly, lengthOf, overlaps, toEventTimes } from './time/periods';
@@ -32,7 +31,7 @@ export const toOccurrence = (row: EventRow, viewerId: string): Occurrence => ({
   ...toEventTimes(row),
   location: row.location,
   repeats: row.seriesId !== null,
-  hasAttachments: row.attachmentIds.length > 0,
+  hasAttachments: row.fileIds.length > 0,
   supportRequested: row.supportRequested,
   helperIds: row.helperIds,
   acceptedIds: row.acceptedIds,
@@ -101,9 +100,9 @@ export async function listOccurrences({ db }: ServiceContext, actor: Actor, rang
   // Rounded, since a range of whole days gains an hour when the clocks go back.
   if (Math.round((to - from) / DAY) > CALENDAR_LIMITS.rangeDays) throw badRequest('range_too_long');
 
-  const access = new Map((await visibleCalendars(db, actor)).map((calendar) => [calendar.id, calendar.access]));
-  const visible = or(isAnyId(events.calendarId, [...access.keys()]), invites(actor.id));
-  return (await readOccurrences(db, visible, { from, to, timeZone })).map((row) => {
+  const calendars = await visibleCalendars(db, actor);
+  const access = new Map(calendars.map((calendar) => [calendar.id, calendar.access]));
+  return (await readOccurrences(db, isInCalendarsOrInvites(calendars, actor), { from, to, timeZone })).map((row) => {
     const isHidden = access.get(row.calendarId) === 'busy' && !row.inviteeIds.includes(actor.id);
     return (isHidden ? toBusyTime : toOccurrence)(row, actor.id);
   });

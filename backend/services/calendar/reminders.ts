@@ -8,7 +8,7 @@ import { mayReadEvents } from '@/domain/calendar/access';
 import type { Calendar, DueReminder } from '@/types/calendar';
 import type { Actor, ServiceContext } from '../context';
 import { announceTo } from './announce';
-import { invites, requireCalendar, requireEvent, visibleCalendars } from './gate';
+import { isInCalendarsOrInvites, requireCalendar, requireEvent, visibleCalendars } from './gate';
 import { originalStartText, readOccurrences } from './occurrences';
 import { eventIdOf, type EventRow } from './series/series';
 import { ianaClock, isoInstant } from './time/clocks';
@@ -94,10 +94,9 @@ export async function listDueReminders({ db, now }: ServiceContext, actor: Actor
     ];
   }
 
-  const readableIds = readable.map(({ id }) => id);
   const eventIds = [...byEvent.keys()];
   const which = and(
-    or(isAnyId(events.calendarId, readableIds), invites(actor.id)),
+    isInCalendarsOrInvites(readable, actor),
     or(
       isAnyId(events.calendarId, [...byCalendar.keys()]),
       isAnyId(events.id, eventIds),

@@ -8,13 +8,16 @@ import {
 } from '@/backend/services/calendar/calendars';
 import { readEvent } from '@/backend/services/calendar/eventViews';
 import { createEvent, deleteEvent, updateEvent } from '@/backend/services/calendar/eventWrites';
+import { exportCalendarFile } from '@/backend/services/calendar/exporting';
 import { visibleCalendars } from '@/backend/services/calendar/gate';
+import { importCalendarFile } from '@/backend/services/calendar/importing';
 import { resendMail } from '@/backend/services/calendar/mail/delivery';
 import { listOccurrences } from '@/backend/services/calendar/occurrences';
 import { listDueReminders, setCalendarReminder, setEventReminder } from '@/backend/services/calendar/reminders';
 import {
   calendarChangesSchema,
   calendarIdSchema,
+  calendarImportSchema,
   calendarLookSchema,
   calendarReminderSchema,
   eventChangesSchema,
@@ -46,6 +49,12 @@ export const calendarsRouter = router({
     .input(calendarIdSchema)
     .query(({ ctx, input }) => listShares(ctx.services, ctx.actor, input.calendarId)),
   share: memberProcedure.input(shareSchema).mutation(({ ctx, input }) => shareCalendar(ctx.services, ctx.actor, input)),
+  importFile: memberProcedure
+    .input(calendarImportSchema)
+    .mutation(({ ctx, input }) => importCalendarFile(ctx.services, ctx.actor, input)),
+  exportFile: memberProcedure
+    .input(calendarIdSchema)
+    .mutation(({ ctx, input }) => exportCalendarFile(ctx.services, ctx.actor, input.calendarId)),
   setReminder: memberProcedure
     .input(calendarReminderSchema)
     .mutation(({ ctx, input }) => setCalendarReminder(ctx.services, ctx.actor, input.calendarId, input.minutes)),

@@ -30,7 +30,7 @@ const readsTheSame = (row: EventRow, old: EventRow | undefined) =>
   old !== undefined &&
   hasSameWords(row, old) &&
   isSamePeriod(row, old) &&
-  isDeepStrictEqual([row.repetition, row.attachmentIds], [old.repetition, old.attachmentIds]);
+  isDeepStrictEqual([row.repetition, row.fileIds], [old.repetition, old.fileIds]);
 
 function newsBetween(was: EventRow[], now: EventRow[]): Pick<Notice, 'kind' | 'subject' | 'rows'> | undefined {
   const oldOf = (row: EventRow) => was.find(({ id }) => id === row.id);

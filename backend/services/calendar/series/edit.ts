@@ -5,7 +5,7 @@ import { reschedule, withPeriod } from './reschedule';
 import { occurrenceAt, originalStartOf, rowsOf, withException, type EventRow, type Series } from './series';
 import { splitSeries, withoutOccurrence } from './split';
 
-type Changes = Partial<EventFields>;
+type Changes = Partial<Omit<EventFields, 'attachmentIds'> & Pick<EventRow, 'fileIds'>>;
 
 /** What an edit or a deletion makes of a series. */
 export type Outcome = {
@@ -27,7 +27,7 @@ function followList(own: string[], edited: string[], wanted = edited) {
 /** Applies all but times to a row. Any exception but the edited one keeps what it has of its own. */
 function withDetails(row: EventRow, event: EventRow, target: EventRow, changes: Changes): EventRow {
   function valueOf<Field extends 'title' | 'location' | 'notes' | 'supportRequested'>(field: Field) {
-    const wanted: Partial<Pick<EventRow, Field>>[Field] = (changes as Partial<Pick<EventRow, Field>>)[field];
+    const wanted = changes[field] as EventRow[Field] | undefined;
     const isOwn = row.id !== target.id && row[field] !== event[field];
     return wanted === undefined || isOwn ? row[field] : wanted;
   }
@@ -40,7 +40,7 @@ function withDetails(row: EventRow, event: EventRow, target: EventRow, changes: 
     title: valueOf('title'),
     location: valueOf('location'),
     notes: valueOf('notes'),
-    attachmentIds: followList(row.attachmentIds, target.attachmentIds, changes.attachmentIds),
+    fileIds: followList(row.fileIds, target.fileIds, changes.fileIds),
     inviteeIds,
     acceptedIds: stillInvited(row.acceptedIds),
     declinedIds: stillInvited(row.declinedIds),

@@ -30,6 +30,9 @@ function moveBetween(event: EventRow, from: Period, to: Period): Move {
 const movedWall = (event: EventRow, start: number, { byDaysMs, timeOfDay }: Move) =>
   midnightOf(wallOfStart(event, start)) + byDaysMs + timeOfDay;
 
+/** Where a count ends is worked out anew for a new start. */
+const uncounted = (rule: Repetition) => (rule.count ? { ...rule, lastWall: null } : rule);
+
 const isMonthly = (rule: Pick<Repetition, 'pattern'> | null) => rule?.pattern.includes('FREQ=MONTHLY') ?? false;
 const monthAround = (wall: number) => [+moment.utc(wall).startOf('month'), +moment.utc(wall).endOf('month')] as const;
 
@@ -46,7 +49,7 @@ const holdsOnlyAnswers = (exception: EventRow, event: EventRow) =>
   !wasMoved(exception, event) &&
   hasSameWords(exception, event) &&
   exception.supportRequested === event.supportRequested &&
-  isDeepStrictEqual([exception.inviteeIds, exception.attachmentIds], [event.inviteeIds, event.attachmentIds]);
+  isDeepStrictEqual([exception.inviteeIds, exception.fileIds], [event.inviteeIds, event.fileIds]);
 
 /** Carries cancelled and edited occurrences over to a new pattern, so that none comes back or shows twice. */
 function carryOver({ event, exceptions }: Series, next: EventRow, repetition: Repetition, move: Move): Series {
@@ -98,7 +101,8 @@ export function reschedule(series: Series, target: EventRow, period: Period, rec
   const model = keepsItsTime ? periodOf(usual) : period;
   const move = moveBetween(event, keepsItsTime ? usual : target, model);
   const anchorWall = movedWall(event, originalStartOf(target), move);
-  const rule = wanted === 'custom' ? event.repetition : wanted && toRule(wanted, anchorWall);
+  const rule =
+    wanted === 'custom' ? event.repetition && uncounted(event.repetition) : wanted && toRule(wanted, anchorWall);
   if (!rule) {
     const single = { ...withPeriod(target, period), id: event.id, seriesId: null, originalStart: null };
     return { series: { event: { ...single, repetition: null }, exceptions: [] }, originalStart: period.start };

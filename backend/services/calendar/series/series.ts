@@ -20,7 +20,7 @@ export const BLANK_EVENT = {
   location: null,
   notes: null,
   repetition: null,
-  attachmentIds: [],
+  fileIds: [],
   inviteeIds: [],
   supportRequested: false,
   version: 1,

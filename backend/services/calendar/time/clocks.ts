@@ -36,7 +36,7 @@ export function ianaClock(timeZone: string) {
   return clock;
 }
 
-export const fileClock = ({ offsets }: FileZone) =>
+export const fileClock = ({ offsets }: Pick<FileZone, 'offsets'>) =>
   clockWith((instant) => (offsets.findLast(([from]) => from <= instant) ?? offsets[0])?.[1] ?? 0);
 
 export const midnightOf = (wall: number) => Math.floor(wall / DAY) * DAY;

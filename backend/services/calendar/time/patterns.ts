@@ -35,7 +35,7 @@ export function toRule(recurrence: Recurrence, anchorWall: number) {
 }
 
 /** The editor's choices that give this rule, if any do. */
-export function toRecurrence({ pattern, firstWall, lastWall, count }: Repetition): Recurrence | 'custom' {
+export function toRecurrence({ pattern, firstWall, lastWall, count, added }: Repetition): Recurrence | 'custom' {
   const parts: Record<string, string> = Object.fromEntries(pattern.split(';').map((part) => part.split('=')));
   const { FREQ, INTERVAL = '1', WKST = 'MO', ...days } = parts;
   const frequency = FREQUENCIES.find((name) => name.toUpperCase() === FREQ);
@@ -43,7 +43,8 @@ export function toRecurrence({ pattern, firstWall, lastWall, count }: Repetition
   const listed = frequency === 'weekly' ? (days.BYDAY?.split(',') ?? []) : [];
   const weekdays = listed.map((code) => DAY_CODES.indexOf(code)).sort();
   const weekStartMatters = interval > 1 && weekdays.length > 1 && WKST !== 'MO';
-  if (!frequency || interval > CALENDAR_LIMITS.repeatInterval || weekStartMatters) return 'custom';
+  const isListOfDates = count === 1 && added.length > 0;
+  if (!frequency || interval > CALENDAR_LIMITS.repeatInterval || weekStartMatters || isListOfDates) return 'custom';
 
   const timeOfDay = firstWall - midnightOf(firstWall);
   const candidates = MONTHLY_DAYS.map((monthlyDay) => ({

@@ -51,13 +51,15 @@ export function wallOfStart(schedule: Schedule, start: number) {
 /** Makes a repetition begin on a date that its pattern gives, and end where its count runs out. */
 export function settleRepetition(draft: Repetition, period: Period): Repetition {
   if (lengthOf(period) > CALENDAR_LIMITS.rangeDays * DAY) throw badRequest('repeating_event_too_long');
-  const open = draft.count ? { ...draft, lastWall: null } : draft;
-  const firstWall = firstWallFrom(open, open.firstWall);
+  const firstWall = firstWallFrom(draft, draft.firstWall);
   if (firstWall === undefined) throw badRequest('repeats_never');
   if (!draft.count) return { ...draft, firstWall };
 
-  const last = ruleOf(draft, `COUNT=${draft.count}`).all().at(-1);
-  return { ...draft, firstWall, lastWall: Math.min(last?.epochMilliseconds ?? firstWall, LATEST) };
+  // Counting stops after a lifetime, so that no rule can keep the server busy.
+  const horizon = Math.min(draft.lastWall ?? LATEST, firstWall + 3 * PATTERN_CYCLE_MS);
+  const counted = ruleOf(draft, `COUNT=${draft.count}`).between(new Date(firstWall), new Date(horizon), true);
+  if (counted.length < draft.count && draft.lastWall !== null) return { ...draft, firstWall, count: null };
+  return { ...draft, firstWall, lastWall: counted.at(-1)?.epochMilliseconds ?? firstWall };
 }
 
 /** When occurrences start from `from` to `to`, both included and in order. Exceptions are the caller's to apply. */

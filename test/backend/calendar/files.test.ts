@@ -1,0 +1,177 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import ICAL from 'ical.js';
+import iconv from 'iconv-lite';
+import { expect, test } from 'vitest';
+import { readCalendarFile } from '@/backend/services/calendar/ics/read';
+import { DAY } from '@/constants/time';
+import { addEvent, createTeam, exportText, icsOf, importText, listEvents, share } from '../../support/calendar';
+import { refusalOf } from '../../support/client';
+import { suiteServer } from '../../support/suiteServer';
+
+// Far from every viewer's zone.
+process.env.TZ = 'Pacific/Chatham';
+const server = await suiteServer({ RATE_LIMIT_SCALE: '10' });
+const CASES = 'test/cases/calendars';
+
+async function occurrencesIn(member, { from, to, viewerZone }) {
+  const found = new Map();
+  for (let start = Date.parse(from); start < Date.parse(to); start += 400 * DAY) {
+    const range = [start, Math.min(start + 400 * DAY, Date.parse(to))].map((time) => new Date(time).toISOString());
+    for (const each of await listEvents(member, ...range, viewerZone)) found.set(each.id + each.originalStart, each);
+  }
+  return [...found.values()].map(({ title, allDay, start, end }) => ({ title, allDay, start, end }));
+}
+
+const inOrder = (occurrences) => occurrences.map((each) => JSON.stringify(each)).sort();
+const withoutStamps = (ics) => ics.replace(/^(DTSTAMP|SEQUENCE|X-WR-CALNAME)[;:].*\r\n/gm, '');
+const startsOf = async (...asked) => (await listEvents(...asked)).map(({ title, start }) => `${title} ${start}`);
+
+test.each(readdirSync(CASES).filter((name) => name.endsWith('.ics')))(
+  '%s gives its expected occurrences, once, and again after an export',
+  async (name) => {
+    const [mina, jun] = await createTeam(server, ['Mina', 'Jun']);
+    const bytes = readFileSync(`${CASES}/${name}`);
+    const expected = JSON.parse(readFileSync(`${CASES}/${name}.expected.json`, 'utf8'));
+    const timeZone = expected.viewerZone;
+
+    const { imported, problems } = await importText(mina, bytes, { timeZone });
+    expect(problems).toEqual([]);
+    expect(await importText(mina, bytes, { timeZone })).toMatchObject({ imported: 0, alreadyThere: imported });
+    expect(inOrder(await occurrencesIn(mina, expected))).toEqual(inOrder(expected.occurrences));
+    expect(server.mail.mailTo('maren@example.com')).toEqual([]);
+
+    const exported = await exportText(mina);
+    await importText(jun, exported, { timeZone: 'America/Sao_Paulo' });
+    expect(inOrder(await occurrencesIn(jun, expected))).toEqual(inOrder(expected.occurrences));
+    expect(withoutStamps(await exportText(jun))).toBe(withoutStamps(exported));
+  },
+);
+
+test('Outlook’s zone names are not taken for local time, even when the file does not define them', async () => {
+  const [mina] = await createTeam(server, ['Mina']);
+  await importText(
+    mina,
+    icsOf(
+      ['SUMMARY:Windows', 'DTSTART;TZID=Pacific Standard Time:20410320T090000'],
+      ['SUMMARY:Mozilla', 'DTSTART;TZID=/mozilla.org/20050126_1/Europe/Berlin:20410321T090000'],
+    ),
+  );
+  expect(await startsOf(mina)).toEqual(['Windows 2041-03-20T16:00:00.000Z', 'Mozilla 2041-03-21T08:00:00.000Z']);
+});
+
+test('an export defines every zone that it names, and keeps texts as text', async () => {
+  const [mina, jun] = await createTeam(server, ['Mina', 'Jun']);
+  const zones = ['Europe/Amsterdam', 'Asia/Calcutta', 'America/New_York', 'UTC'];
+  const notes = `a;b,c\\n\nEND:VEVENT\rBEGIN:VEVENT ${'긴 메모 🎉'.repeat(30)}`;
+  for (const timeZone of zones) await addEvent(mina, { timeZone, notes, recurrence: { frequency: 'weekly' } });
+
+  const exported = await exportText(mina);
+  const calendar = new ICAL.Component(ICAL.parse(exported));
+  const named = new Set([...exported.matchAll(/;TZID=([^:]+):/g)].map(([, name]) => name));
+  const defined = calendar.getAllSubcomponents('vtimezone').map((zone) => zone.getFirstPropertyValue('tzid'));
+  expect([named, new Set(defined)]).toEqual([new Set(zones), new Set(zones)]);
+  expect(
+    calendar.getAllSubcomponents('vevent').map((event) => new ICAL.Event(event).startDate.toJSDate().toISOString()),
+  ).toEqual(zones.map(() => '2041-03-04T00:00:00.000Z'));
+
+  await importText(jun, exported);
+  const [{ id }] = await listEvents(jun);
+  expect(await jun.api.events.get.query({ id })).toMatchObject({
+    notes: notes.replace('\r', '\n'),
+    recurrence: { frequency: 'weekly' },
+  });
+});
+
+test('an event that cannot be read is named with its cause, and the rest come in', async () => {
+  const [mina] = await createTeam(server, ['Mina']);
+  const start = 'DTSTART:20410304T090000Z';
+  const broken = {
+    invalid_event_time: [[], ['DTSTART:20410230T090000Z'], ['DTSTART:soon'], [start, 'DURATION:long']],
+    end_before_start: [[start, 'DTEND:20410303T090000Z']],
+    event_zone_unknown: [['DTSTART;TZID=Atlantis:20410304T090000'], ['DTSTART;TZID=BST:20410304T090000']],
+    event_malformed: [[start, 'a stray line']],
+    event_title_too_long: [[`SUMMARY:${'x'.repeat(501)}`, start]],
+    invalid_repeat_rule: ['FREQ=OFTEN', 'FREQ=DAILY;INTERVAL=0', 'BYDAY=MO'].map((rule) => [start, `RRULE:${rule}`]),
+    repeats_too_often: ['SECONDLY', 'MINUTELY', 'DAILY;BYMINUTE=0,30'].map((rule) => [start, `RRULE:FREQ=${rule}`]),
+    repeats_never: ['YEARLY;BYMONTH=2;BYMONTHDAY=30', 'HOURLY;BYMONTH=4;BYMONTHDAY=31', 'DAILY;UNTIL=20400101'].map(
+      (rule) => [start, `RRULE:FREQ=${rule}`],
+    ),
+  };
+  const cases = Object.entries(broken).flatMap(([reason, all]) => all.map((lines) => ({ reason, lines })));
+  const file = icsOf(['SUMMARY:Fine', start], ...cases.map(({ lines }, index) => [...lines, `SUMMARY:Case ${index}`]));
+
+  const report = await importText(mina, `${file}BEGIN:VEVENT\r\nSUMMARY:Last\\, cut\r\nDTST`);
+  expect(report).toMatchObject({ imported: 1, skipped: cases.length + 1 });
+  expect(inOrder(report.problems)).toEqual(
+    inOrder([
+      ...cases.map(({ reason }, index) => ({
+        title: reason === 'event_title_too_long' ? 'x'.repeat(80) : `Case ${index}`,
+        reason,
+      })),
+      { title: 'Last, cut', reason: 'event_cut_off' },
+    ]),
+  );
+  expect(await startsOf(mina)).toEqual(['Fine 2041-03-04T09:00:00.000Z']);
+});
+
+test('the looser ways in which programs write repetition are understood', async () => {
+  const [mina] = await createTeam(server, ['Mina']);
+  const seoul = (name, time) => `${name};TZID=Asia/Seoul:204103${time}00`;
+  const daily = (title, day, count) => [
+    `UID:${title}`,
+    `SUMMARY:${title}`,
+    seoul('DTSTART', `${day}T0900`),
+    `RRULE:FREQ=DAILY;COUNT=${count};`,
+  ];
+  const report = await importText(
+    mina,
+    icsOf(
+      ['UID:A', 'SUMMARY:A moved', 'RECURRENCE-ID;VALUE=DATE:20410303', seoul('DTSTART', '03T1500')],
+      [...daily('A', '01', 3), 'EXDATE;VALUE=DATE:20410302'],
+      ['SUMMARY:B', seoul('DTSTART', '05T0900'), 'RDATE:20410306T000000Z,20410307T010000Z'],
+      daily('C', '10', 3),
+      ['UID:C', 'SUMMARY:C later', seoul('RECURRENCE-ID;RANGE=THISANDFUTURE', '11T0900'), seoul('DTSTART', '11T1000')],
+      ['UID:same', 'SUMMARY:D1', 'DTSTART:20410315'],
+      [
+        'UID:same',
+        'SUMMARY:D2',
+        seoul('DTSTART', '16T0000'),
+        seoul('DTEND', '17T0000'),
+        'X-MICROSOFT-CDO-ALLDAYEVENT:TRUE',
+      ],
+      ['SUMMARY:E', seoul('DTSTART', '19T0900'), 'RRULE:FREQ=WEEKLY;BYDAY=FR;COUNT=2'],
+      ['UID:F', 'SUMMARY:F alone', seoul('RECURRENCE-ID', '25T0900'), seoul('DTSTART', '25T0900')],
+    ),
+  );
+  expect(report.problems).toEqual([]);
+  expect((await startsOf(mina)).map((each) => each.replace(/2041-03-|:00:00.000Z/g, ''))).toEqual([
+    ...['A 01T00', 'A moved 03T06', 'B 05T00', 'B 06T00', 'B 07T01', 'C 10T00', 'C later 11T01', 'C later 12T01'],
+    ...['D1 15', 'D2 16', 'E 19T00', 'E 22T00', 'F alone 25T00'],
+  ]);
+});
+
+test('a file reads the same in the encodings and line ends in which it gets saved', () => {
+  const text = readFileSync(`${CASES}/monthly-31st-last-friday.ics`, 'utf8');
+  const titlesIn = (bytes) =>
+    readCalendarFile({ bytes, timeZone: 'UTC', calendarId: '', createdBy: '' }).found.map(({ event }) => event.title);
+  const variants = [
+    Buffer.from(`\uFEFF${text}`),
+    Buffer.from(text.replaceAll('\r\n', '\n')),
+    Buffer.from(text.replaceAll('\r\n', '\r')),
+    Buffer.from(text.replaceAll('\r\n', ' \r\n\r\n').normalize('NFD')),
+    iconv.encode(text, 'utf16le', { addBOM: true }),
+  ];
+  for (const bytes of variants) expect(titlesIn(bytes)).toEqual(['월말 정산', 'Rent due', '팀 회식']);
+});
+
+test('only editors import, only readers export, and another kind of file is named as such', async () => {
+  const [mina, jun, hana] = await createTeam(server);
+  await Promise.all([share(mina, jun, 'view'), share(mina, hana, 'busy')]);
+
+  expect(await refusalOf(importText(jun, icsOf(), mina))).toBe('FORBIDDEN calendar_read_only');
+  expect(await refusalOf(exportText(hana, mina.calendarId))).toBe('FORBIDDEN calendar_owner_only');
+  expect(await refusalOf(importText(mina, 'Subject,Start Date\nLunch,3/4/2041'))).toBe(
+    'BAD_REQUEST not_a_calendar_file',
+  );
+  expect(await refusalOf(importText(mina, 'PK\x03\x04\x14\0\0\0'))).toBe('BAD_REQUEST calendar_file_zipped');
+});
