@@ -7,6 +7,7 @@ import { LANGUAGES } from '@/constants/translations/bilingual';
 const preferencesSchema = z.object({
   language: z.enum(['system', ...LANGUAGES]).catch('system'),
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+  weekStart: z.enum(['sunday', 'monday']).catch('sunday'),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

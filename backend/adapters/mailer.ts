@@ -1,7 +1,12 @@
 import { createTransport } from 'nodemailer';
 import { SECOND } from '@/constants/time';
 
-export type Mail = { to: string; subject: string; text: string };
+export type Mail = {
+  to: string;
+  subject: string;
+  text: string;
+  attachments?: { filename: string; contentType: string; content: string }[];
+};
 
 export type Mailer = {
   /** Resolves once the mail server has taken the mail. */

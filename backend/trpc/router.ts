@@ -1,6 +1,7 @@
 import { router } from './procedures';
 import { accountRouter, peopleRouter } from './routes/account';
 import { blocksRouter, messagesRouter, roomsRouter } from './routes/chat';
+import { calendarsRouter, eventsRouter } from './routes/calendar';
 import { companyRouter } from './routes/company';
 
 export const apiRouter = router({
@@ -10,6 +11,8 @@ export const apiRouter = router({
   blocks: blocksRouter,
   rooms: roomsRouter,
   messages: messagesRouter,
+  calendars: calendarsRouter,
+  events: eventsRouter,
 });
 
 export type ApiRouter = typeof apiRouter;

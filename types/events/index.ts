@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { personSchema } from '../account';
+import { calendarEvents } from './calendar';
 import { chatEvents, chatFrames } from './chat';
 
 /** What a client writes to the socket. */
@@ -18,6 +19,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('stale') }),
   z.object({ type: z.literal('person.updated'), person: personSchema }),
   ...chatEvents,
+  ...calendarEvents,
 ]);
 export type ServerEvent = z.infer<typeof serverEventSchema>;
 

@@ -44,6 +44,63 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_reminders" (
+	"user_id" uuid NOT NULL,
+	"calendar_id" uuid NOT NULL,
+	"minutes" integer NOT NULL,
+	CONSTRAINT "calendar_reminders_user_id_calendar_id_pk" PRIMARY KEY("user_id","calendar_id")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_shares" (
+	"calendar_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"access" text NOT NULL,
+	CONSTRAINT "calendar_shares_calendar_id_user_id_pk" PRIMARY KEY("calendar_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "calendars" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"owner_id" uuid,
+	"name" text,
+	"color" text NOT NULL,
+	"permanent" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "event_reminders" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"minutes" integer,
+	CONSTRAINT "event_reminders_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"calendar_id" uuid NOT NULL,
+	"series_id" uuid,
+	"original_start" bigint,
+	"uid" text NOT NULL,
+	"title" text NOT NULL,
+	"location" text,
+	"notes" text,
+	"all_day" boolean NOT NULL,
+	"start" bigint NOT NULL,
+	"end" bigint NOT NULL,
+	"time_zone" text NOT NULL,
+	"repetition" jsonb,
+	"span_start" bigint NOT NULL,
+	"span_end" bigint NOT NULL,
+	"file_ids" uuid[] NOT NULL,
+	"invitee_ids" uuid[] NOT NULL,
+	"accepted_ids" uuid[] NOT NULL,
+	"declined_ids" uuid[] NOT NULL,
+	"helper_ids" uuid[] NOT NULL,
+	"support_requested" boolean NOT NULL,
+	"created_by" uuid NOT NULL,
+	"version" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"room_id" uuid NOT NULL,
@@ -166,6 +223,16 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_reminders" ADD CONSTRAINT "calendar_reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_reminders" ADD CONSTRAINT "calendar_reminders_calendar_id_calendars_id_fk" FOREIGN KEY ("calendar_id") REFERENCES "public"."calendars"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_shares" ADD CONSTRAINT "calendar_shares_calendar_id_calendars_id_fk" FOREIGN KEY ("calendar_id") REFERENCES "public"."calendars"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_shares" ADD CONSTRAINT "calendar_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendars" ADD CONSTRAINT "calendars_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendars" ADD CONSTRAINT "calendars_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_reminders" ADD CONSTRAINT "event_reminders_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_reminders" ADD CONSTRAINT "event_reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_calendar_id_calendars_id_fk" FOREIGN KEY ("calendar_id") REFERENCES "public"."calendars"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_series_id_events_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -180,6 +247,15 @@ ALTER TABLE "qr_sessions" ADD CONSTRAINT "qr_sessions_approved_by_users_id_fk" F
 ALTER TABLE "qr_sessions" ADD CONSTRAINT "qr_sessions_approving_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("approving_sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "calendar_shares_user_id_index" ON "calendar_shares" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "calendars_company_id_owner_id_index" ON "calendars" USING btree ("company_id","owner_id");--> statement-breakpoint
+CREATE INDEX "event_reminders_user_id_index" ON "event_reminders" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "events_calendar_id_span_end_index" ON "events" USING btree ("calendar_id","span_end");--> statement-breakpoint
+CREATE INDEX "events_long_index" ON "events" USING btree ("calendar_id","span_end") WHERE span_end - span_start > 604800000;--> statement-breakpoint
+CREATE UNIQUE INDEX "events_calendar_id_uid_index" ON "events" USING btree ("calendar_id","uid") WHERE series_id is null;--> statement-breakpoint
+CREATE INDEX "events_series_id_original_start_index" ON "events" USING btree ("series_id","original_start") WHERE series_id is not null;--> statement-breakpoint
+CREATE INDEX "events_invitee_ids_index" ON "events" USING gin ("invitee_ids") WHERE invitee_ids <> '{}';--> statement-breakpoint
+CREATE INDEX "events_with_invitees_index" ON "events" USING btree ("span_end") WHERE invitee_ids <> '{}';--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_room_id_seq_index" ON "messages" USING btree ("room_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_sender_id_client_id_index" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
 CREATE INDEX "messages_room_id_rev_index" ON "messages" USING btree ("room_id","rev") WHERE "messages"."revised";--> statement-breakpoint

@@ -8,6 +8,7 @@ import { companies, invitations } from '@/backend/db/schema/company';
 import type { Role } from '@/types/account';
 import type { Company, CompanyDetails } from '@/types/company';
 import { readToken } from '../account/tokens';
+import { addCompanyCalendar, addPersonalCalendar } from '../calendar/firstCalendars';
 import type { ServiceContext } from '../context';
 import { badRequest, forbidden, notFound, unauthorized } from '../refusal';
 import { isOpenTo, mayFoundCompany } from './admission';
@@ -28,6 +29,7 @@ async function requireNewcomer(context: ServiceContext, db: Database, setupToken
 
 async function admit(tx: Database, userId: string, companyId: string, role: Role) {
   await tx.update(users).set({ companyId, role, setupNonce: randomUUID() }).where(eq(users.id, userId));
+  await addPersonalCalendar(tx, companyId, userId);
 }
 
 /** What a newcomer can choose from. */
@@ -48,6 +50,7 @@ export function createCompany(context: ServiceContext, setupToken: string, detai
     const founder = await requireNewcomer(context, tx, setupToken);
     if (!mayFoundCompany(context, founder.email)) throw forbidden('founders_only');
     const company = onlyRow(await tx.insert(companies).values(details).returning());
+    await addCompanyCalendar(tx, company.id);
     await admit(tx, founder.id, company.id, 'admin');
     return company;
   });

@@ -1,5 +1,6 @@
 import type { Database } from '@/backend/db/database';
 import type { AttachmentUse } from '@/types/files';
+import { keepReadableEvents } from '../calendar/gate';
 import { readableMessageIds } from '../chat/gate';
 import { keepVisibleProfiles } from '../account/photo';
 import type { Actor } from '../context';
@@ -11,4 +12,5 @@ type ReadCheck = (db: Database, actor: Actor, useIds: string[]) => Promise<strin
 export const readChecks = (): Partial<Record<AttachmentUse, ReadCheck>> => ({
   profile: keepVisibleProfiles,
   message: readableMessageIds,
+  event: keepReadableEvents,
 });

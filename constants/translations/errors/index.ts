@@ -1,5 +1,6 @@
 import type { Language } from '../bilingual';
 import { account } from './account';
+import { calendar } from './calendar';
 import { chat } from './chat';
 import { common } from './common';
 import { company } from './company';
@@ -10,6 +11,7 @@ export const errorTexts = <L extends Language>(language: L) => ({
   ...account[language],
   ...company[language],
   ...chat[language],
+  ...calendar[language],
   ...files[language],
 });
 

@@ -1,10 +1,12 @@
 import type { KeysOf } from '..';
 import type { Language } from '../bilingual';
 import { account } from './account';
+import { calendar } from './calendar';
 import { company } from './company';
 
 export const mailTexts = <L extends Language>(language: L) => ({
   account: account[language],
+  calendar: calendar[language],
   company: company[language],
 });
 

@@ -1,12 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Database } from '@/backend/db/database';
 import { isAnyId } from '@/backend/db/queries';
 import { events } from '@/backend/db/schema/calendar';
 import { spanOf } from '../time/repetition';
 import type { EventRow, Series } from './series';
 
-export const toStored = (row: EventRow) => ({ ...row, ...spanOf(row) });
+const toStored = (row: EventRow) => ({ ...row, ...spanOf(row) });
 
 /** No access check: for events that a gate has let through. */
 export async function withExceptions(db: Database, rows: EventRow[]): Promise<Series[]> {
@@ -27,4 +28,16 @@ export async function replaceRows(tx: Database, before: EventRow[], after: Event
     else if (!isDeepStrictEqual(old, row)) await tx.update(events).set(toStored(row)).where(eq(events.id, row.id));
   }
   if (stored.size > 0) await tx.delete(events).where(isAnyId(events.id, [...stored.keys()]));
+}
+
+/** Any number of rows as one parameter, which is several times faster than the query builder's one for each value. */
+export async function insertRows(tx: Database, rows: EventRow[]) {
+  const fields = Object.keys(getTableColumns(events)) as (keyof typeof events.$inferSelect)[];
+  const columns = fields.map((field) => [toSnakeCase(field), field] as const);
+  const records = rows
+    .map(toStored)
+    .map((row) => Object.fromEntries(columns.map(([name, field]) => [name, row[field]])));
+  await tx.execute(
+    sql`insert into ${events} select * from json_populate_recordset(null::${events}, ${JSON.stringify(records)})`,
+  );
 }
