@@ -1,13 +1,15 @@
 import { fileURLToPath } from 'node:url';
 import { createLogger } from './adapters/logger';
+import { openDatabase } from './db/database';
 import { siteRoutes } from './http/site';
 import { startServer } from './server';
-import { readSettings } from './settings';
+import { backUp, restore } from './services/backup';
+import { readSettings, readStorageSettings } from './settings';
 
+const log = createLogger();
 const besideBundle = (path: string) => fileURLToPath(new URL(path, import.meta.url).href);
 
-async function main() {
-  const log = createLogger();
+async function serve() {
   const server = await startServer({
     settings: readSettings(process.env),
     log,
@@ -20,7 +22,21 @@ async function main() {
   await server.close();
 }
 
-main().catch((error: unknown) => {
+async function transfer(direction: typeof backUp, folder: string | undefined) {
+  if (!folder) throw new Error("name the backup's folder after --");
+  const settings = readStorageSettings(process.env);
+  const { db, pool } = openDatabase(settings.DATABASE_URL, log);
+  await direction(db, settings, folder).finally(() => pool.end());
+  log.info({ folder }, 'Done');
+}
+
+function run(command: string | undefined, folder: string | undefined) {
+  if (command === 'backup') return transfer(backUp, folder);
+  if (command === 'restore') return transfer(restore, folder);
+  return serve();
+}
+
+run(process.argv[2], process.argv[3]).catch((error: unknown) => {
   process.stderr.write(`Madang cannot run: ${error instanceof Error ? error.message : String(error)}\n`);
   process.exit(1);
 });

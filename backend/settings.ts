@@ -32,12 +32,18 @@ const settingsSchema = z.object({
   RATE_LIMIT_SCALE: z.coerce.number('must be a number').positive('must be above 0').default(1),
 });
 
+const storageSettingsSchema = settingsSchema.pick({ DATABASE_URL: true, FILES_DIR: true });
+
 export type Settings = z.infer<typeof settingsSchema>;
+/** All that a backup or a restore needs. */
+export type StorageSettings = z.infer<typeof storageSettingsSchema>;
+
+type Environment = Record<string, string | undefined>;
 
 /** Throws an error that names each missing or bad setting. A blank one counts as unset. */
-export function readSettings(environment: Record<string, string | undefined>): Settings {
+function read<Parsed>(schema: z.ZodType<Parsed>, environment: Environment): Parsed {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = settingsSchema.safeParse(given);
+  const result = schema.safeParse(given);
   if (result.success) return result.data;
 
   const problems = result.error.issues.map(({ path, message }) => {
@@ -46,3 +52,6 @@ export function readSettings(environment: Record<string, string | undefined>): S
   });
   throw new Error(problems.join('; '));
 }
+
+export const readSettings = (environment: Environment) => read(settingsSchema, environment);
+export const readStorageSettings = (environment: Environment) => read(storageSettingsSchema, environment);

@@ -1,4 +1,4 @@
-import type { Context } from 'hono';
+import type { Context, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type * as z from 'zod';
 import type { Caller } from '@/backend/services/context';
@@ -9,12 +9,17 @@ import { errorCodeOf } from '@/types/fields';
 const MAX_JSON_BYTES = 2 * 1024 * 1024;
 const MAX_USER_AGENT_LENGTH = 300;
 
-export const limitJsonBody = bodyLimit({
-  maxSize: MAX_JSON_BYTES,
-  onError() {
-    throw new Refusal('PAYLOAD_TOO_LARGE', 'too_large');
-  },
-});
+function refuseAsTooLarge(): never {
+  throw new Refusal('PAYLOAD_TOO_LARGE', 'too_large');
+}
+
+const limitChunkedBody = bodyLimit({ maxSize: MAX_JSON_BYTES, onError: refuseAsTooLarge });
+
+/** Hono's own limit opens the body, and a connection whose opened body then goes unread is cut after the reply. */
+export const limitJsonBody: MiddlewareHandler = (c, next) => {
+  if (c.req.header('transfer-encoding')) return limitChunkedBody(c, next);
+  return Number(c.req.header('content-length')) > MAX_JSON_BYTES ? refuseAsTooLarge() : next();
+};
 
 export const callerOf = (c: Context): Caller => ({
   ip: c.get('clientAddress'),

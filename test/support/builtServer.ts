@@ -24,5 +24,5 @@ export async function startBuiltServer(settings = {}) {
   }
 
   await start();
-  return { url, mail: installation.mail, start, halt, stop: () => halt().then(installation.remove) };
+  return { url, mail: installation.mail, settings: env, start, halt, stop: () => halt().then(installation.remove) };
 }

@@ -1,4 +1,5 @@
 import { and, eq, isNull, lt, notExists } from 'drizzle-orm';
+import { mayErase } from '@/backend/db/backupLock';
 import type { Database } from '@/backend/db/database';
 import { isAnyId } from '@/backend/db/queries';
 import { attachments, storedFiles } from '@/backend/db/schema/files';
@@ -16,6 +17,7 @@ export async function eraseUnusedFiles({ db, files, log }: ServiceContext, fileI
   if (fileIds.length === 0) return;
   await db
     .transaction(async (tx) => {
+      if (!(await mayErase(tx))) return;
       const erased = await tx
         .delete(storedFiles)
         .where(and(isAnyId(storedFiles.id, fileIds), isUnused(tx)))
