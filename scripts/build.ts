@@ -3,6 +3,7 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { exportApp, filesIn, refuseSourcesFrom } from './expo';
 import { runCommand } from './runCommand';
+import { writeServiceWorker } from './serviceWorker';
 
 async function buildServer() {
   await rm('dist/server', { recursive: true, force: true });
@@ -25,6 +26,7 @@ async function buildServer() {
 
 async function buildSite() {
   await exportApp(['web'], 'dist/site');
+  await writeServiceWorker('dist/site');
   for (const file of await filesIn('dist/site')) {
     if (!/\.(js|css|html|wasm)$/.test(file)) continue;
     const content = await readFile(file);
