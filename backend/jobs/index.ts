@@ -3,11 +3,13 @@ import { forgetOldQrSessions } from '@/backend/services/account/qrLogin';
 import { endIdleSignIns } from '@/backend/services/account/signIns';
 import { forgetExpiredInvitations } from '@/backend/services/company/invitations';
 import { sweepFiles } from '@/backend/services/files/erasing';
+import { advanceSearchIndex, INDEX_EVERY_MS } from '@/backend/services/search/indexing';
 import { HOUR } from '@/constants/time';
 import type { Job } from './scheduler';
 
 export const jobs: Job[] = [
   { name: 'sweep-files', everyMs: HOUR, run: sweepFiles },
+  { name: 'index-messages', everyMs: INDEX_EVERY_MS, run: advanceSearchIndex },
   {
     name: 'forget-expired',
     everyMs: HOUR,

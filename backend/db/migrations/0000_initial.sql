@@ -208,6 +208,31 @@ CREATE TABLE "qr_sessions" (
 	"lng" double precision
 );
 --> statement-breakpoint
+CREATE TABLE "search_progress" (
+	"room_id" uuid PRIMARY KEY NOT NULL,
+	"seq" integer NOT NULL,
+	"rev" integer NOT NULL,
+	"revisions" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_segments" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "search_segments_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"room_id" uuid NOT NULL,
+	"after_seq" integer NOT NULL,
+	"last_seq" integer NOT NULL,
+	"oldest" bigint NOT NULL,
+	"newest" bigint NOT NULL,
+	"shard_count" integer NOT NULL,
+	"cells" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_shards" (
+	"segment_id" bigint NOT NULL,
+	"shard" integer NOT NULL,
+	"slots" bit(15360) NOT NULL,
+	CONSTRAINT "search_shards_segment_id_shard_pk" PRIMARY KEY("segment_id","shard")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -245,6 +270,9 @@ ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_person_id_users_id_fk" FOR
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_id_stored_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."stored_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qr_sessions" ADD CONSTRAINT "qr_sessions_approved_by_users_id_fk" FOREIGN KEY ("approved_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qr_sessions" ADD CONSTRAINT "qr_sessions_approving_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("approving_sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_progress" ADD CONSTRAINT "search_progress_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_segments" ADD CONSTRAINT "search_segments_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_shards" ADD CONSTRAINT "search_shards_segment_id_search_segments_id_fk" FOREIGN KEY ("segment_id") REFERENCES "public"."search_segments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "calendar_shares_user_id_index" ON "calendar_shares" USING btree ("user_id");--> statement-breakpoint
@@ -267,4 +295,5 @@ CREATE INDEX "logged_acts_company_id_id_index" ON "logged_acts" USING btree ("co
 CREATE INDEX "attachments_file_id_index" ON "attachments" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "attachments_use_id_index" ON "attachments" USING btree ("use_id");--> statement-breakpoint
 CREATE INDEX "attachments_created_at_index" ON "attachments" USING btree ("created_at") WHERE "attachments"."use" is null;--> statement-breakpoint
-CREATE INDEX "qr_sessions_approving_sign_in_id_index" ON "qr_sessions" USING btree ("approving_sign_in_id");
+CREATE INDEX "qr_sessions_approving_sign_in_id_index" ON "qr_sessions" USING btree ("approving_sign_in_id");--> statement-breakpoint
+CREATE INDEX "search_segments_room_id_last_seq_index" ON "search_segments" USING btree ("room_id","last_seq");

@@ -23,6 +23,7 @@ import {
   roomsPageSchema,
 } from '@/types/chat';
 import { memberProcedure, router } from '../procedures';
+import { messageSearch } from './search';
 
 export const roomsRouter = router({
   create: memberProcedure.input(newRoomSchema).mutation(({ ctx, input }) => createRoom(ctx.services, ctx.actor, input)),
@@ -53,6 +54,7 @@ export const roomsRouter = router({
 });
 
 export const messagesRouter = router({
+  search: messageSearch,
   list: memberProcedure
     .input(historyPageSchema)
     .query(({ ctx, input }) => listMessages(ctx.services, ctx.actor, input)),

@@ -5,6 +5,7 @@ import { chat } from './chat';
 import { common } from './common';
 import { company } from './company';
 import { files } from './files';
+import { search } from './search';
 
 export const errorTexts = <L extends Language>(language: L) => ({
   ...common[language],
@@ -13,6 +14,7 @@ export const errorTexts = <L extends Language>(language: L) => ({
   ...chat[language],
   ...calendar[language],
   ...files[language],
+  ...search[language],
 });
 
 const english = errorTexts('en');

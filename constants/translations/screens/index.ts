@@ -6,6 +6,7 @@ import { company } from './company';
 import { dates } from './dates';
 import { files } from './files';
 import { home } from './home';
+import { search } from './search';
 
 export const screenTexts = <L extends Language>(language: L) => ({
   account: account[language],
@@ -15,4 +16,5 @@ export const screenTexts = <L extends Language>(language: L) => ({
   dates: dates[language],
   files: files[language],
   home: home[language],
+  search: search[language],
 });

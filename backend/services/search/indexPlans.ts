@@ -1,0 +1,68 @@
+import { sql } from 'drizzle-orm';
+import type { Database } from '@/backend/db/database';
+import { messages, rooms } from '@/backend/db/schema/chat';
+import { searchProgress, searchSegments } from '@/backend/db/schema/search';
+import { revisionsOf } from '@/types/chat';
+import type { Span } from './segments';
+
+/** Fewer new messages than this are cheaper to read at each search than to index. */
+export const MIN_SEGMENT = 16;
+const MAX_SEGMENT = 2048;
+// New messages take in an earlier segment of about their own size, so a room has few segments and a message is
+// indexed only a few times.
+const MERGE_RATIO = 1.5;
+
+type HeldSegment = Span & { id: number; isStale: boolean };
+type DueRoom = { roomId: string; lastSeq: number; rev: number; indexedSeq: number; segments: HeldSegment[] };
+
+export type IndexPlan = {
+  progress: typeof searchProgress.$inferSelect;
+  spans: Span[];
+  replacedIds: number[];
+  leavesBacklog: boolean;
+};
+
+export const sizeOf = ({ afterSeq, lastSeq }: Span) => lastSeq - afterSeq;
+
+function planFor(room: DueRoom): IndexPlan {
+  const { roomId, indexedSeq, segments } = room;
+  const isGrowing = room.lastSeq - indexedSeq >= MIN_SEGMENT;
+  const seq = isGrowing ? Math.min(room.lastSeq, indexedSeq + MAX_SEGMENT) : indexedSeq;
+
+  const growth = { roomId, afterSeq: indexedSeq, lastSeq: seq };
+  for (const earlier of segments.toReversed()) {
+    if (sizeOf(earlier) > MERGE_RATIO * sizeOf(growth) || seq - earlier.afterSeq > MAX_SEGMENT) break;
+    growth.afterSeq = earlier.afterSeq;
+  }
+
+  const merged = segments.filter(({ afterSeq }) => afterSeq >= growth.afterSeq);
+  const stale = segments.filter(({ afterSeq, isStale }) => isStale && afterSeq < growth.afterSeq);
+  const rebuilt = stale.map(({ afterSeq, lastSeq }) => ({ roomId, afterSeq, lastSeq }));
+  return {
+    progress: { roomId, seq, rev: room.rev, revisions: revisionsOf(room) },
+    spans: isGrowing ? [...rebuilt, growth] : rebuilt,
+    replacedIds: [...stale, ...merged].map(({ id }) => id),
+    leavesBacklog: room.lastSeq - seq >= MIN_SEGMENT,
+  };
+}
+
+/** The next step for each room that has enough new messages, or a change among those already indexed. */
+export async function planIndexing(db: Database) {
+  const { rows } = await db.execute<DueRoom>(sql`
+    select room.id as "roomId", room.last_seq as "lastSeq", room.rev, coalesce(progress.seq, 0) as "indexedSeq", (
+      with reworded as materialized (
+        select seq from ${messages}
+        where room_id = room.id and revised and rev > progress.rev and (deleted_at is not null or extras ? 'editedAt')
+      ), segment as (
+        select id, room_id as "roomId", after_seq as "afterSeq", last_seq as "lastSeq",
+          exists (select from reworded where seq > after_seq and seq <= held.last_seq) as "isStale"
+        from ${searchSegments} held where room_id = room.id
+      )
+      select coalesce(json_agg(segment order by "afterSeq"), '[]') from segment
+      where "isStale" or "afterSeq" > progress.seq - ${MAX_SEGMENT}
+    ) as segments
+    from ${rooms} room left join ${searchProgress} progress on progress.room_id = room.id
+    where room.last_seq - coalesce(progress.seq, 0) >= ${MIN_SEGMENT} or room.rev - room.last_seq <> progress.revisions
+  `);
+  return rows.map(planFor);
+}

@@ -1,0 +1,14 @@
+import { termsOf } from './terms';
+
+const LEAD_CHARACTERS = 20;
+
+const literally = (term: string) => term.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+
+/** The text from shortly before its first match, in pieces. Every second piece is a match. */
+export function excerptOf(text: string, query: string) {
+  const anyTerm = new RegExp(`(${termsOf(query).map(literally).join('|')})`, 'iu');
+  const [lead = '', ...rest] = text.replace(/\s+/g, ' ').split(anyTerm);
+  const characters = [...lead];
+  const isCut = rest.length > 0 && characters.length > LEAD_CHARACTERS;
+  return [isCut ? `…${characters.slice(-LEAD_CHARACTERS).join('').replace(/^\S* /, '')}` : lead, ...rest];
+}

@@ -1,0 +1,164 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { messages, rooms } from '@/backend/db/schema/chat';
+import { jobs } from '@/backend/jobs';
+import { runJob } from '@/backend/jobs/scheduler';
+import { Candidates } from '@/backend/services/search/Candidates';
+import { gramsCovering } from '@/backend/services/search/grams';
+import { MIN_SEGMENT, planIndexing } from '@/backend/services/search/indexPlans';
+import { proseWriter } from '@/bench/support/prose';
+import { createCompany, createRoom } from '../../support/accounts';
+import { refusalOf, until } from '../../support/client';
+import { upload } from '../../support/files';
+import { suiteServer } from '../../support/suiteServer';
+
+const server = await suiteServer({ RATE_LIMIT_SCALE: '100' });
+const { db } = server.context;
+const indexJob = jobs.find(({ name }) => name === 'index-messages');
+
+const indexEverything = () =>
+  until('the index', () => runJob(server.context, indexJob).then(async () => (await planIndexing(db)).length === 0));
+
+async function searchAll(member, query, roomId) {
+  const found = [];
+  let cursor;
+  do {
+    const page = await member.api.messages.search.query({ query, roomId, cursor });
+    found.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return found;
+}
+
+const textsFound = async (...search) => (await searchAll(...search)).map((hit) => hit.text ?? hit.attachment.name);
+
+async function openGroup() {
+  const [ana, ben, cho] = await createCompany(server, 'Acme', ['Ana', 'Ben', 'Cho']);
+  const room = await createRoom(ana, [ben, cho], 'Deals');
+  const line = await ana.connect();
+  const say = (text, extra) => line.say(room.id, text, extra);
+
+  /** Says enough more that all before it is indexed. */
+  async function bury() {
+    await Promise.all(Array.from({ length: MIN_SEGMENT }, () => say('nothing much happening today')));
+    await indexEverything();
+  }
+  return { ana, ben, cho, room, say, bury };
+}
+
+test('any part of a word or file name is found, the same before and after it is indexed', async () => {
+  const { ana, ben, say, bury } = await openGroup();
+  const korean = '내일 계약서를 보내겠습니다';
+  const english = 'Signed the Subcontractor’s\nagreement 🎉';
+  const signs = "50% off_peak (C++) a\\b 'x' [1]";
+  const foreign = 'ÉCOLE Москва ΟΔΟΣ';
+  for (const text of [korean, english, signs, foreign]) await say(text);
+  await say(undefined, { attachmentId: (await upload(ana, '3분기_견적서.XLSX'.normalize('NFD'))).id });
+
+  const expected = [
+    [['계약', '약서', '약', '계약서를', '계약'.normalize('NFD'), ' 보내  내일 '], [korean]],
+    [['CONTRACT', 'subcontractor’s', 'agree signed', '🎉'], [english]],
+    [['%', 'f_p', '(c++', '\\', "'x'", '[1]'], [signs]],
+    [['école', 'МОСК', 'οδος'], [foreign]],
+    [['견적', '.xlsx'], ['3분기_견적서.XLSX']],
+    [['계서', 'contracts', 'signed 계약', '.*', 's_gned', '🎊'], []],
+  ];
+  async function expectEachFound() {
+    for (const [queries, texts] of expected) {
+      for (const query of queries) expect(await textsFound(ben, query), query).toEqual(texts);
+    }
+  }
+
+  await expectEachFound();
+  await bury();
+  await expectEachFound();
+});
+
+test('people find only what they may see', async () => {
+  const { ana, ben, room, say, bury } = await openGroup();
+  const [outsider] = await createCompany(server, 'Other', ['Oli']);
+  await say('margin, indexed');
+  await bury();
+  await say('margin, not yet indexed');
+  expect(await textsFound(outsider, 'margin')).toEqual([]);
+
+  await ana.api.rooms.addMembers.mutate({ roomId: room.id, memberIds: [outsider.id] });
+  await say('margin, shared');
+  const oldest = (await searchAll(ana, 'margin')).at(-1);
+  await ana.api.messages.edit.mutate({ id: oldest.id, text: 'margin, edited after the join' });
+  expect(await textsFound(outsider, 'margin')).toEqual(['margin, shared']);
+  await bury();
+  expect(await textsFound(outsider, 'margin', room.id)).toEqual(['margin, shared']);
+
+  expect(await textsFound(ben, 'margin')).toHaveLength(3);
+  await ben.api.rooms.leave.mutate({ roomId: room.id });
+  expect(await textsFound(ben, 'margin')).toEqual([]);
+  expect(await refusalOf(searchAll(ben, 'margin', room.id))).toBe('NOT_FOUND not_a_member');
+});
+
+test('edited and deleted words are never found again, and leave the index', async () => {
+  const { ana, say, bury } = await openGroup();
+  const edited = await say('walrus');
+  const deleted = await say('penguin', { attachmentId: (await upload(ana, 'narwhal.pdf')).id });
+  await bury();
+  const words = ['walrus', 'penguin', 'narwhal', 'otter'];
+  const hitCounts = () => Promise.all(words.map(async (word) => (await searchAll(ana, word)).length));
+  const cellsFor = (word) => new Candidates(db, { userId: ana.id, grams: gramsCovering(word) }).take(10, 0);
+  const cellCounts = () => Promise.all(words.map(async (word) => (await cellsFor(word)).length));
+  expect(await cellCounts()).toEqual([1, 1, 1, 0]);
+
+  await ana.api.messages.edit.mutate({ id: edited.id, text: 'otter' });
+  await ana.api.messages.delete.mutate({ id: deleted.id });
+  expect(await hitCounts()).toEqual([0, 0, 0, 1]);
+  await indexEverything();
+  expect(await hitCounts()).toEqual([0, 0, 0, 1]);
+  expect(await cellCounts()).toEqual([0, 0, 0, 1]);
+});
+
+test('page by page, a search equals reading every message, however the rooms grew', async () => {
+  const { ana, ben, cho, room } = await openGroup();
+  const roomIds = [room.id, (await createRoom(ana, [ben])).id, (await createRoom(ana, [cho])).id];
+  const prose = proseWriter();
+  const written = [];
+  let lastSeq = 0;
+
+  for (const count of [2300, 300, 20, 20, 100, 17, 30]) {
+    await indexEverything();
+    for (const roomId of roomIds) {
+      const rows = Array.from({ length: count }, (_, index) => {
+        const seq = lastSeq + index + 1;
+        // Times repeat and run backwards now and then, as with several servers.
+        const sentAt = new Date(1e12 + Math.floor(seq / 3) * 1000 - (seq % 7) * 2000);
+        return { roomId, seq, rev: seq + 1, sentAt, senderId: ana.id, clientId: randomUUID(), text: prose.message() };
+      });
+      written.push(...(await db.insert(messages).values(rows).returning()));
+      await db
+        .update(rooms)
+        .set({ lastSeq: lastSeq + count, rev: lastSeq + count + 1 })
+        .where(eq(rooms.id, roomId));
+    }
+    lastSeq += count;
+  }
+
+  written.sort((a, b) => b.sentAt - a.sentAt || b.roomId.localeCompare(a.roomId) || b.seq - a.seq);
+  for (const [query, roomId] of [['계약'], ['invoice'], ['po-12'], ['the meeting'], ['tractform'], ['견', room.id]]) {
+    const matching = written
+      .filter((row) => !roomId || row.roomId === roomId)
+      .filter(({ text }) => query.split(' ').every((word) => text.toLowerCase().includes(word)));
+    expect(matching.length, query).toBeGreaterThan(0);
+    expect(
+      (await searchAll(ana, query, roomId)).map(({ id }) => id),
+      query,
+    ).toEqual(matching.map(({ id }) => id));
+  }
+});
+
+test('a bad search is refused with its reason', async () => {
+  const [ana] = await createCompany(server, 'Solo', ['Ana']);
+  const refusal = (input) => refusalOf(ana.api.messages.search.query(input));
+  expect(await refusal({ query: ' \n' })).toBe('BAD_REQUEST required');
+  expect(await refusal({ query: 'a'.repeat(201) })).toBe('BAD_REQUEST query_too_long');
+  expect(await refusal({ query: 'a\0' })).toBe('BAD_REQUEST invalid_characters');
+  expect(await refusal({ query: 'a', cursor: 'nonsense' })).toBe('BAD_REQUEST bad_request');
+});

@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import type { Person } from './account';
+import type { Message } from './chat';
+import { failsWith, idSchema, typedText, type Page } from './fields';
+
+export const MAX_QUERY_LENGTH = 200;
+
+export const searchRequestSchema = z.object({
+  query: typedText(MAX_QUERY_LENGTH, 'query_too_long').min(1, failsWith('required')),
+  roomId: idSchema.nullish(),
+  /** The last hit of the page before: its time, room and `seq`. */
+  cursor: z
+    .string()
+    .transform((cursor) => cursor.split('/'))
+    .pipe(z.tuple([z.iso.datetime(), z.uuid(), z.string().regex(/^\d{1,9}$/)]))
+    .nullish(),
+});
+export type SearchRequest = z.infer<typeof searchRequestSchema>;
+
+export type SearchPage = Page<Message> & { people: Person[] };
