@@ -4,6 +4,7 @@ import { endIdleSignIns } from '@/backend/services/account/signIns';
 import { forgetExpiredInvitations } from '@/backend/services/company/invitations';
 import { sweepFiles } from '@/backend/services/files/erasing';
 import { advanceSearchIndex, INDEX_EVERY_MS } from '@/backend/services/search/indexing';
+import { eraseDeletedContacts } from '@/backend/services/contacts/removal';
 import { HOUR } from '@/constants/time';
 import type { Job } from './scheduler';
 
@@ -18,6 +19,7 @@ export const jobs: Job[] = [
       await forgetExpiredInvitations(context);
       await forgetOldQrSessions(context);
       await endIdleSignIns(context);
+      await eraseDeletedContacts(context);
     },
   },
 ];

@@ -3,6 +3,7 @@ import { accountRouter, peopleRouter } from './routes/account';
 import { blocksRouter, messagesRouter, roomsRouter } from './routes/chat';
 import { calendarsRouter, eventsRouter } from './routes/calendar';
 import { companyRouter } from './routes/company';
+import { contactGroupsRouter, contactsRouter } from './routes/contacts';
 
 export const apiRouter = router({
   account: accountRouter,
@@ -13,6 +14,8 @@ export const apiRouter = router({
   messages: messagesRouter,
   calendars: calendarsRouter,
   events: eventsRouter,
+  contacts: contactsRouter,
+  contactGroups: contactGroupsRouter,
 });
 
 export type ApiRouter = typeof apiRouter;

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { personSchema } from '../account';
 import { calendarEvents } from './calendar';
 import { chatEvents, chatFrames } from './chat';
+import { contactEvents } from './contacts';
 
 /** What a client writes to the socket. */
 export const clientFrameSchema = z.discriminatedUnion('type', [
@@ -20,6 +21,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('person.updated'), person: personSchema }),
   ...chatEvents,
   ...calendarEvents,
+  ...contactEvents,
 ]);
 export type ServerEvent = z.infer<typeof serverEventSchema>;
 

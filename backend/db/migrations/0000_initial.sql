@@ -174,6 +174,43 @@ CREATE TABLE "logged_acts" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "contact_groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"company_id" uuid,
+	"name" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "contacts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"company_id" uuid,
+	"type" text NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"more_phones" text[] NOT NULL,
+	"more_emails" text[] NOT NULL,
+	"org_name" text,
+	"title" text,
+	"business_number" text,
+	"representative" text,
+	"industry" text,
+	"address" text,
+	"memo" text,
+	"linked_user_id" uuid,
+	"linked_fields" text[] DEFAULT '{}' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "grouped_contacts" (
+	"group_id" uuid NOT NULL,
+	"contact_id" uuid NOT NULL,
+	CONSTRAINT "grouped_contacts_group_id_contact_id_pk" PRIMARY KEY("group_id","contact_id")
+);
+--> statement-breakpoint
 CREATE TABLE "attachments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"file_id" uuid NOT NULL,
@@ -267,6 +304,13 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk
 ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_groups" ADD CONSTRAINT "contact_groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_groups" ADD CONSTRAINT "contact_groups_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_linked_user_id_users_id_fk" FOREIGN KEY ("linked_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grouped_contacts" ADD CONSTRAINT "grouped_contacts_group_id_contact_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."contact_groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grouped_contacts" ADD CONSTRAINT "grouped_contacts_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_id_stored_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."stored_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qr_sessions" ADD CONSTRAINT "qr_sessions_approved_by_users_id_fk" FOREIGN KEY ("approved_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qr_sessions" ADD CONSTRAINT "qr_sessions_approving_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("approving_sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -292,6 +336,12 @@ CREATE INDEX "messages_never_unread_index" ON "messages" USING btree ("room_id",
 CREATE INDEX "room_members_user_id_index" ON "room_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "logged_acts_company_id_id_index" ON "logged_acts" USING btree ("company_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "contact_groups_name_index" ON "contact_groups" USING btree (coalesce("company_id", "owner_id"),lower("name"));--> statement-breakpoint
+CREATE INDEX "contacts_owner_id_id_index" ON "contacts" USING btree ("owner_id","id");--> statement-breakpoint
+CREATE INDEX "contacts_company_id_id_index" ON "contacts" USING btree ("company_id","id") WHERE "contacts"."company_id" is not null;--> statement-breakpoint
+CREATE INDEX "contacts_linked_user_id_index" ON "contacts" USING btree ("linked_user_id") WHERE "contacts"."linked_user_id" is not null;--> statement-breakpoint
+CREATE INDEX "contacts_deleted_at_index" ON "contacts" USING btree ("deleted_at") WHERE "contacts"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "grouped_contacts_contact_id_index" ON "grouped_contacts" USING btree ("contact_id");--> statement-breakpoint
 CREATE INDEX "attachments_file_id_index" ON "attachments" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "attachments_use_id_index" ON "attachments" USING btree ("use_id");--> statement-breakpoint
 CREATE INDEX "attachments_created_at_index" ON "attachments" USING btree ("created_at") WHERE "attachments"."use" is null;--> statement-breakpoint

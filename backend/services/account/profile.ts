@@ -4,6 +4,7 @@ import { users } from '@/backend/db/schema/account';
 import { companies } from '@/backend/db/schema/company';
 import type { ProfileChanges, User } from '@/types/account';
 import { chatPartnerIds } from '../chat/gate';
+import { updateLinkedContacts } from '../contacts/links';
 import type { Actor, ServiceContext } from '../context';
 import { publicProfileColumns, readPeople } from './people';
 
@@ -18,11 +19,13 @@ export async function readUser({ db }: ServiceContext, userId: string): Promise<
   );
 }
 
-/** Tells the person's own devices, and everyone who shares a room with them. */
-export async function announceProfile({ db, publisher }: ServiceContext, userId: string) {
+/** Tells the person's own devices, everyone who shares a room with them, and the contacts linked to them. */
+export async function announceProfile(context: ServiceContext, userId: string) {
+  const { db, publisher } = context;
   const person = onlyRow(await readPeople(db, [userId]));
   const audience = new Set([userId, ...(await chatPartnerIds(db, userId))]);
   await publisher.publish([...audience], { type: 'person.updated', person });
+  await updateLinkedContacts(context, userId);
 }
 
 export async function updateProfile(context: ServiceContext, actor: Actor, changes: ProfileChanges) {

@@ -4,6 +4,7 @@ import { calendar } from './calendar';
 import { chat } from './chat';
 import { common } from './common';
 import { company } from './company';
+import { contacts } from './contacts';
 import { files } from './files';
 import { search } from './search';
 
@@ -13,6 +14,7 @@ export const errorTexts = <L extends Language>(language: L) => ({
   ...company[language],
   ...chat[language],
   ...calendar[language],
+  ...contacts[language],
   ...files[language],
   ...search[language],
 });
