@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { createCompany, createRoom } from '../support/accounts';
 import { airplaneMode, button, expect, field, test } from '../support/browser';
 import { startBuiltServer } from '../support/builtServer';
+import { wholeHistory } from '../support/history';
 import { createInstallation } from '../support/installation';
 
 const npmRun = (command, folder, { DATABASE_URL, FILES_DIR }) =>
@@ -15,16 +16,6 @@ async function sendFile(member, line, roomId, name, bytes) {
   body.set('file', new Blob([bytes]), name);
   const upload = await member.request('/attachments', { method: 'POST', body });
   return line.say(roomId, name, { attachmentId: upload.body.id });
-}
-
-async function history(member, roomId) {
-  const messages = [];
-  for (let cursor; cursor !== null;) {
-    const page = await member.api.messages.list.query({ roomId, cursor });
-    messages.push(...page.items);
-    cursor = page.nextCursor;
-  }
-  return messages.reverse();
 }
 
 test('a backup made under load restores whole, and a browser that was ahead of it recovers', async ({
@@ -68,7 +59,7 @@ test('a backup made under load restores whole, and a browser that was ahead of i
     await npmRun('restore', folder, Object.assign(server.settings, { DATABASE_URL, FILES_DIR }));
     await server.start();
 
-    const restored = await history(mina, busy.id);
+    const restored = await wholeHistory(mina, busy.id);
     expect(restored.map(({ id }) => id)).toEqual(expect.arrayContaining(sentBefore));
     const [image, ...files] = restored.flatMap(({ attachment }) => attachment ?? []);
     expect((await mina.request(`${image.url}?size=thumbnail`)).status).toBe(200);
