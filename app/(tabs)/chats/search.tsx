@@ -1,3 +1,1 @@
-import { lazy } from 'react';
-
-export default lazy(async () => ({ default: (await import('@/screens/search/SearchScreen')).SearchScreen }));
+export { SearchScreen as default } from '@/screens/search/pages';

@@ -9,7 +9,7 @@ import type { Actor } from '../context';
 type ReadCheck = (db: Database, actor: Actor, useIds: string[]) => Promise<string[]>;
 
 /** Each area decides who reads its own files. A function, since those areas import this one in turn. */
-export const readChecks = (): Partial<Record<AttachmentUse, ReadCheck>> => ({
+export const readChecks = (): Record<AttachmentUse, ReadCheck> => ({
   profile: keepVisibleProfiles,
   message: readableMessageIds,
   event: keepReadableEvents,

@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
-import type { Database } from '@/backend/db/database';
 import { messages, rooms } from '@/backend/db/schema/chat';
 import { searchProgress, searchSegments } from '@/backend/db/schema/search';
+import { SECOND } from '@/constants/time';
 import { revisionsOf } from '@/types/chat';
+import type { ServiceContext } from '../context';
 import type { Span } from './segments';
 
 /** Fewer new messages than this are cheaper to read at each search than to index. */
@@ -11,6 +12,8 @@ const MAX_SEGMENT = 2048;
 // New messages take in an earlier segment of about their own size, so a room has few segments and a message is
 // indexed only a few times.
 const MERGE_RATIO = 1.5;
+// A busy room waits for a pause or a full segment, so at the peak each message is indexed only once.
+const PAUSE_MS = 2 * SECOND;
 
 type HeldSegment = Span & { id: number; isStale: boolean };
 type DueRoom = { roomId: string; lastSeq: number; rev: number; indexedSeq: number; segments: HeldSegment[] };
@@ -47,7 +50,8 @@ function planFor(room: DueRoom): IndexPlan {
 }
 
 /** The next step for each room that has enough new messages, or a change among those already indexed. */
-export async function planIndexing(db: Database) {
+export async function planIndexing({ db, now }: ServiceContext) {
+  const pausedBefore = new Date(now().getTime() - PAUSE_MS);
   const { rows } = await db.execute<DueRoom>(sql`
     select room.id as "roomId", room.last_seq as "lastSeq", room.rev, coalesce(progress.seq, 0) as "indexedSeq", (
       with reworded as materialized (
@@ -62,7 +66,9 @@ export async function planIndexing(db: Database) {
       where "isStale" or "afterSeq" > progress.seq - ${MAX_SEGMENT}
     ) as segments
     from ${rooms} room left join ${searchProgress} progress on progress.room_id = room.id
-    where room.last_seq - coalesce(progress.seq, 0) >= ${MIN_SEGMENT} or room.rev - room.last_seq <> progress.revisions
+    where room.last_seq - coalesce(progress.seq, 0) >=
+        case when room.last_message_at < ${pausedBefore} then ${MIN_SEGMENT}::int else ${MAX_SEGMENT} end
+      or room.rev - room.last_seq <> progress.revisions
   `);
   return rows.map(planFor);
 }

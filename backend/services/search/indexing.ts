@@ -71,14 +71,14 @@ function takeBatch(plans: IndexPlan[]) {
 }
 
 /** Brings the index closer to the messages. Searches are right however far behind it is; they are only slower. */
-export async function advanceSearchIndex({ db }: ServiceContext) {
+export async function advanceSearchIndex(context: ServiceContext) {
   const deadline = performance.now() + RUN_FOR_MS;
-  let plans = await planIndexing(db);
+  let plans = await planIndexing(context);
   let hasBacklog = false;
   while (plans.length > 0 && performance.now() < deadline) {
     const batch = takeBatch(plans);
-    await carryOut(db, batch);
+    await carryOut(context.db, batch);
     hasBacklog ||= batch.some(({ leavesBacklog }) => leavesBacklog);
-    if (plans.length === 0 && hasBacklog) [plans, hasBacklog] = [await planIndexing(db), false];
+    if (plans.length === 0 && hasBacklog) [plans, hasBacklog] = [await planIndexing(context), false];
   }
 }

@@ -8,6 +8,7 @@ import { Candidates } from '@/backend/services/search/Candidates';
 import { gramsCovering } from '@/backend/services/search/grams';
 import { MIN_SEGMENT, planIndexing } from '@/backend/services/search/indexPlans';
 import { proseWriter } from '@/bench/support/prose';
+import { MINUTE } from '@/constants/time';
 import { createCompany, createRoom } from '../../support/accounts';
 import { refusalOf, until } from '../../support/client';
 import { upload } from '../../support/files';
@@ -16,9 +17,12 @@ import { suiteServer } from '../../support/suiteServer';
 const server = await suiteServer({ RATE_LIMIT_SCALE: '100' });
 const { db } = server.context;
 const indexJob = jobs.find(({ name }) => name === 'index-messages');
+const afterAPause = { ...server.context, now: () => new Date(Date.now() + MINUTE) };
 
 const indexEverything = () =>
-  until('the index', () => runJob(server.context, indexJob).then(async () => (await planIndexing(db)).length === 0));
+  until('the index', () =>
+    runJob(afterAPause, indexJob).then(async () => (await planIndexing(afterAPause)).length === 0),
+  );
 
 async function searchAll(member, query, roomId) {
   const found = [];

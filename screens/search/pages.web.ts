@@ -1,0 +1,3 @@
+import { lazy } from 'react';
+
+export const SearchScreen = lazy(async () => ({ default: (await import('./SearchScreen')).SearchScreen }));
