@@ -10,7 +10,9 @@ export type SignInState = {
   wasEnded: boolean;
   /** The server no longer serves this version of the app. */
   isOutdated: boolean;
+  /** This sign-in was just approved by a phone that sent no device id, and the app should say so. */
+  lowerTrust: boolean;
 };
 
 export const createSignInStore = (serverUrl: string) =>
-  createStore<SignInState>(() => ({ restored: false, user: null, serverUrl, wasEnded: false, isOutdated: false }));
+  createStore<SignInState>(() => ({ restored: false, user: null, serverUrl, wasEnded: false, isOutdated: false, lowerTrust: false }));

@@ -1,13 +1,11 @@
 import { ActionPair } from '@/components/design-system/ActionPair';
 import { SwitchRow } from '@/components/design-system/ChoiceRows';
 import { CompactBar } from '@/components/design-system/CompactBar';
-import { Row } from '@/components/design-system/Row';
 import { RowGroup } from '@/components/design-system/RowGroup';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/design-system/Screen';
 import { FormFailure } from '@/components/form/FormFailure';
 import { TextField } from '@/components/form/TextField';
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { PersonAvatar } from '@/components/PersonAvatar';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -16,6 +14,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useTranslate } from '@/hooks/useTranslate';
 import { showToast } from '@/stores/overlays';
 import { profileSchema } from '@/types/account';
+import { ProfilePhoto } from './ProfilePhoto';
 
 export function ProfileScreen() {
   const t = useTranslate();
@@ -45,9 +44,7 @@ export function ProfileScreen() {
       <CompactBar title={t('account.profile.title')} onBack={goBack} />
       <OfflineBanner />
       <ScreenBody>
-        <RowGroup>
-          <Row label={user.email} detail={user.companyName} leading={<PersonAvatar person={user} size={56} />} />
-        </RowGroup>
+        <ProfilePhoto />
         <TextField form={form} name="displayName" label={t('account.profile.name')} autoComplete="name" />
         <TextField form={form} name="title" label={t('account.profile.jobTitle')} autoComplete="organization-title" />
         <TextField form={form} name="phone" label={t('account.profile.phone')} inputMode="tel" autoComplete="tel" />

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
+import { Suspense, useState } from 'react';
 import { Platform } from 'react-native';
 import { AppText } from '@/components/design-system/AppText';
 import { Banner } from '@/components/design-system/Banner';
@@ -18,6 +18,7 @@ import { usePendingSetup } from '@/stores/pendingSetup';
 import { credentialsSchema, type Credentials } from '@/types/account';
 import { EntranceFrame } from './EntranceFrame';
 import { FooterLink } from './FooterLink';
+import { QrOfferPart } from './pages';
 import { ServerSheet } from './ServerSheet';
 
 const IS_SITE = Platform.OS === 'web';
@@ -74,7 +75,18 @@ export function SignInScreen() {
   );
 
   return (
-    <EntranceFrame title={t('account.signIn.title')} message={t('account.signIn.tagline')} footer={footer}>
+    <EntranceFrame
+      title={t('account.signIn.title')}
+      message={t('account.signIn.tagline')}
+      footer={footer}
+      aside={
+        IS_SITE && (
+          <Suspense>
+            <QrOfferPart />
+          </Suspense>
+        )
+      }
+    >
       {wasEnded && <Banner icon={Info} tone="link" message={t('account.signIn.ended')} />}
       <EmailField form={form} name="email" autoComplete="username" />
       <PasswordField

@@ -43,7 +43,9 @@ function CompanySetup({ setupToken, credentials }: PendingSetup) {
   return (
     <EntranceFrame
       title={t('company.setup.title')}
-      message={t('company.setup.message', { email: credentials.email })}
+      message={t(options.data?.canCreate === false ? 'company.setup.joinOnly' : 'company.setup.message', {
+        email: credentials.email,
+      })}
       footer={footer}
     >
       {options.isPending && <SkeletonRows count={3} />}
@@ -64,7 +66,7 @@ function CompanySetup({ setupToken, credentials }: PendingSetup) {
           className="rounded-card border border-link bg-wash"
         />
       ))}
-      {options.data && (
+      {options.data?.canCreate && (
         <>
           <AppText role="heading" aria-level={2} variant="heading" className="pt-2">
             {t('company.setup.create')}

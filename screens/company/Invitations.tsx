@@ -1,20 +1,23 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Mail from 'lucide-react-native/icons/mail';
 import MailX from 'lucide-react-native/icons/mail-x';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/design-system/Button';
 import { ErrorState } from '@/components/design-system/ErrorState';
+import { IconButton } from '@/components/design-system/IconButton';
 import { IconDisc } from '@/components/design-system/IconDisc';
 import { Row } from '@/components/design-system/Row';
 import { RowGroup } from '@/components/design-system/RowGroup';
+import { ScreenBody } from '@/components/design-system/Screen';
 import { SectionLabel } from '@/components/design-system/SectionLabel';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDate } from '@/lib/dates';
 import type { Translate } from '@/lib/i18n';
-import { showToast } from '@/stores/overlays';
+import { askToConfirm, showToast } from '@/stores/overlays';
 import type { InvitationOutcome } from '@/types/company';
 import { InviteForm } from './InviteForm';
 
@@ -26,8 +29,8 @@ const summarize = (t: Translate, outcome: InvitationOutcome) =>
 
 export function Invitations() {
   const t = useTranslate();
-  const { trpc } = useServices();
-  const invitations = useQuery(trpc.company.invitations.queryOptions(undefined, { staleTime: 0 }));
+  const { api, trpc } = useServices();
+  const invitations = useQuery(trpc.company.invitations.queryOptions());
   const [unmailed, setUnmailed] = useState<string[]>([]);
 
   const invite = useMutation(
@@ -40,11 +43,18 @@ export function Invitations() {
     }),
   );
 
-  const resend = (email: string) =>
-    invite.mutate({ emails: [email] }, { onError: (error) => showToast({ tone: 'bad', message: t.failure(error) }) });
+  const showFailure = (error: unknown) => showToast({ tone: 'bad', message: t.failure(error) });
+  const resend = (email: string) => invite.mutate({ emails: [email] }, { onError: showFailure });
+
+  async function revoke(email: string) {
+    const question = { title: t('admin.revoke.question', { email }), confirmLabel: t('admin.revoke.action') };
+    if (!(await askToConfirm({ ...question, destructive: true }))) return;
+    await api.company.revokeInvitation.mutate({ email }).catch(showFailure);
+    await invitations.refetch();
+  }
 
   return (
-    <>
+    <ScreenBody>
       <View>
         <SectionLabel>{t('company.invite.title')}</SectionLabel>
         <InviteForm onInvite={(emails) => invite.mutateAsync({ emails })} />
@@ -66,12 +76,20 @@ export function Invitations() {
               }
               leading={hasFailed ? <IconDisc icon={MailX} tone="bad" /> : <IconDisc icon={Mail} />}
               trailing={
-                <Button kind="link" label={t('common.resend')} busy={isSending} onPress={() => resend(email)} />
+                <View className="flex-row">
+                  <Button kind="link" label={t('common.resend')} busy={isSending} onPress={() => resend(email)} />
+                  <IconButton
+                    icon={X}
+                    tone="secondary"
+                    label={t('admin.revoke.action')}
+                    onPress={() => revoke(email)}
+                  />
+                </View>
               }
             />
           );
         })}
       </RowGroup>
-    </>
+    </ScreenBody>
   );
 }

@@ -7,6 +7,7 @@ import type { Device } from '@/lib/device/Device';
 import { unsubscribeAll } from '@/lib/Signal';
 import { createSignInStore } from '@/stores/signIn';
 import { loginReplySchema, userSchema, type Credentials, type LoginReply, type User } from '@/types/account';
+import { qrLoginReplySchema, type NewQrSession } from '@/types/qrLogin';
 import { storagePrefixes } from '../storagePrefixes';
 import { owedSignOuts } from './owedSignOuts';
 import { TokenKeeper } from './TokenKeeper';
@@ -63,10 +64,23 @@ export class Account {
   };
 
   async signIn(credentials: Credentials) {
-    // An earlier sign-out goes first: afterwards a browser's cookie would name the new sign-in.
-    await this.owed.settle(this.serverUrl);
-    const request = postJson({ ...credentials, cookie: !this.device.secrets });
-    await this.enter(readReply(await this.transport('/auth/login', request), loginReplySchema));
+    await this.enter(readReply(await this.requestSignIn('/auth/login', credentials), loginReplySchema));
+  }
+
+  /** Signs in if a phone has approved the code. False while none has answered. */
+  async redeemQrCode({ id, webNonce }: NewQrSession) {
+    const reply = await this.requestSignIn(`/qr/${id}/redeem`, { webNonce });
+    if (reply.status === 202) return false;
+    const { lowerTrust, ...login } = readReply(reply, qrLoginReplySchema);
+    await this.enter(login);
+    this.store.setState({ lowerTrust });
+    return true;
+  }
+
+  /** For an account or company that was just deleted: the server has ended the sign-in, and nothing is to be kept. */
+  async forget(userId: string) {
+    await this.tokens?.surrender();
+    await this.leave(storagePrefixes(userId).everything, { wasEnded: false });
   }
 
   /** Works offline too: the server is told as soon as it can be reached. */
@@ -103,6 +117,12 @@ export class Account {
     };
   }
 
+  private async requestSignIn(path: string, proof: object) {
+    // An earlier sign-out goes first: afterwards a browser's cookie would name the new sign-in.
+    await this.owed.settle(this.serverUrl);
+    return this.transport(path, postJson({ ...proof, cookie: !this.device.secrets }));
+  }
+
   private requireTokens() {
     if (!this.tokens) throw new Failure('unauthorized');
     return this.tokens;
@@ -128,7 +148,7 @@ export class Account {
 
   private async leave(prefixToClear: string, { wasEnded }: { wasEnded: boolean }) {
     this.tokens = null;
-    this.store.setState({ user: null, wasEnded });
+    this.store.setState({ user: null, wasEnded, lowerTrust: false });
     await this.device.storage.remove(USER_KEY);
     this.device.tabs.tell(TOPIC);
     await Promise.all([this.device.storage.clear(prefixToClear), this.device.files.clear(prefixToClear)]);

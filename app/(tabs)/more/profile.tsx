@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '@/screens/account/ProfileScreen';
+export { ProfilePage as default } from '@/screens/account/pages';

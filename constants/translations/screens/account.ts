@@ -55,6 +55,7 @@ export const account = bilingual({
       sharePhoneDetail: 'People at other companies who link you as a contact get it too.',
       saved: 'Profile saved',
     },
+    photo: { add: 'Add photo', change: 'Change photo', remove: 'Remove photo', removeQuestion: 'Remove your photo?' },
     signOut: {
       action: 'Sign out',
       question: 'Sign out of Madang?',
@@ -119,6 +120,7 @@ export const account = bilingual({
       sharePhoneDetail: '나를 연락처로 연동한 다른 회사 사람에게도 번호가 전달됩니다.',
       saved: '프로필을 저장했습니다',
     },
+    photo: { add: '사진 추가', change: '사진 변경', remove: '사진 삭제', removeQuestion: '프로필 사진을 삭제할까요?' },
     signOut: {
       action: '로그아웃',
       question: '마당에서 로그아웃할까요?',

@@ -12,6 +12,7 @@ export const company = bilingual({
     setup: {
       title: 'Set up your company',
       message: 'Invitations to %{email} appear here. Or create a company and be its admin.',
+      joinOnly: 'Invitations to %{email} appear here. If there is none, ask your company’s admin for one.',
       invitedBy: 'Invited by %{email}',
       join: 'Join',
       create: 'Create a company',
@@ -19,7 +20,6 @@ export const company = bilingual({
       later: 'Finish later?',
       backToSignIn: 'Back to sign-in',
     },
-    admin: { title: 'Administration' },
     invite: {
       title: 'Invite colleagues',
       addresses: 'Email addresses',
@@ -46,6 +46,7 @@ export const company = bilingual({
     setup: {
       title: '회사 설정',
       message: '%{email}(으)로 온 초대가 여기에 표시됩니다. 회사를 만들면 관리자가 됩니다.',
+      joinOnly: '%{email}(으)로 온 초대가 여기에 표시됩니다. 초대가 없다면 회사 관리자에게 요청하세요.',
       invitedBy: '초대한 사람: %{email}',
       join: '합류',
       create: '새 회사 만들기',
@@ -53,7 +54,6 @@ export const company = bilingual({
       later: '나중에 할까요?',
       backToSignIn: '로그인 화면으로',
     },
-    admin: { title: '회사 관리' },
     invite: {
       title: '동료 초대',
       addresses: '이메일 주소',

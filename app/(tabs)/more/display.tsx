@@ -1,0 +1,1 @@
+export { DisplayPage as default } from '@/screens/account/pages';

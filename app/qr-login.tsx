@@ -1,0 +1,1 @@
+export { QrLoginPage as default } from '@/screens/account/pages';

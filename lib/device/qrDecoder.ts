@@ -1,0 +1,2 @@
+/** A phone's system reads codes itself. */
+export const prepareQrDecoder = async () => true;

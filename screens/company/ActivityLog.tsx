@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Shield from 'lucide-react-native/icons/shield';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/design-system/EmptyState';
+import { ErrorState } from '@/components/design-system/ErrorState';
+import { IconDisc } from '@/components/design-system/IconDisc';
+import { Row } from '@/components/design-system/Row';
+import { GroupedItem } from '@/components/design-system/RowGroup';
+import { SkeletonRows } from '@/components/design-system/SkeletonRows';
+import { useServices } from '@/contexts/ServicesContext';
+import { useTranslate } from '@/hooks/useTranslate';
+import { formatDate } from '@/lib/dates';
+import type { LoggedAct } from '@/types/company';
+
+function ActRow({ act: { kind, actorName, personName, count, detail, at } }: { act: LoggedAct }) {
+  const t = useTranslate();
+  const when = `${formatDate(t, at, 'fullDate')} ${formatDate(t, at, 'time')}`;
+  const isExport = kind === 'contactsExported' || kind === 'calendarExported';
+  return (
+    <Row
+      label={t(`admin.log.acts.${kind}`, { actor: actorName, person: personName ?? '', count: count ?? 0 })}
+      detail={[when, detail].filter(Boolean).join(' · ')}
+      leading={isExport ? <IconDisc icon={Download} tone="caution" /> : <IconDisc icon={Shield} />}
+    />
+  );
+}
+
+export function ActivityLog() {
+  const t = useTranslate();
+  const { trpc } = useServices();
+  const log = useInfiniteQuery(
+    trpc.company.log.infiniteQueryOptions({}, { getNextPageParam: (page) => page.nextCursor }),
+  );
+  const acts = log.data?.pages.flatMap(({ items }) => items) ?? [];
+
+  if (log.isLoadingError) return <ErrorState error={log.error} onRetry={log.refetch} />;
+  if (log.isSuccess && acts.length === 0) {
+    return <EmptyState icon={ScrollText} title={t('admin.log.empty')} message={t('admin.log.emptyDetail')} />;
+  }
+  return (
+    <View className="w-full max-w-2xl flex-1 self-center p-4">
+      <FlashList
+        data={acts}
+        keyExtractor={({ id }) => String(id)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={() => log.hasNextPage && void log.fetchNextPage({ cancelRefetch: false })}
+        ListEmptyComponent={<SkeletonRows />}
+        ListFooterComponent={
+          log.isFetchNextPageError ? <ErrorState error={log.error} onRetry={log.fetchNextPage} /> : null
+        }
+        renderItem={({ item, index }) => (
+          <GroupedItem isFirst={index === 0} isLast={index === acts.length - 1}>
+            <ActRow act={item} />
+          </GroupedItem>
+        )}
+      />
+    </View>
+  );
+}

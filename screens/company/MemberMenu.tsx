@@ -1,0 +1,52 @@
+import { useRouter } from 'expo-router';
+import Shield from 'lucide-react-native/icons/shield';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { Icon } from '@/components/design-system/Glyph';
+import { MenuSheet, type MenuItem } from '@/components/design-system/MenuSheet';
+import { useServices } from '@/contexts/ServicesContext';
+import { useUser } from '@/contexts/WorkspaceContext';
+import { useTranslate } from '@/hooks/useTranslate';
+import { askToConfirm, showToast } from '@/stores/overlays';
+import type { Member } from '@/types/company';
+
+type MemberAct = 'makeAdmin' | 'makeMember' | 'deactivate' | 'reactivate';
+
+type MemberMenuProps = { member: Member; onClose(): void };
+
+export function MemberMenu({ member, onClose }: MemberMenuProps) {
+  const t = useTranslate();
+  const user = useUser();
+  const router = useRouter();
+  const { api, trpc, queryClient } = useServices();
+  const { id: userId, displayName: name, role, active } = member;
+
+  function offer(act: MemberAct, icon: Icon, perform: () => Promise<void>): MenuItem {
+    const label = t(`admin.members.${act}.action`);
+    const destructive = act === 'deactivate';
+    const question = { title: t(`admin.members.${act}.question`, { name }), message: t(`admin.members.${act}.effect`) };
+
+    async function onPress() {
+      if (!(await askToConfirm({ ...question, confirmLabel: label, destructive }))) return;
+      await perform().catch((error: unknown) => showToast({ tone: 'bad', message: t.failure(error) }));
+      await queryClient.invalidateQueries(trpc.company.members.queryFilter());
+    }
+    return { icon, label, destructive, onPress };
+  }
+
+  async function removeRole() {
+    await api.company.setRole.mutate({ userId, role: 'member' });
+    if (userId === user.id) router.navigate('/');
+  }
+
+  const items = [
+    active &&
+      role === 'member' &&
+      offer('makeAdmin', Shield, () => api.company.setRole.mutate({ userId, role: 'admin' })),
+    active && role === 'admin' && offer('makeMember', ShieldOff, removeRole),
+    active && offer('deactivate', UserX, () => api.company.deactivate.mutate({ userId })),
+    !active && offer('reactivate', UserCheck, () => api.company.reactivate.mutate({ userId })),
+  ];
+  return <MenuSheet title={name} items={items} onClose={onClose} />;
+}

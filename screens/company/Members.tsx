@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/design-system/AppText';
+import { ErrorState } from '@/components/design-system/ErrorState';
+import { Row } from '@/components/design-system/Row';
+import { GroupedItem } from '@/components/design-system/RowGroup';
+import { SearchBox } from '@/components/design-system/SearchBox';
+import { SkeletonRows } from '@/components/design-system/SkeletonRows';
+import { Tag } from '@/components/design-system/Tag';
+import { PersonAvatar } from '@/components/PersonAvatar';
+import { useServices } from '@/contexts/ServicesContext';
+import { containing } from '@/domain/textMatch';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Member } from '@/types/company';
+import { MemberMenu } from './MemberMenu';
+
+function StandingTag({ member }: { member: Member }) {
+  const t = useTranslate();
+  if (!member.active) return <Tag label={t('admin.members.deactivated')} />;
+  return member.role === 'admin' && <Tag tone="link" label={t('admin.members.admin')} />;
+}
+
+export function Members() {
+  const t = useTranslate();
+  const { trpc } = useServices();
+  const members = useQuery(trpc.company.members.queryOptions());
+  const [query, setQuery] = useState('');
+  const [chosen, setChosen] = useState<Member | null>(null);
+
+  if (members.isLoadingError) return <ErrorState error={members.error} onRetry={members.refetch} />;
+  const matches = containing(query);
+  const found = members.data?.filter(({ displayName, title, email }) => matches(displayName, title, email)) ?? [];
+  const whenEmpty = members.isPending ? (
+    <SkeletonRows />
+  ) : (
+    <AppText tone="secondary" className="p-6 text-center">
+      {t('common.noMatches')}
+    </AppText>
+  );
+
+  return (
+    <View className="w-full max-w-2xl flex-1 gap-3 self-center p-4">
+      <SearchBox label={t('admin.members.search')} value={query} onChangeText={setQuery} />
+      <FlashList
+        data={found}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={whenEmpty}
+        renderItem={({ item: member, index }) => (
+          <GroupedItem isFirst={index === 0} isLast={index === found.length - 1}>
+            <Row
+              label={member.displayName}
+              detail={[member.title, member.email].filter(Boolean).join(' · ')}
+              leading={<PersonAvatar person={member} />}
+              tag={<StandingTag member={member} />}
+              onPress={() => setChosen(member)}
+            />
+          </GroupedItem>
+        )}
+      />
+      {chosen && <MemberMenu member={chosen} onClose={() => setChosen(null)} />}
+    </View>
+  );
+}
