@@ -8,6 +8,8 @@ const preferencesSchema = z.object({
   language: z.enum(['system', ...LANGUAGES]).catch('system'),
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   weekStart: z.enum(['sunday', 'monday']).catch('sunday'),
+  /** Whether a QR login carries this phone's identifier. Null until the user has been asked. */
+  sendsDeviceId: z.boolean().nullable().catch(null),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -15,4 +15,11 @@ export type SignInState = {
 };
 
 export const createSignInStore = (serverUrl: string) =>
-  createStore<SignInState>(() => ({ restored: false, user: null, serverUrl, wasEnded: false, isOutdated: false, lowerTrust: false }));
+  createStore<SignInState>(() => ({
+    restored: false,
+    user: null,
+    serverUrl,
+    wasEnded: false,
+    isOutdated: false,
+    lowerTrust: false,
+  }));

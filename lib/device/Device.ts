@@ -1,3 +1,4 @@
+import type { Coordinates } from '@/types/weather';
 import type { Clock } from '../clock';
 import type { Unsubscribe } from '../Signal';
 import type { DeviceFiles } from './files/DeviceFiles';
@@ -42,6 +43,10 @@ export type Device = {
   onNetworkChange(listener: (isConnected: boolean) => void): Unsubscribe;
   onForeground(listener: () => void): Unsubscribe;
   randomId(): string;
+  /** Call it only once the location permission is granted. */
+  locate(): Promise<Coordinates>;
+  /** The identifier that the phone's system gives this app. A browser has none. */
+  identify?(): Promise<string | null>;
   openInBrowser(url: string): Promise<unknown>;
   /** Absent in a browser, which lets no page open its settings. */
   openSettings?(): Promise<void>;

@@ -1,9 +1,14 @@
+import { getAndroidId, getIosIdForVendorAsync } from 'expo-application';
 import { openSettings } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
+import { Platform } from 'react-native';
 import type { Device } from './Device';
 
-export type PlatformParts = Pick<Device, 'defaultServerUrl' | 'secrets' | 'storage' | 'tabs' | 'openSettings'>;
+export type PlatformParts = Pick<
+  Device,
+  'defaultServerUrl' | 'secrets' | 'storage' | 'tabs' | 'openSettings' | 'identify'
+>;
 
 const THIS_DEVICE_ONLY = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
@@ -12,6 +17,7 @@ const keysUnder = async (prefix: string) => (await Storage.getAllKeysAsync()).fi
 export const platform: PlatformParts = {
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '') ?? '',
   openSettings,
+  identify: async () => (Platform.OS === 'android' ? getAndroidId() : getIosIdForVendorAsync()),
   secrets: {
     get: (key) => SecureStore.getItemAsync(key, THIS_DEVICE_ONLY),
     set: (key, value) => SecureStore.setItemAsync(key, value, THIS_DEVICE_ONLY),

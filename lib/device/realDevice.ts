@@ -17,6 +17,7 @@ export const realDevice: Device = {
   clock: systemClock,
   fetch: (url, init) => fetch(url, init),
   openSocket: openWebSocket,
+  locate: async () => (await import('./locate')).locate(),
   openInBrowser: (url) => openBrowserAsync(url),
   // Hermes has no global `crypto` for uuid to draw from.
   randomId: () => v4({ random: getRandomValues(new Uint8Array(16)) }),

@@ -1,5 +1,9 @@
 import { useRouter } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Shield from 'lucide-react-native/icons/shield';
 import { IconDisc } from '@/components/design-system/IconDisc';
 import { LargeHeader } from '@/components/design-system/LargeHeader';
@@ -12,6 +16,8 @@ import { useUser } from '@/contexts/WorkspaceContext';
 import { useCanAdminister } from '@/hooks/account/useCanAdminister';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { useTranslate } from '@/hooks/useTranslate';
+import { usePreferences } from '@/stores/preferences';
+import { PermissionList } from './PermissionList';
 
 export function MoreScreen() {
   const t = useTranslate();
@@ -19,6 +25,7 @@ export function MoreScreen() {
   const user = useUser();
   const canAdminister = useCanAdminister();
   const signOut = useSignOut();
+  const appearance = usePreferences((preferences) => preferences.appearance);
 
   return (
     <Screen>
@@ -33,17 +40,46 @@ export function MoreScreen() {
             onPress={() => router.navigate('/more/profile')}
           />
         </RowGroup>
+        <RowGroup label={t('settings.account')}>
+          <Row
+            label={t('qrLogin.title')}
+            detail={t('qrLogin.purpose')}
+            leading={<IconDisc icon={ScanLine} />}
+            onPress={() => router.navigate('/qr-login')}
+          />
+          <Row
+            label={t('security.title')}
+            detail={t('security.summary')}
+            leading={<IconDisc icon={KeyRound} tone="help" />}
+            onPress={() => router.navigate('/more/security')}
+          />
+          <Row
+            label={t('settings.display.title')}
+            detail={[
+              t(`settings.display.languages.${t.language}`),
+              t(`settings.display.appearances.${appearance}`),
+            ].join(' · ')}
+            leading={<IconDisc icon={Languages} tone="good" />}
+            onPress={() => router.navigate('/more/display')}
+          />
+        </RowGroup>
         {canAdminister && (
           <RowGroup label={t('company.section')}>
             <Row
-              label={t('company.admin.title')}
-              detail={t('company.invite.title')}
+              label={t('admin.title')}
+              detail={t('admin.summary')}
               leading={<IconDisc icon={Shield} />}
               onPress={() => router.navigate('/admin')}
             />
           </RowGroup>
         )}
+        <PermissionList />
         <RowGroup>
+          <Row
+            label={t('settings.about.title')}
+            leading={<IconDisc icon={Info} tone="secondary" />}
+            onPress={() => router.navigate('/more/about')}
+          />
           <Row
             label={t('account.signOut.action')}
             tone="bad"

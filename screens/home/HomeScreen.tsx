@@ -8,8 +8,10 @@ import { useUser } from '@/contexts/WorkspaceContext';
 import { useNow } from '@/hooks/useNow';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDate } from '@/lib/dates';
+import { ScanButton } from '../account/qr/ScanButton';
 import { InvitePrompt } from './InvitePrompt';
 import { UnreadCard } from './UnreadCard';
+import { WeatherCard } from './WeatherCard';
 
 function partOfDay(now: number) {
   const hour = moment(now).hour();
@@ -24,7 +26,7 @@ export function HomeScreen() {
 
   return (
     <Screen>
-      <CompactBar title={formatDate(t, now, 'longDay')} />
+      <CompactBar title={formatDate(t, now, 'longDay')} actions={<ScanButton />} />
       <OfflineBanner />
       <ScreenBody>
         <View>
@@ -36,6 +38,7 @@ export function HomeScreen() {
         <InvitePrompt />
         <View className="flex-row gap-3">
           <UnreadCard />
+          <WeatherCard />
         </View>
       </ScreenBody>
     </Screen>

@@ -27,7 +27,7 @@ export function InvitePrompt() {
       <Button
         icon={UserPlus}
         label={t('company.invite.title')}
-        onPress={() => router.navigate('/admin')}
+        onPress={() => router.navigate('/admin?section=invitations')}
         className="self-start"
       />
     </FadedCard>

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSignInState } from '@/hooks/account/useSignInState';
 import { useIsWide } from '@/hooks/useIsWide';
+import { LowerTrustNotice } from '../account/qr/LowerTrustNotice';
 import { SignInScreen } from '../account/SignInScreen';
 import { TabNavigation } from './TabNavigation';
 import { TABS } from './tabs';
@@ -18,15 +19,18 @@ export function MemberLayout() {
   if (isOutdated) return <UpdateRequiredScreen />;
   if (!workspace) return null;
   return (
-    <Tabs
-      key={user.id}
-      backBehavior="history"
-      tabBar={(props) => <TabNavigation {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
-    >
-      {TABS.map(({ route }) => (
-        <Tabs.Screen key={route} name={route} />
-      ))}
-    </Tabs>
+    <>
+      <LowerTrustNotice />
+      <Tabs
+        key={user.id}
+        backBehavior="history"
+        tabBar={(props) => <TabNavigation {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      >
+        {TABS.map(({ route }) => (
+          <Tabs.Screen key={route} name={route} />
+        ))}
+      </Tabs>
+    </>
   );
 }

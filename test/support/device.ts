@@ -37,6 +37,8 @@ export function testPhone(server, network) {
     tabs: { exclusive: (_name, task) => task(), tell() {}, listen: () => () => {} },
     clock: systemClock,
     randomId: randomUUID,
+    locate: async () => ({ lat: 37.56651, lng: 126.97801 }),
+    identify: async () => 'test-phone',
     onNetworkChange: (listener) => networkChanged.listen(listener),
     onForeground: (listener) => foregrounded.listen(listener),
 

@@ -6,6 +6,9 @@ import type { Deactivation, Member, RoleChange } from '@/types/company';
 import { publicProfileColumns } from '../account/people';
 import { announceProfile } from '../account/profile';
 import { deleteSignIns } from '../account/signIns';
+import { removeMemberFromCalendars } from '../calendar/departures';
+import { departFromChats } from '../chat/departure';
+import { endForbiddenLinks } from '../contacts/links';
 import type { Actor, ServiceContext } from '../context';
 import { badRequest, notFound } from '../refusal';
 import { asAdmin, countOtherMembers, requireAdmin, requireAnotherAdmin } from './gate';
@@ -58,8 +61,11 @@ export async function deactivate(context: ServiceContext, actor: Actor, { userId
 
     await db.update(users).set({ deactivatedAt: context.now(), role: 'member' }).where(eq(users.id, userId));
     await inside.publisher.disconnect(await deleteSignIns(db, userId));
+    await removeMemberFromCalendars(inside, userId);
+    await endForbiddenLinks(inside, { userId });
     await recordAct(inside, actor, { kind: 'deactivated', personId: userId });
   });
+  await departFromChats(context, userId, 'deactivated');
   await announceProfile(context, userId);
 }
 

@@ -1,11 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { getCountries, isSupportedCountry } from 'libphonenumber-js';
-import { users } from '@/backend/db/schema/account';
 import { companies } from '@/backend/db/schema/company';
 import type { CompanyDetails } from '@/types/company';
+import { activeMemberIds } from '../contacts/announce';
+import { endForbiddenLinks } from '../contacts/links';
 import type { Actor, ServiceContext } from '../context';
 import { badRequest } from '../refusal';
-import { asAdmin, countOtherMembers, isActiveIn, readCompany, requireAdmin } from './gate';
+import { asAdmin, countOtherMembers, readCompany, requireAdmin } from './gate';
 import { recordAct } from './log';
 
 export async function readCompanyProfile({ db }: ServiceContext, actor: Actor) {
@@ -15,9 +16,7 @@ export async function readCompanyProfile({ db }: ServiceContext, actor: Actor) {
 }
 
 async function tellMembersToCatchUp({ db, publisher }: ServiceContext, companyId: string) {
-  const members = await db.select({ id: users.id }).from(users).where(isActiveIn(companyId));
-  const memberIds = members.map(({ id }) => id);
-  await publisher.publish(memberIds, { type: 'stale' });
+  await publisher.publish(await activeMemberIds(db, companyId), { type: 'stale' });
 }
 
 export function updateCompany(context: ServiceContext, actor: Actor, details: CompanyDetails) {
@@ -34,6 +33,7 @@ export function setExternalChat(context: ServiceContext, actor: Actor, externalC
   return asAdmin(context, actor, async (inside) => {
     if ((await readCompany(inside.db, actor.companyId)).externalChat === externalChat) return;
     await inside.db.update(companies).set({ externalChat }).where(eq(companies.id, actor.companyId));
+    await endForbiddenLinks(inside, { companyId: actor.companyId });
     await recordAct(inside, actor, { kind: externalChat ? 'externalChatOn' : 'externalChatOff' });
     await tellMembersToCatchUp(inside, actor.companyId);
   });

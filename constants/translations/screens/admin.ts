@@ -45,7 +45,7 @@ export const admin = bilingual({
       delete: 'Delete company',
       deleteDetail: 'To join another company instead',
       deleteEffect:
-        '%{company} is erased, with its calendar, contact groups, invitations and log. You keep your account, chats, own contacts and personal calendars, and then join or create another company. This cannot be undone.',
+        '%{company} is erased, with its contact groups, invitations, log and all calendars, your own too: export them first. You keep your account, chats and own contacts, and then join or create another company. This cannot be undone.',
     },
     log: {
       empty: 'Nothing in the log yet',
@@ -110,7 +110,7 @@ export const admin = bilingual({
       delete: '회사 삭제',
       deleteDetail: '다른 회사에 합류하려는 경우',
       deleteEffect:
-        '%{company}의 캘린더, 연락처 그룹, 초대, 기록이 모두 지워집니다. 내 계정, 대화, 내 연락처, 개인 캘린더는 그대로 두고 다른 회사에 합류하거나 새로 만듭니다. 되돌릴 수 없습니다.',
+        '%{company}의 연락처 그룹, 초대, 기록과 내 캘린더를 포함한 모든 캘린더가 지워집니다. 필요한 캘린더는 먼저 내보내세요. 내 계정, 대화, 내 연락처는 그대로 두고 다른 회사에 합류하거나 새로 만듭니다. 되돌릴 수 없습니다.',
     },
     log: {
       empty: '아직 기록이 없습니다',

@@ -1,5 +1,6 @@
 import type { Language } from '../bilingual';
 import { account } from './account';
+import { admin } from './admin';
 import { chat } from './chat';
 import { common } from './common';
 import { company } from './company';
@@ -7,9 +8,14 @@ import { dates } from './dates';
 import { files } from './files';
 import { home } from './home';
 import { search } from './search';
+import { qrLogin } from './qrLogin';
+import { security } from './security';
+import { settings } from './settings';
+import { weather } from './weather';
 
 export const screenTexts = <L extends Language>(language: L) => ({
   account: account[language],
+  admin: admin[language],
   chat: chat[language],
   common: common[language],
   company: company[language],
@@ -17,4 +23,8 @@ export const screenTexts = <L extends Language>(language: L) => ({
   files: files[language],
   home: home[language],
   search: search[language],
+  qrLogin: qrLogin[language],
+  security: security[language],
+  settings: settings[language],
+  weather: weather[language],
 });
