@@ -13,10 +13,16 @@ export const useRoom = (roomId: string) =>
 export const useViewpoint = () => useChat(({ userId, people }) => ({ userId, people }));
 
 export const usePerson = (userId: string | undefined) =>
-  useChat((state) => (userId ? state.people[userId] : undefined));
+  useChat((state) => (userId && Object.hasOwn(state.people, userId) ? state.people[userId] : undefined));
 
 export const useUnsent = (roomId: string) =>
   useStore(
     useWorkspace().chat.queue.store,
     useShallow(({ messages }) => messages.filter((message) => message.roomId === roomId)),
   );
+
+export const usePeople = (ids: string[]) => useChat(({ people }) => ids.flatMap((id) => people[id] ?? []));
+
+export const useMembers = (roomId: string) => usePeople(useChat(({ rooms }) => rooms[roomId]?.memberIds ?? []));
+
+export const useDraft = (roomId: string) => useStore(useWorkspace().chat.drafts.store, (drafts) => drafts[roomId]);

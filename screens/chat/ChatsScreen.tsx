@@ -3,7 +3,7 @@ import { EmptyState } from '@/components/design-system/EmptyState';
 import { Screen } from '@/components/design-system/Screen';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
-import { RoomList } from './list/RoomList';
+import { RoomList } from './pages';
 
 export function ChatsScreen() {
   const t = useTranslate();

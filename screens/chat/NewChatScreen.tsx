@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import * as z from 'zod';
 import { ActionPair } from '@/components/design-system/ActionPair';
 import { CompactBar } from '@/components/design-system/CompactBar';
@@ -7,6 +7,7 @@ import { FormFailure } from '@/components/form/FormFailure';
 import { TextField } from '@/components/form/TextField';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { PeoplePicker } from '@/components/pickers/PeoplePicker';
+import { usePerson } from '@/hooks/chat/useChat';
 import { useStartChat } from '@/hooks/chat/useStartChat';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -17,8 +18,6 @@ import type { Person } from '@/types/account';
 import { newRoomSchema } from '@/types/chat';
 
 type Choices = { members: Person[]; title: string };
-
-const NO_CHOICES: Choices = { members: [], title: '' };
 
 const choicesSchema = z.preprocess(
   ({ members, title }: Choices) => ({
@@ -34,10 +33,11 @@ export function NewChatScreen() {
   const isBesideList = useIsWide();
   const goBack = useGoBack('/chats');
   const startChat = useStartChat();
+  const partner = usePerson(useLocalSearchParams<{ with?: string }>().with);
 
   const form = useSchemaForm({
     schema: choicesSchema,
-    initialValues: NO_CHOICES,
+    initialValues: { members: partner ? [partner] : [], title: '' },
     async onSubmit(request) {
       const roomId = await startChat(request);
       guard.lift();

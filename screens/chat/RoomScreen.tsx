@@ -1,27 +1,33 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/design-system/Screen';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { useRoom } from '@/hooks/chat/useChat';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
-import { Composer } from './room/Composer';
+import { SidePanel } from './details/SidePanel';
+import { Conversation } from './room/Conversation';
 import { RoomBar } from './room/RoomBar';
-import { Thread } from './room/Thread';
 import { UnknownRoom } from './room/UnknownRoom';
+
+const SIDE_PANEL_FROM = 1200;
 
 export function RoomScreen() {
   const t = useTranslate();
   const { roomId } = useLocalSearchParams<{ roomId: string }>();
   const room = useRoom(roomId);
   const isBesideList = useIsWide();
+  const hasSidePanel = useWindowDimensions().width >= SIDE_PANEL_FROM;
 
-  if (!room) return <UnknownRoom key={roomId} />;
+  if (!room) return <UnknownRoom key={roomId} roomId={roomId} />;
   return (
-    <Screen key={roomId}>
-      <RoomBar room={room} />
-      {!isBesideList && <OfflineBanner message={t('chat.offline')} />}
-      <Thread room={room} />
-      <Composer roomId={roomId} />
-    </Screen>
+    <View key={roomId} className="flex-1 flex-row">
+      <Screen>
+        <RoomBar room={room} />
+        {!isBesideList && <OfflineBanner message={t('chat.offline')} />}
+        <Conversation room={room} />
+      </Screen>
+      {hasSidePanel && <SidePanel roomId={roomId} />}
+    </View>
   );
 }

@@ -1,21 +1,24 @@
 import { createStore } from 'zustand/vanilla';
 import { SECOND } from '@/constants/time';
-import { Failure } from '@/lib/api/failures';
+import { Failure, reasonOf } from '@/lib/api/failures';
 import type { CancelTimer } from '@/lib/clock';
 import type { Device } from '@/lib/device/Device';
+import type { LocalFile } from '@/lib/device/files/DeviceFiles';
 import { recordsIn } from '@/lib/records';
-import { unsubscribeAll } from '@/lib/Signal';
+import { Signal, unsubscribeAll } from '@/lib/Signal';
 import { unsentSchema, type Unsent, type UnsentState } from '@/stores/chat/unsent';
 import type { ServerEvent } from '@/types/events';
+import type { FileDetails } from '@/types/files';
 import type { LiveSocket } from '../LiveSocket';
 import { storagePrefixes } from '../storagePrefixes';
+import type { QueuedFiles } from './queuedFiles';
 
 const MAX_TRIES = 3;
 const ACK_WITHIN_MS = 10 * SECOND;
 const PAUSE_AFTER_REFUSAL_MS = 2 * SECOND;
 
-/** A room waits either for the ack of one message or, with no `clientId`, for a pause to end. */
-type Hold = { clientId?: string; cancel: CancelTimer };
+/** What a room's next message waits for. A pause belongs to no message. */
+type Hold = { until: 'upload' | 'ack' | 'pause'; clientId?: string; cancel: CancelTimer };
 
 /**
  * Messages that the server has not confirmed. Each is its own record on disk, so tabs cannot overwrite each other's,
@@ -23,6 +26,8 @@ type Hold = { clientId?: string; cancel: CancelTimer };
  */
 export class SendQueue {
   readonly store = createStore<UnsentState>(() => ({ messages: [] }));
+  /** Tells the room of each message that is queued in this tab. */
+  readonly queued = new Signal<string>();
   private readonly records;
   private readonly topic;
   private readonly holds = new Map<string, Hold>();
@@ -33,6 +38,7 @@ export class SendQueue {
     private readonly device: Pick<Device, 'storage' | 'tabs' | 'clock' | 'randomId'>,
     private readonly socket: LiveSocket,
     userId: string,
+    private readonly files: QueuedFiles,
   ) {
     this.topic = `${storagePrefixes(userId).own}unsent/`;
     this.records = recordsIn(device.storage, this.topic, unsentSchema);
@@ -45,6 +51,10 @@ export class SendQueue {
   load() {
     return this.inTurn(async () => {
       this.store.setState({ messages: (await this.records.all()).sort((a, b) => a.queuedAt - b.queuedAt) });
+      // Another tab may have settled or discarded the message that a room waits for.
+      for (const [roomId, { clientId }] of this.holds) {
+        if (clientId && !this.messages.some((message) => message.clientId === clientId)) this.release(roomId);
+      }
     });
   }
 
@@ -62,7 +72,11 @@ export class SendQueue {
       this.socket.events.listen((event) => this.hear(event)),
       this.socket.opened.listen(() => this.sendNext()),
       this.socket.closed.listen(() => {
-        for (const { clientId } of this.holds.values()) if (clientId) this.countFailedTry(clientId, 'unreachable');
+        for (const [roomId, { until, clientId }] of this.holds) {
+          if (until === 'ack' && clientId) this.countFailedTry(clientId, 'unreachable');
+          // Time offline costs no try, so an upload just starts again when the socket is back.
+          if (until === 'upload') this.release(roomId);
+        }
       }),
       () => {
         this.isSender = false;
@@ -73,14 +87,18 @@ export class SendQueue {
   }
 
   /** Resolves once the message is on disk. If it rejects, the caller still has the only copy. */
-  enqueue(content: Pick<Unsent, 'roomId' | 'text'>) {
+  enqueue(content: Pick<Unsent, 'roomId' | 'text' | 'extras'>, picked?: LocalFile) {
     return this.inTurn(async () => {
       const queuedAt = Math.max(this.device.clock.now(), (this.messages.at(-1)?.queuedAt ?? 0) + 1);
-      const message: Unsent = { ...content, clientId: this.device.randomId(), queuedAt, tries: 0, failure: null };
-      await this.records.put(message.clientId, message).catch(() => {
+      const clientId = this.device.randomId();
+      const file = picked && (await this.files.keep(clientId, picked));
+      const message: Unsent = { ...content, clientId, file, queuedAt, tries: 0, failure: null };
+      await this.records.put(clientId, message).catch(async () => {
+        if (file) await this.files.discard(clientId);
         throw new Failure('storage_failed');
       });
       this.show([...this.messages, message]);
+      this.queued.emit(message.roomId);
     });
   }
 
@@ -103,11 +121,30 @@ export class SendQueue {
 
   private sendNext() {
     if (!this.isSender || !this.socket.isOpen) return;
-    for (const { clientId, roomId, text, failure } of this.messages) {
+    for (const { clientId, roomId, text, extras, file, attachmentId, failure } of this.messages) {
       if (failure || this.holds.has(roomId)) continue;
+      if (file && !attachmentId) {
+        void this.upload(clientId, roomId, file);
+        continue;
+      }
       const cancel = this.device.clock.after(ACK_WITHIN_MS, () => this.countFailedTry(clientId, 'unreachable'));
-      this.holds.set(roomId, { clientId, cancel });
-      this.socket.send({ type: 'message.send', clientId, roomId, text });
+      this.holds.set(roomId, { until: 'ack', clientId, cancel });
+      this.socket.send({ type: 'message.send', clientId, roomId, text, attachmentId, ...extras });
+    }
+  }
+
+  private async upload(clientId: string, roomId: string, file: FileDetails) {
+    const abort = new AbortController();
+    this.holds.set(roomId, { until: 'upload', clientId, cancel: () => abort.abort() });
+    try {
+      const { id: attachmentId } = await this.files.upload(clientId, file, abort.signal);
+      await this.change(clientId, (message) => {
+        if (abort.signal.aborted) return message;
+        this.release(roomId);
+        return { ...message, attachmentId };
+      });
+    } catch (error) {
+      if (!abort.signal.aborted) this.countFailedTry(clientId, reasonOf(error), { final: false });
     }
   }
 
@@ -117,9 +154,12 @@ export class SendQueue {
       if (this.holds.get(roomId)?.clientId !== clientId) return message;
       this.release(roomId);
       const tries = message.tries + 1;
-      if (refusal?.final || tries >= MAX_TRIES) return { ...message, tries, failure: reason };
+      // The server sweeps an upload that waits too long. The copy here goes up again.
+      const wasSwept = reason === 'attachment_not_found';
+      const tried = { ...message, tries, attachmentId: wasSwept ? undefined : message.attachmentId };
+      if ((refusal?.final && !wasSwept) || tries >= MAX_TRIES) return { ...tried, failure: reason };
       if (refusal) this.pause(roomId, tries * PAUSE_AFTER_REFUSAL_MS);
-      return { ...message, tries };
+      return tried;
     });
   }
 
@@ -128,7 +168,7 @@ export class SendQueue {
       this.release(roomId);
       this.sendNext();
     });
-    this.holds.set(roomId, { cancel });
+    this.holds.set(roomId, { until: 'pause', cancel });
   }
 
   private release(roomId: string) {
@@ -142,11 +182,17 @@ export class SendQueue {
       const message = this.messages.find((queued) => queued.clientId === clientId);
       if (!message) return;
       const revised = revise(message);
-      await (revised ? this.records.put(clientId, revised) : this.records.remove(clientId)).catch(() => {
+      if (revised === message) return;
+      await (revised ? this.records.put(clientId, revised) : this.erase(message)).catch(() => {
         // An outdated record costs one repeated send after a restart, which the server recognises.
       });
       this.show(this.messages.flatMap((queued) => (queued === message ? (revised ?? []) : queued)));
     });
+  }
+
+  private async erase({ clientId, file }: Unsent) {
+    await this.records.remove(clientId);
+    if (file) await this.files.discard(clientId);
   }
 
   private show(messages: Unsent[]) {

@@ -2,16 +2,28 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '@/lib/api/client';
 import type { Device } from '@/lib/device/Device';
 import { unsubscribeAll } from '@/lib/Signal';
+import type { Files } from '../files/openFiles';
 import type { LiveSocket } from '../LiveSocket';
 import { chatArchive } from './chatArchive';
 import { ChatSync } from './ChatSync';
+import { openDrafts } from './drafts';
+import { createPresence } from './presence';
+import { queuedFiles } from './queuedFiles';
 import { SendQueue } from './SendQueue';
 
 /** One user's chat, read from the device and ready to start. */
-export async function openChat(device: Device, api: ApiClient['api'], socket: LiveSocket, userId: string) {
+export async function openChat(
+  device: Device,
+  api: ApiClient['api'],
+  socket: LiveSocket,
+  files: Files,
+  userId: string,
+) {
   const archive = chatArchive(device, userId);
-  const queue = new SendQueue(device, socket, userId);
-  const [archived] = await Promise.all([archive.read(), queue.load()]);
+  const uploads = queuedFiles(files, device.tabs);
+  const queue = new SendQueue(device, socket, userId, uploads);
+  const presence = createPresence(api, socket, device.clock);
+  const [archived, drafts] = await Promise.all([archive.read(), openDrafts(device, userId), queue.load()]);
   const store = createStore(() => archived);
   const sync = new ChatSync(store, api, socket, device.clock);
 
@@ -26,8 +38,16 @@ export async function openChat(device: Device, api: ApiClient['api'], socket: Li
 
   function start() {
     settleDelivered();
-    return unsubscribeAll(sync.start(), queue.start(), archive.follow(store), store.subscribe(settleDelivered));
+    return unsubscribeAll(
+      sync.start(),
+      queue.start(),
+      uploads.start(),
+      drafts.start(),
+      presence.start(),
+      archive.follow(store),
+      store.subscribe(settleDelivered),
+    );
   }
 
-  return { store, sync, queue, start };
+  return { store, sync, queue, drafts, presence, uploadProgress: uploads.progress, start };
 }

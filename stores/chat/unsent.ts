@@ -1,9 +1,16 @@
 import * as z from 'zod';
+import { sentExtrasSchema } from '@/types/chat';
+import { fileDetailsSchema } from '@/types/files';
 
 export const unsentSchema = z.object({
   clientId: z.string(),
   roomId: z.string(),
-  text: z.string(),
+  text: z.string().optional(),
+  extras: sentExtrasSchema.optional(),
+  /** Its bytes are kept on the device, under the `clientId`, until the message leaves the queue. */
+  file: fileDetailsSchema.optional(),
+  /** Set once the file is uploaded. */
+  attachmentId: z.string().optional(),
   /** Orders the queue, so it rises even when the device's clock is set back. */
   queuedAt: z.number(),
   tries: z.number(),

@@ -1,1 +1,1 @@
-export { NewChatScreen as default } from '@/screens/chat/NewChatScreen';
+export { NewChatScreen as default } from '@/screens/chat/pages';

@@ -19,16 +19,17 @@ import { useNow } from '@/hooks/useNow';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
+import type { HeldRoom } from '@/stores/chat/heldRoom';
 import type { ChatState } from '@/stores/chat/state';
 import { AwaitingRooms } from '../AwaitingRooms';
-import { RoomRow } from './RoomRow';
+import { RoomItem, RoomItemMenu } from './RoomItem';
+import { StrandedMessages } from './StrandedMessages';
 
-function listedRoomIds(state: ChatState, query: string) {
+function listedRooms(state: ChatState, query: string) {
   const matches = containing(query);
   return Object.values(state.rooms)
-    .filter((room) => matches(titleOf(room, state)))
-    .sort((a, b) => Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt))
-    .map((room) => room.id);
+    .filter((room) => room.hiddenAtSeq !== room.lastSeq && matches(titleOf(room, state)))
+    .sort((a, b) => Number(b.pinned) - Number(a.pinned) || Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt));
 }
 
 export function RoomList() {
@@ -38,7 +39,11 @@ export function RoomList() {
   const open = useOpenDetail('/chats');
   const { roomId: openRoomId } = useGlobalSearchParams<{ roomId?: string }>();
   const [query, setQuery] = useState('');
-  const roomIds = useChat((state) => listedRoomIds(state, query));
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const [menuRoomId, setMenuRoomId] = useState<string | null>(null);
+  const rooms = useChat((state) => listedRooms(state, query));
+  const menuRoom = rooms.find(({ id }) => id === menuRoomId);
+  const isOpen = ({ id }: HeldRoom) => isWide && id === openRoomId;
   const isKnown = useChat(({ epoch }) => epoch !== null);
   const newChat = { icon: Plus, label: t('chat.new.title'), onPress: () => open('new') };
 
@@ -56,11 +61,21 @@ export function RoomList() {
     );
   }
 
-  function renderRoom({ item: roomId, index }: { item: string; index: number }) {
-    const row = <RoomRow roomId={roomId} now={now} isOpen={isWide && roomId === openRoomId} onOpen={open} />;
+  function renderRoom({ item: room, index }: { item: HeldRoom; index: number }) {
+    const row = (
+      <RoomItem
+        room={room}
+        now={now}
+        isOpen={isOpen(room)}
+        isSwiped={room.id === swipedId}
+        onOpen={open}
+        onMenu={setMenuRoomId}
+        onSwipe={setSwipedId}
+      />
+    );
     if (isWide) return <View className="border-b border-inset">{row}</View>;
     return (
-      <GroupedItem isFirst={index === 0} isLast={index === roomIds.length - 1}>
+      <GroupedItem isFirst={index === 0} isLast={index === rooms.length - 1}>
         {row}
       </GroupedItem>
     );
@@ -72,18 +87,21 @@ export function RoomList() {
         <SearchBox label={t('chat.list.search')} value={query} onChangeText={setQuery} />
       </LargeHeader>
       <OfflineBanner message={t('chat.offline')} />
-      {roomIds.length === 0 ? (
+      <StrandedMessages onOpen={open} />
+      {rooms.length === 0 ? (
         renderWithoutRooms()
       ) : (
         <FlashList
-          data={roomIds}
-          keyExtractor={(roomId) => roomId}
+          data={rooms}
+          keyExtractor={({ id }) => id}
+          onScrollBeginDrag={() => setSwipedId(null)}
           renderItem={renderRoom}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ padding: isWide ? 0 : 16 }}
         />
       )}
+      {menuRoom && <RoomItemMenu room={menuRoom} isOpen={isOpen(menuRoom)} onClose={() => setMenuRoomId(null)} />}
     </View>
   );
 }

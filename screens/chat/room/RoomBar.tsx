@@ -7,6 +7,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Room } from '@/types/chat';
+import { RoomMenu } from '../details/RoomMenu';
 
 type RoomBarProps = { room: Room };
 
@@ -32,6 +33,7 @@ export function RoomBar({ room }: RoomBarProps) {
         title={titleOf(room, viewpoint)}
         subtitle={facts.filter(Boolean).join(' · ')}
         onBack={isBesideList ? undefined : goBack}
+        actions={<RoomMenu room={room} />}
       />
       {outsiders.length > 0 && (
         <Banner flush icon={Building} tone="external" message={t('chat.room.outsiderNotice', { companies })} />

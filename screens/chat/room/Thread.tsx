@@ -1,88 +1,115 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/design-system/Button';
 import { EmptyState } from '@/components/design-system/EmptyState';
-import { Spinner } from '@/components/design-system/Spinner';
-import { useUser } from '@/contexts/WorkspaceContext';
+import { ErrorState } from '@/components/design-system/ErrorState';
+import { SkeletonRows } from '@/components/design-system/SkeletonRows';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useUnsent } from '@/hooks/chat/useChat';
-import { useOlderMessages } from '@/hooks/chat/useOlderMessages';
+import { useFirstNewSeq } from '@/hooks/chat/useFirstNewSeq';
 import { useReadMark } from '@/hooks/chat/useReadMark';
+import { useThreadWindow } from '@/hooks/chat/useThreadWindow';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { HeldRoom } from '@/stores/chat/heldRoom';
-import { MessageRow } from './MessageRow';
+import { MessageRow } from '../message/MessageRow';
+import { UnsentRow } from '../message/UnsentRow';
+import { JumpButton, MoreMessages } from './ThreadControls';
 import { threadRows, type ThreadRow } from './threadRows';
-import { UnsentRow } from './UnsentRow';
+import type { ThreadTarget } from './useThreadTarget';
 
 const FROM_THE_BOTTOM = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
   animateAutoScrollToBottom: false,
 };
+const ROWS_ABOVE_TARGET = 1;
+/** With more messages than this below the screen, there is a button to the end. */
+const FAR_FROM_END = 3;
 
 const renderRow = ({ item }: { item: ThreadRow }) =>
-  item.kind === 'unsent' ? (
-    <UnsentRow unsent={item.unsent} />
-  ) : (
-    <MessageRow message={item.message} opensDay={item.opensDay} opensRun={item.opensRun} />
-  );
+  item.kind === 'unsent' ? <UnsentRow unsent={item.unsent} /> : <MessageRow {...item.place} />;
 
-type ThreadProps = { room: HeldRoom };
+/** The newest `seq` on screen now, and the oldest that has been. */
+function useShownSeqs() {
+  const [shown, setShown] = useState<{ newest: number; oldestEver: number } | null>(null);
+  const noteShown = useCallback(({ viewableItems }: { viewableItems: ViewToken<ThreadRow>[] }) => {
+    const seqs = viewableItems.flatMap(({ item }) => (item?.kind === 'message' ? item.place.message.seq : []));
+    if (seqs.length === 0) return;
+    setShown((before) => ({
+      newest: Math.max(...seqs),
+      oldestEver: Math.min(before?.oldestEver ?? Infinity, ...seqs),
+    }));
+  }, []);
+  return { shown, noteShown };
+}
 
-export function Thread({ room }: ThreadProps) {
+type ThreadProps = { room: HeldRoom; target: ThreadTarget; onJump(seq?: number): void };
+
+export function Thread({ room, target, onJump }: ThreadProps) {
   const t = useTranslate();
-  const userId = useUser().id;
+  const { userId, chat } = useWorkspace();
   const list = useRef<FlashListRef<ThreadRow>>(null);
+  const targetSeq = target.seq !== undefined && target.seq > room.sinceSeq ? target.seq : undefined;
+  const { messages, lacksFirstPage, older, newer } = useThreadWindow(room, targetSeq);
   const unsent = useUnsent(room.id);
-  const older = useOlderMessages(room);
-  const markShown = useReadMark(room.id);
-  const rows = useMemo(() => threadRows(room.thread, unsent, userId), [room.thread, unsent, userId]);
+  const firstNewSeq = useFirstNewSeq(room);
+  const { shown, noteShown } = useShownSeqs();
+  const reachesEnd = !newer.hasMore;
+  const rows = useMemo(
+    () => threadRows(messages, reachesEnd ? unsent : [], { userId, firstNewSeq, targetSeq }),
+    [messages, reachesEnd, unsent, userId, firstNewSeq, targetSeq],
+  );
+  useReadMark(room.id, shown?.newest ?? 0);
+
+  const goToEnd = () => (targetSeq === undefined ? list.current?.scrollToEnd({ animated: false }) : onJump());
 
   // Sending takes the writer to the end, however far up they were reading.
-  const newestUnsentId = unsent.at(-1)?.clientId;
-  useEffect(() => {
-    if (newestUnsentId) list.current?.scrollToEnd({ animated: false });
-  }, [newestUnsentId]);
-
-  const noteShown = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<ThreadRow>[] }) =>
-      markShown(Math.max(0, ...viewableItems.map(({ item }) => (item?.kind === 'message' ? item.message.seq : 0)))),
-    [markShown],
-  );
+  const followOwn = useEffectEvent((roomId: string) => roomId === room.id && goToEnd());
+  useEffect(() => chat.queue.queued.listen((roomId) => followOwn(roomId)), [chat]);
 
   if (rows.length === 0) {
-    return <EmptyState icon={MessageCircle} title={t('chat.room.emptyTitle')} message={t('chat.room.emptyMessage')} />;
+    if (!lacksFirstPage)
+      return (
+        <EmptyState icon={MessageCircle} title={t('chat.room.emptyTitle')} message={t('chat.room.emptyMessage')} />
+      );
+    return older.error ? (
+      <ErrorState error={older.error} onRetry={older.load} />
+    ) : (
+      <SkeletonRows count={3} className="flex-1 p-4" />
+    );
   }
 
-  const header = (
-    <View className="h-12 items-center justify-center">
-      {older.hasOlder &&
-        (older.hasFailed ? (
-          <Button kind="link" label={t('chat.room.loadEarlier')} onPress={older.load} />
-        ) : (
-          <Spinner />
-        ))}
-    </View>
-  );
-
+  const targetIndex = messages.findIndex(({ seq }) => seq === targetSeq);
   return (
     <View role="log" aria-label={t('chat.room.thread')} className="flex-1">
       <FlashList
-        // The list only anchors to the bottom when it mounts, so it starts anew once the first page has filled it.
-        key={older.lacksFirstPage ? 'preview' : 'filled'}
+        // The list only finds its place when it mounts, so it starts anew at a jump, and once the first page has filled it.
+        key={`${target.visit} ${lacksFirstPage} ${targetIndex < 0}`}
         ref={list}
         data={rows}
         keyExtractor={({ key }) => key}
         renderItem={renderRow}
-        ListHeaderComponent={header}
-        ListFooterComponent={<View className="h-3" />}
-        maintainVisibleContentPosition={FROM_THE_BOTTOM}
+        initialScrollIndex={targetIndex < 0 ? undefined : Math.max(0, targetIndex - ROWS_ABOVE_TARGET)}
+        ListHeaderComponent={<MoreMessages edge={older} label={t('chat.room.loadEarlier')} />}
+        ListFooterComponent={
+          reachesEnd ? <View className="h-1" /> : <MoreMessages edge={newer} label={t('chat.room.loadLater')} />
+        }
+        maintainVisibleContentPosition={reachesEnd ? FROM_THE_BOTTOM : undefined}
         onStartReached={older.load}
         onStartReachedThreshold={0.5}
+        onEndReached={newer.load}
         onViewableItemsChanged={noteShown}
         keyboardShouldPersistTaps="handled"
       />
+      {shown && firstNewSeq !== null && firstNewSeq < shown.oldestEver && (
+        <JumpButton at="top" icon={ArrowUp} label={t('chat.room.jumpToUnread')} onPress={() => onJump(firstNewSeq)} />
+      )}
+      {shown && room.lastSeq - shown.newest > FAR_FROM_END && (
+        <JumpButton at="bottom" icon={ArrowDown} label={t('chat.room.jumpToLatest')} onPress={goToEnd} />
+      )}
     </View>
   );
 }

@@ -1,20 +1,26 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { useEffect, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { CompactBar } from '@/components/design-system/CompactBar';
 import { EmptyState } from '@/components/design-system/EmptyState';
 import { Screen } from '@/components/design-system/Screen';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useUnsent } from '@/hooks/chat/useChat';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useTranslate } from '@/hooks/useTranslate';
 import { AwaitingRooms } from '../AwaitingRooms';
+import { UnsentRow } from '../message/UnsentRow';
+
+type UnknownRoomProps = { roomId: string };
 
 /** The address names a room that the device does not hold. It may be new, so the server is asked before saying so. */
-export function UnknownRoom() {
+export function UnknownRoom({ roomId }: UnknownRoomProps) {
   const t = useTranslate();
   const goBack = useGoBack('/chats');
   const { sync } = useWorkspace().chat;
   const { error } = useStore(sync.status);
+  const unsent = useUnsent(roomId);
   const [hasAsked, setHasAsked] = useState(false);
 
   useEffect(() => {
@@ -33,6 +39,13 @@ export function UnknownRoom() {
         />
       ) : (
         <AwaitingRooms />
+      )}
+      {unsent.length > 0 && (
+        <ScrollView>
+          {unsent.map((message) => (
+            <UnsentRow key={message.clientId} unsent={message} />
+          ))}
+        </ScrollView>
       )}
     </Screen>
   );

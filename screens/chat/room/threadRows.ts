@@ -1,33 +1,57 @@
 import { MINUTE } from '@/constants/time';
 import { isSameDay } from '@/lib/dates';
+import { countsAsUnread } from '@/stores/chat/heldRoom';
 import type { Unsent } from '@/stores/chat/unsent';
 import type { Message } from '@/types/chat';
 
-const RUN_BREAK_MS = 5 * MINUTE;
+export type MessagePlace = {
+  message: Message;
+  opensDay: boolean;
+  /** The first of several in a row from one sender; only it shows who that is. */
+  opensRun: boolean;
+  /** It stands under the "New messages" line. */
+  opensNew: boolean;
+  /** The thread was opened at it. */
+  isTarget: boolean;
+};
 
 export type ThreadRow = { key: string } & (
-  { kind: 'message'; message: Message; opensDay: boolean; opensRun: boolean } | { kind: 'unsent'; unsent: Unsent }
+  { kind: 'message'; place: MessagePlace } | { kind: 'unsent'; unsent: Unsent }
 );
+
+type Landmarks = { userId: string; firstNewSeq: number | null; targetSeq: number | undefined };
+
+const RUN_BREAK_MS = 5 * MINUTE;
 
 // A message keeps its key as it goes from unsent to sent, so its row stays in place.
 const keyOf = (senderId: string, clientId: string) => `${senderId}/${clientId}`;
 
+const continuesRun = (previous: Message, message: Message) =>
+  previous.senderId === message.senderId &&
+  !previous.notice &&
+  Date.parse(message.sentAt) - Date.parse(previous.sentAt) <= RUN_BREAK_MS;
+
+function firstNewOf(messages: Message[], { userId, firstNewSeq }: Landmarks) {
+  if (firstNewSeq === null || (messages[0]?.seq ?? Infinity) > firstNewSeq) return undefined;
+  return messages.find((message) => countsAsUnread(message, firstNewSeq - 1, userId));
+}
+
 /** A thread as the list draws it: stored messages, then those still on their way. */
-export function threadRows(thread: Message[], unsent: Unsent[], userId: string): ThreadRow[] {
-  const stored = thread.map((message, index): ThreadRow => {
-    const previous = thread[index - 1];
-    const opensDay = !previous || !isSameDay(previous.sentAt, message.sentAt);
-    const opensRun =
-      opensDay ||
-      previous.senderId !== message.senderId ||
-      Date.parse(message.sentAt) - Date.parse(previous.sentAt) > RUN_BREAK_MS;
-    return { kind: 'message', key: keyOf(message.senderId, message.clientId), message, opensDay, opensRun };
+export function threadRows(messages: Message[], unsent: Unsent[], landmarks: Landmarks): ThreadRow[] {
+  const firstNew = firstNewOf(messages, landmarks);
+  const stored = messages.map((message, index): ThreadRow => {
+    const previous = messages[index - 1];
+    const opensNew = message === firstNew;
+    const opensDay = !previous || !isSameDay(Date.parse(previous.sentAt), Date.parse(message.sentAt));
+    const opensRun = opensDay || opensNew || !continuesRun(previous, message);
+    const place = { message, opensDay, opensRun, opensNew, isTarget: message.seq === landmarks.targetSeq };
+    return { kind: 'message', key: keyOf(message.senderId, message.clientId), place };
   });
 
   const storedKeys = new Set(stored.map(({ key }) => key));
   const waiting = unsent.map((message): ThreadRow => ({
     kind: 'unsent',
-    key: keyOf(userId, message.clientId),
+    key: keyOf(landmarks.userId, message.clientId),
     unsent: message,
   }));
   return [...stored, ...waiting.filter(({ key }) => !storedKeys.has(key))];

@@ -1,1 +1,1 @@
-export { RoomScreen as default } from '@/screens/chat/RoomScreen';
+export { RoomScreen as default } from '@/screens/chat/pages';

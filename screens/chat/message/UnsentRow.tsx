@@ -2,7 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '@/components/design-system/Button';
+import { FileRow } from '@/components/files/FileRow';
 import { isErrorCode } from '@/constants/translations/errors';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -10,12 +12,15 @@ import { askToConfirm } from '@/stores/overlays';
 import type { Unsent } from '@/stores/chat/unsent';
 import { Bubble } from './Bubble';
 import { DeliveryNote } from './DeliveryNote';
+import { FileCard } from './FileCard';
 
 type UnsentRowProps = { unsent: Unsent };
 
-export const UnsentRow = memo(function UnsentRow({ unsent: { clientId, text, failure } }: UnsentRowProps) {
+export const UnsentRow = memo(function UnsentRow({ unsent }: UnsentRowProps) {
+  const { clientId, roomId, text, extras, file, failure } = unsent;
   const t = useTranslate();
-  const { queue } = useWorkspace().chat;
+  const { queue, uploadProgress } = useWorkspace().chat;
+  const progress = useStore(uploadProgress, (shares) => shares[clientId]);
   const reason = isErrorCode(failure) && failure !== 'unreachable' && t(`errors.${failure}`);
 
   async function discard() {
@@ -28,8 +33,13 @@ export const UnsentRow = memo(function UnsentRow({ unsent: { clientId, text, fai
   }
 
   return (
-    <View testID="message" className="gap-1 px-4 pt-1">
-      <Bubble isOwn text={text} />
+    <View testID="message" className="items-end gap-1 py-0.5 pl-14 pr-4">
+      <Bubble isOwn content={{ roomId, text, ...extras }} />
+      {file && (
+        <FileCard>
+          <FileRow file={file} transfer={failure ? undefined : { progress }} onCancel={() => queue.remove(clientId)} />
+        </FileCard>
+      )}
       {failure ? (
         <DeliveryNote
           icon={CircleAlert}

@@ -8,7 +8,7 @@ type DeliveryNoteProps = { icon: Icon; text: string; tone?: Tone; children?: Rea
 /** The line under one's own message that says how far it has got. */
 export function DeliveryNote({ icon, text, tone = 'secondary', children }: DeliveryNoteProps) {
   return (
-    <View className="flex-row items-center justify-end gap-1">
+    <View className="max-w-full flex-row items-center justify-end gap-1">
       <Glyph icon={icon} tone={tone} size={14} />
       <AppText variant="caption" tone={tone} className="shrink">
         {text}

@@ -1,5 +1,5 @@
-import { useLayoutEffect, useRef } from 'react';
-import type { TextInput, TextInputKeyPressEvent } from 'react-native';
+import { useLayoutEffect } from 'react';
+import type { TextInputKeyPressEvent } from 'react-native';
 import { AppTextInput } from '@/components/design-system/AppTextInput';
 import type { ComposerInputProps } from './ComposerInput';
 
@@ -8,17 +8,17 @@ const HANDLED_BY_IME = 229;
 
 const hasKeyboard = () => !window.matchMedia('(pointer: coarse)').matches;
 
-/** With a keyboard, Enter sends and Shift+Enter breaks the line. */
-export function ComposerInput({ onSend, ...props }: ComposerInputProps) {
-  const input = useRef<TextInput & HTMLTextAreaElement>(null);
+/** A text area does not grow by itself. */
+function fitToContent(area: HTMLElement) {
+  area.style.height = '0';
+  area.style.height = `${area.scrollHeight}px`;
+}
 
-  // A text area does not grow with its content by itself.
+/** With a keyboard, Enter sends and Shift+Enter breaks the line. */
+export function ComposerInput({ ref, onSend, ...props }: ComposerInputProps) {
   useLayoutEffect(() => {
-    const area = input.current;
-    if (!area) return;
-    area.style.height = '0';
-    area.style.height = `${area.scrollHeight}px`;
-  }, [props.value]);
+    if (ref.current instanceof HTMLElement) fitToContent(ref.current);
+  }, [ref, props.value]);
 
   function sendOnEnter(event: TextInputKeyPressEvent) {
     const { key, shiftKey, isComposing, keyCode } = event.nativeEvent as KeyboardEvent;
@@ -27,5 +27,5 @@ export function ComposerInput({ onSend, ...props }: ComposerInputProps) {
     onSend();
   }
 
-  return <AppTextInput multiline ref={input} autoFocus={hasKeyboard()} onKeyPress={sendOnEnter} {...props} />;
+  return <AppTextInput multiline ref={ref} autoFocus={hasKeyboard()} onKeyPress={sendOnEnter} {...props} />;
 }

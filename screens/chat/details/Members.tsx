@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { Row } from '@/components/design-system/Row';
+import { RowGroup } from '@/components/design-system/RowGroup';
+import { ExternalTag } from '@/components/ExternalTag';
+import { PersonAvatar } from '@/components/PersonAvatar';
+import { useUser } from '@/contexts/WorkspaceContext';
+import { isExternal } from '@/domain/chat/rooms';
+import { useChat, useMembers } from '@/hooks/chat/useChat';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Person } from '@/types/account';
+import { MemberMenu } from './MemberMenu';
+
+type MembersProps = { roomId: string; label?: string };
+
+export function Members({ roomId, label }: MembersProps) {
+  const t = useTranslate();
+  const user = useUser();
+  const ownerId = useChat(({ rooms }) => rooms[roomId]?.ownerId);
+  const members = [...useMembers(roomId)].sort(
+    (a, b) => Number(b.id === ownerId) - Number(a.id === ownerId) || a.displayName.localeCompare(b.displayName),
+  );
+  const [chosen, setChosen] = useState<Person | null>(null);
+
+  function renderMember(member: Person) {
+    const isOutsider = isExternal(member, user);
+    const facts = [
+      member.id === ownerId && t('chat.members.owner'),
+      !member.active && t('chat.members.inactive'),
+      // A company's name is self-declared, so an outsider's verified address stands beside it.
+      ...(isOutsider ? [member.companyName, member.email] : [member.title]),
+    ];
+    return (
+      <Row
+        key={member.id}
+        label={member.displayName}
+        detail={facts.filter(Boolean).join(' · ')}
+        leading={<PersonAvatar person={member} />}
+        tag={isOutsider && <ExternalTag />}
+        trailing={null}
+        onPress={member.id === user.id ? undefined : () => setChosen(member)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <RowGroup label={label}>{members.map(renderMember)}</RowGroup>
+      {chosen && <MemberMenu roomId={roomId} member={chosen} onClose={() => setChosen(null)} />}
+    </>
+  );
+}

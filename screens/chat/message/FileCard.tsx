@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+type FileCardProps = { children: ReactNode };
+
+export function FileCard({ children }: FileCardProps) {
+  return <View className="w-72 max-w-full rounded-control bg-card">{children}</View>;
+}

@@ -1,0 +1,79 @@
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/design-system/AppText';
+import { ExternalTag } from '@/components/ExternalTag';
+import { PersonAvatar } from '@/components/PersonAvatar';
+import { useUser } from '@/contexts/WorkspaceContext';
+import { isExternal } from '@/domain/chat/rooms';
+import { usePerson } from '@/hooks/chat/useChat';
+import { useReaders } from '@/hooks/chat/useReaders';
+import { useTranslate } from '@/hooks/useTranslate';
+import { classes } from '@/lib/classes';
+import { formatDate } from '@/lib/dates';
+import type { MessagePlace } from '../room/threadRows';
+import { nameOf } from '../wording';
+import { DeliveryNote } from './DeliveryNote';
+import { DayDivider, NewMessagesLine, NoticeLine } from './Dividers';
+import { MessageBody } from './MessageBody';
+
+function OwnMessage({ message }: Pick<MessagePlace, 'message'>) {
+  const t = useTranslate();
+  const count = useReaders(message).length;
+  const facts = [
+    t('chat.status.sent'),
+    count > 0 && t('chat.status.readBy', { count }),
+    formatDate(t, message.sentAt, 'time'),
+  ];
+  return (
+    <View className="items-end gap-1">
+      <MessageBody isOwn message={message} />
+      <DeliveryNote icon={count > 0 ? CheckCheck : Check} text={facts.filter(Boolean).join(' · ')} />
+    </View>
+  );
+}
+
+function ReceivedMessage({ message, opensRun }: Pick<MessagePlace, 'message' | 'opensRun'>) {
+  const t = useTranslate();
+  const user = useUser();
+  const sender = usePerson(message.senderId);
+  return (
+    <View className="flex-row gap-2.5">
+      <View className="w-9">{opensRun && <PersonAvatar person={sender} size={36} />}</View>
+      <View className="flex-1 items-start">
+        {opensRun && (
+          <View className="max-w-full flex-row items-center gap-1.5 pb-1">
+            <AppText variant="detail" weight="semibold" numberOfLines={1} className="shrink">
+              {nameOf(t, sender)}
+            </AppText>
+            {sender && isExternal(sender, user) && <ExternalTag />}
+            <AppText variant="caption" tone="secondary" className="shrink-0">
+              {formatDate(t, message.sentAt, 'time')}
+            </AppText>
+          </View>
+        )}
+        <MessageBody isOwn={false} message={message} />
+      </View>
+    </View>
+  );
+}
+
+export const MessageRow = memo(function MessageRow({ message, opensDay, opensRun, opensNew, isTarget }: MessagePlace) {
+  const isOwn = message.senderId === useUser().id;
+
+  function renderMessage() {
+    if (message.notice) return <NoticeLine message={message} />;
+    return isOwn ? <OwnMessage message={message} /> : <ReceivedMessage message={message} opensRun={opensRun} />;
+  }
+
+  return (
+    <View testID={message.notice ? 'notice' : 'message'} className={opensRun ? 'pt-2' : 'pt-0'}>
+      <View className="px-4">
+        {opensDay && <DayDivider message={message} />}
+        {opensNew && <NewMessagesLine />}
+      </View>
+      <View className={classes('px-4 py-0.5', isTarget ? 'bg-external-wash' : 'bg-page')}>{renderMessage()}</View>
+    </View>
+  );
+});

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { AppText } from '@/components/design-system/AppText';
+import { Row } from '@/components/design-system/Row';
+import { SectionLabel } from '@/components/design-system/SectionLabel';
+import { Sheet } from '@/components/design-system/Sheet';
+import { PersonAvatar } from '@/components/PersonAvatar';
+import { useMembers } from '@/hooks/chat/useChat';
+import { useReaders } from '@/hooks/chat/useReaders';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Person } from '@/types/account';
+import type { Message } from '@/types/chat';
+
+type ReadersSheetProps = { message: Message; onClose(): void };
+
+/** Who has read a message and who has not, each with their reactions to it. */
+export function ReadersSheet({ message, onClose }: ReadersSheetProps) {
+  const t = useTranslate();
+  const { roomId, senderId, reactions = [] } = message;
+  const readers = useReaders(message);
+  const others = useMembers(roomId).filter((member) => member.id !== senderId && !readers.includes(member));
+  const emojisOf = ({ id }: Person) => reactions.flatMap(({ emoji, userIds }) => (userIds.includes(id) ? emoji : []));
+
+  const renderSection = (label: string, people: Person[]) => (
+    <>
+      <View className="px-3 pt-2">
+        <SectionLabel>{label}</SectionLabel>
+      </View>
+      {people.map((person) => (
+        <Row
+          key={person.id}
+          label={person.displayName}
+          leading={<PersonAvatar person={person} />}
+          trailing={<AppText>{emojisOf(person).join(' ')}</AppText>}
+        />
+      ))}
+    </>
+  );
+
+  return (
+    <Sheet title={t('chat.readers.title')} onClose={onClose}>
+      {renderSection(t('chat.status.readBy', { count: readers.length }), readers)}
+      {others.length > 0 && renderSection(t('chat.readers.notYet'), others)}
+    </Sheet>
+  );
+}
