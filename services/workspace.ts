@@ -27,7 +27,7 @@ export async function openWorkspace({ device, account, api, queryClient }: Found
   });
   const files = openFiles(device, account, userId);
   const queries = queryArchive(device, queryClient, userId);
-  const [chat, storedQueries] = await Promise.all([openChat(device, api, socket, userId), queries.read()]);
+  const [chat, storedQueries] = await Promise.all([openChat(device, api, socket, files, userId), queries.read()]);
 
   /** The one path for whatever may have been missed. */
   function catchUp() {

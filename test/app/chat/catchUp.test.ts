@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { applyEvent } from '@/stores/chat/reducer';
-import { createCompany, createRoom } from '../../support/accounts';
+import { countUnreadMessages } from '@/stores/chat/state';
+import { addColleague, createCompany, createRoom } from '../../support/accounts';
 import { launchApp, newPhone } from '../../support/app';
 import { suiteServer } from '../../support/suiteServer';
 
@@ -149,4 +150,52 @@ test('the app opens without a network on what it saved, and a damaged record is 
   const mended = await launchApp(phone);
   await mended.settled();
   expect(mended.room(roomId).thread).toMatchObject([{ text: 'saved' }]);
+});
+
+test.each([
+  ['as they happen', true],
+  ['after a gap', false],
+])('edits, reactions, deletions and a new message arrive %s', async (_when, isOnline) => {
+  const { app, jun, roomId, phone, junSays, texts, freshRoom } = await setUp();
+  const [first, second] = await junSays('one', 'two');
+  await expect.poll(texts).toHaveLength(2);
+
+  phone.setOnline(isOnline);
+  await jun.api.messages.edit.mutate({ id: first.id, text: 'one, edited' });
+  await jun.api.messages.react.mutate({ id: first.id, emoji: '👍', on: true });
+  await jun.api.messages.delete.mutate({ id: second.id });
+  await junSays('three');
+  phone.setOnline(true);
+
+  await expect.poll(texts).toEqual(['one, edited', null, 'three']);
+  expect(app.room(roomId)).toEqual(await freshRoom());
+});
+
+test('a quoted message far above the thread is erased here too when it is deleted', async () => {
+  const { mina, jun, roomId, junSays } = await setUp();
+  const [quoted] = await junSays('regretted', 'between', 'latest');
+  const app = await launchApp(newPhone(server), mina);
+  await app.settled();
+  await app.chat.sync.loadQuoted(roomId, quoted.id);
+  expect(app.room(roomId).apart).toMatchObject([{ text: 'regretted' }]);
+
+  await jun.api.messages.delete.mutate({ id: quoted.id });
+  await expect.poll(() => app.room(roomId).apart).toMatchObject([{ text: null, status: 'deleted' }]);
+});
+
+test('the badge clears though the newest message is deleted, and counts no room that was left', async () => {
+  const { app, mina, jun, roomId, junLine, junSays } = await setUp();
+  const badge = () => countUnreadMessages(app.chat.store.getState());
+  const [, newest] = await junSays('one', 'two');
+  await expect.poll(badge).toBe(2);
+  await jun.api.messages.delete.mutate({ id: newest.id });
+  await expect.poll(badge).toBe(1);
+  app.chat.sync.markRead(roomId, 1);
+  expect(badge()).toBe(0);
+
+  const group = await createRoom(jun, [mina, await addColleague(server, mina, 'Hana')], 'Team');
+  for (const id of [roomId, group.id]) await junLine.say(id, 'unread');
+  await expect.poll(badge).toBe(2);
+  for (const id of [roomId, group.id]) await mina.api.rooms.leave.mutate({ roomId: id });
+  await expect.poll(badge).toBe(0);
 });

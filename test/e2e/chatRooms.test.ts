@@ -1,0 +1,180 @@
+import { createCompany, createRoom } from '../support/accounts';
+import { button, DESKTOP, expect, field, shown, test } from '../support/browser';
+import { historyOf, listedRoom } from '../support/chat';
+import { download, upload } from '../support/files';
+
+async function setUp(server) {
+  const [mina, jun, hana] = await createCompany(server, 'Hanul Tax', ['Mina Kim', 'Jun Park', 'Hana Seo']);
+  const { id: roomId } = await createRoom(mina, [jun, hana], 'Tax team');
+  return { mina, jun, hana, roomId, path: `/chats/${roomId}`, junLine: await jun.connect() };
+}
+
+const inThread = (page, text) => page.getByRole('log').getByText(text, { exact: true });
+
+/** Presses these buttons, each in the sheet that the one before it opened. */
+async function choose(page, ...names) {
+  for (const name of names) await button(page.getByRole('dialog').last(), name).click();
+}
+
+async function fromRoomMenu(page, ...names) {
+  await button(page, 'Chat menu').click();
+  await choose(page, ...names);
+}
+
+test('an outsider added to an old group finds no earlier text, file, quote or search hit', async ({
+  server,
+  visit,
+}) => {
+  const { mina, jun, roomId, path, junLine } = await setUp(server);
+  const [sora] = await createCompany(server, 'Daon Foods', ['Sora Yoon']);
+  const file = await upload(jun, 'secret-fee.txt');
+  const { id: replyToId } = await junLine.say(roomId, 'Our secret fee');
+  await junLine.say(roomId, undefined, { attachmentId: file.id });
+
+  const host = await visit(path, mina);
+  await fromRoomMenu(host, 'Add members');
+  await host.getByRole('searchbox').fill(sora.email);
+  await host.getByRole('checkbox', { name: 'Sora Yoon' }).click();
+  await choose(host, 'Add');
+  await expect(shown(host, 'People from Daon Foods are in this chat')).toBeVisible();
+  await junLine.say(roomId, 'The fee is agreed', { replyToId });
+  await expect(button(host, 'Quote of Jun Park: Our secret fee')).toBeVisible();
+
+  const guest = await visit(`${path}?seq=1`, sora);
+  await expect(inThread(guest, 'Mina Kim added Sora Yoon')).toBeVisible();
+  await expect(guest.getByTestId('message')).toHaveText([/Not available.*The fee is agreed/]);
+  await fromRoomMenu(guest, 'Files');
+  await expect(shown(guest, 'No files yet')).toBeVisible();
+  await choose(guest, 'Close');
+  await expect(guest.locator('body')).not.toContainText('secret');
+  expect((await download(sora, file.id)).status).toBe(404);
+  expect((await sora.api.messages.search.query({ query: 'fee' })).items).toMatchObject([{ text: 'The fee is agreed' }]);
+});
+
+test('a message is answered with a mention, reacted to, read, edited, copied and deleted', async ({
+  server,
+  visit,
+}) => {
+  const { mina, jun, roomId, path, junLine } = await setUp(server);
+  const question = await junLine.say(roomId, 'Who files it?');
+  await junLine.say(roomId, 'See https://tax.example/vat.');
+  const page = await visit(path, mina, { viewport: DESKTOP, permissions: ['clipboard-read', 'clipboard-write'] });
+  await expect(inThread(page, 'New messages')).toBeVisible();
+  await expect(page.getByRole('log').getByRole('link')).toHaveAttribute('href', 'https://tax.example/vat');
+
+  await inThread(page, 'Who files it?').click({ button: 'right' });
+  await choose(page, 'React with 👍');
+  await expect(button(page, '👍 1')).toBeVisible();
+  await inThread(page, 'Who files it?').hover();
+  await page.mouse.down();
+  await expect(page.getByRole('dialog')).not.toContainText('Delete');
+  await page.mouse.up();
+  await choose(page, 'Reply');
+  await expect(field(page, 'Message')).toBeFocused();
+  await page.keyboard.type('You, @ju');
+  await button(page, 'Mention Jun Park').click();
+  await page.keyboard.press('Enter');
+  const reply = { text: 'You, @Jun Park', replyToId: question.id, mentionIds: [jun.id] };
+  await expect.poll(async () => (await historyOf(jun, roomId)).at(-1)).toMatchObject(reply);
+
+  junLine.write({ type: 'room.read', roomId });
+  junLine.write({ type: 'room.typing', roomId });
+  await expect(shown(page, 'Jun Park is typing…')).toBeVisible();
+  const own = page.getByTestId('message').filter({ hasText: 'Read by 1' });
+  const fromOwnMenu = (...names) =>
+    button(own, 'Actions for this message')
+      .click()
+      .then(() => choose(page, ...names));
+  await fromOwnMenu('Who has read this');
+  await expect(page.getByRole('dialog')).toContainText(/Read by 1.*Jun Park.*Not read yet.*Hana Seo/);
+  await choose(page, 'Close');
+
+  await fromOwnMenu('Edit');
+  await field(page, 'Message').fill('I will');
+  await button(page, 'Save').click();
+  await expect(own).toContainText(/I will.*Edited/);
+  await fromOwnMenu('Copy');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('I will');
+  await fromOwnMenu('Delete', 'Delete');
+  await expect(own).toHaveText(/^Message deleted/);
+});
+
+test('a link or a quote opens the thread at an old message without loading those between', async ({
+  server,
+  visit,
+}) => {
+  const { mina, roomId, path, junLine } = await setUp(server);
+  const acks = await Promise.all(Array.from({ length: 400 }, (_, index) => junLine.say(roomId, `Note ${index + 1}`)));
+  await junLine.say(roomId, 'As I said', { replyToId: acks[9].id });
+  const pages = [];
+  const prepare = (page) =>
+    page.on('request', (request) => request.url().includes('messages.list') && pages.push(request));
+
+  const page = await visit(`${path}?seq=150`, mina, { prepare });
+  await expect(inThread(page, 'Note 150')).toBeInViewport();
+  expect(pages.length).toBeLessThan(3);
+  expect((await listedRoom(mina, roomId)).unreadCount).toBeGreaterThan(200);
+  await page.getByRole('log').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(inThread(page, 'Note 190')).toBeAttached({ timeout: 300 });
+  }).toPass({ intervals: [100] });
+
+  await button(page, 'Jump to latest').click();
+  await expect(inThread(page, 'Note 399')).toBeInViewport();
+  await button(page, 'Quote of Jun Park: Note 10').click();
+  await expect(inThread(page, 'Note 11')).toBeInViewport();
+  await field(page, 'Message').fill('Found it');
+  await button(page, 'Send').click();
+  await expect(inThread(page, 'Found it')).toBeInViewport();
+});
+
+test('the owner renames a group, blocks and removes a member, and leaves', async ({ server, visit }) => {
+  const { mina, jun, roomId, path } = await setUp(server);
+  const page = await visit(path, mina, { viewport: DESKTOP });
+  await fromRoomMenu(page, 'Rename');
+  await field(page, 'Group title').fill('VAT');
+  await choose(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'VAT' })).toBeVisible();
+
+  for (const action of ['Block', 'Remove from group']) {
+    await button(page.getByRole('complementary'), /^Hana Seo/).click();
+    await choose(page, action, action);
+  }
+  await expect(inThread(page, 'Mina Kim removed Hana Seo')).toBeVisible();
+  await fromRoomMenu(page, 'Leave', 'Leave');
+  await expect(shown(page, 'No chat is open')).toBeVisible();
+  await expect(page.getByTestId('room')).toHaveCount(0);
+  expect(await listedRoom(jun, roomId)).toMatchObject({ ownerId: jun.id, memberIds: [jun.id] });
+
+  await page.goto('/more/blocked');
+  await button(page, 'Unblock').click();
+  await expect(shown(page, 'Nobody is blocked')).toBeVisible();
+});
+
+test('a swipe marks a room read, mutes it and leaves it, and its menu pins it', async ({ server, visit }) => {
+  const { mina, jun, roomId, junLine } = await setUp(server);
+  await junLine.say(roomId, 'Hello');
+  await createRoom(mina, [jun]);
+  const page = await visit('/chats', mina);
+  const row = button(page, /^Tax team/);
+
+  async function swipeTo(action) {
+    await row.hover({ position: { x: 330, y: 30 } });
+    await page.mouse.down();
+    await page.mouse.move(60, (await row.boundingBox()).y + 30, { steps: 8 });
+    await page.mouse.up();
+    await button(page, action).click();
+  }
+
+  await swipeTo('Mark read');
+  await swipeTo('Mute');
+  await row.click({ button: 'right' });
+  await choose(page, 'Pin');
+  await expect(row).toHaveAccessibleName('Tax team, Pinned, Muted, Jun Park: Hello');
+  const top = async (room) => (await room.boundingBox()).y;
+  await expect.poll(async () => (await top(row)) < (await top(button(page, /^Jun Park/)))).toBe(true);
+  await swipeTo('Leave');
+  await choose(page, 'Leave');
+  await expect(row).toHaveCount(0);
+});
