@@ -2,11 +2,22 @@ import { randomUUID } from 'node:crypto';
 import { createRoom } from '@/backend/services/chat/createRoom';
 import { MessageWriter } from '@/backend/services/chat/MessageWriter';
 import { markRead } from '@/backend/services/chat/marks';
+import { reactToMessage } from '@/backend/services/chat/reviseMessage';
 import type { ServiceContext } from '@/backend/services/context';
+import { storeFile } from '@/backend/services/files/storing';
 import { DAY, HOUR, MINUTE } from '@/constants/time';
 import { actAs, type Nickname } from './companies';
 
-type Chat = { title?: string; members: [Nickname, ...Nickname[]]; beganMsAgo: number; lines: [Nickname, string][] };
+type Touches = {
+  file?: [name: string, content: string];
+  quotesLast?: boolean;
+  mentions?: Nickname;
+  likedBy?: Nickname[];
+};
+type Line = [Nickname, string, Touches?];
+type Chat = { title?: string; members: [Nickname, ...Nickname[]]; beganMsAgo: number; lines: Line[] };
+
+const LEDGER = 'Date,Account,Amount\n12-03,Sales,4820000\n12-17,Purchases,-1935000\n';
 
 const CHATS: Chat[] = [
   {
@@ -52,7 +63,7 @@ const CHATS: Chat[] = [
       ['mina', 'VAT returns are due on the 25th. Who is still waiting for receipts?'],
       ['jun', 'Only Oh Bakery. I will call them after lunch.'],
       ['hana', 'Mine are all in.'],
-      ['hana', 'The draft for Daon is ready for review.'],
+      ['hana', '@Mina Kim the draft for Daon is ready for review.', { mentions: 'mina' }],
     ],
   },
   { members: ['jun', 'mina'], beganMsAgo: 45 * MINUTE, lines: [['jun', 'Could you cover 3 pm for me?']] },
@@ -62,7 +73,8 @@ const CHATS: Chat[] = [
     beganMsAgo: 25 * MINUTE,
     lines: [
       ['mina', 'Hello Sora. Could you send the December ledger?'],
-      ['sora', 'Of course. We closed the books last night.'],
+      ['sora', 'Here is the December ledger', { file: ['ledger-december.csv', LEDGER], likedBy: ['mina', 'jun'] }],
+      ['jun', 'Got it, thank you.', { quotesLast: true }],
       ['sora', 'Do you need the stock count as well?'],
     ],
   },
@@ -80,10 +92,23 @@ export async function addChats(present: ServiceContext) {
     for (const other of others) memberIds.push((await actAs(context, other)).id);
     const room = await createRoom(context, await actAs(context, creator), { memberIds, title });
 
-    for (const [nickname, text] of lines) {
+    let id: string | undefined;
+    for (const [nickname, text, { file, quotesLast, mentions, likedBy = [] } = {}] of lines) {
       time += 3 * MINUTE;
       const sender = await actAs(context, nickname);
-      await writer.write(sender, { roomId: room.id, clientId: randomUUID(), text });
+      const upload =
+        file &&
+        (await storeFile(context, sender.id, { name: file[0], mime: 'text/csv', content: [Buffer.from(file[1])] }));
+      id = await writer.write(sender, {
+        roomId: room.id,
+        clientId: randomUUID(),
+        text,
+        attachmentId: upload?.id,
+        replyToId: quotesLast ? id : undefined,
+        mentionIds: mentions && [(await actAs(context, mentions)).id],
+      });
+      for (const liker of likedBy)
+        await reactToMessage(context, await actAs(context, liker), { id, emoji: '👍', on: true });
       await markRead(context, sender, room.id);
     }
   }

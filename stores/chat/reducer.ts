@@ -59,6 +59,12 @@ export function isBehind({ rooms }: ChatState, event: ServerEvent): boolean {
       return (rooms[event.roomId]?.rev ?? 0) < event.rev;
     case 'room.marked':
       return (rooms[event.mark.id]?.readSeq ?? 0) < event.mark.readSeq;
+    case 'person.updated': {
+      // Deactivation and reactivation change whether one can write to them.
+      const { id, active } = event.person;
+      const direct = Object.values(rooms).find(({ type, memberIds }) => type === 'direct' && memberIds.includes(id));
+      return direct !== undefined && active === (direct.readOnly === 'partner_gone');
+    }
     default:
       return false;
   }

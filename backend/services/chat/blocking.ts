@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { blocks } from '@/backend/db/schema/account';
 import type { BlockChange } from '@/types/chat';
 import { readPeople } from '../account/people';
+import { endForbiddenLinks } from '../contacts/links';
 import type { Actor, ServiceContext } from '../context';
 import { badRequest, notFound } from '../refusal';
 
@@ -16,6 +17,7 @@ async function block(context: ServiceContext, actor: Actor, userId: string) {
   const [person] = await readPeople(context.db, [userId]);
   if (!person) throw notFound();
   await context.db.insert(blocks).values({ blockerId: actor.id, blockedId: userId }).onConflictDoNothing();
+  await endForbiddenLinks(context, { userId: actor.id });
 }
 
 const unblock = ({ db }: ServiceContext, actor: Actor, userId: string) =>

@@ -3,6 +3,7 @@ import { useGlobalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import TextSearch from 'lucide-react-native/icons/text-search';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/design-system/EmptyState';
@@ -46,11 +47,23 @@ export function RoomList() {
   const isOpen = ({ id }: HeldRoom) => isWide && id === openRoomId;
   const isKnown = useChat(({ epoch }) => epoch !== null);
   const newChat = { icon: Plus, label: t('chat.new.title'), onPress: () => open('new') };
+  const searchMessages = {
+    icon: TextSearch,
+    label: t('search.title'),
+    onPress: () => open(`search?${new URLSearchParams({ q: query })}`),
+  };
 
   function renderWithoutRooms() {
     if (!isKnown) return <AwaitingRooms />;
     if (query)
-      return <EmptyState icon={SearchX} title={t('common.noMatches')} message={t('chat.list.noMatch', { query })} />;
+      return (
+        <EmptyState
+          icon={SearchX}
+          title={t('common.noMatches')}
+          message={t('chat.list.noMatch', { query })}
+          action={searchMessages}
+        />
+      );
     return (
       <EmptyState
         icon={MessageCircle}
@@ -83,7 +96,15 @@ export function RoomList() {
 
   return (
     <View className={classes('flex-1', isWide && 'bg-card')}>
-      <LargeHeader title={t('common.tabs.chats')} actions={<IconButton kind="filled" {...newChat} />}>
+      <LargeHeader
+        title={t('common.tabs.chats')}
+        actions={
+          <>
+            <IconButton kind="inset" {...searchMessages} />
+            <IconButton kind="filled" {...newChat} />
+          </>
+        }
+      >
         <SearchBox label={t('chat.list.search')} value={query} onChangeText={setQuery} />
       </LargeHeader>
       <OfflineBanner message={t('chat.offline')} />

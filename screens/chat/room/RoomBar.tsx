@@ -1,6 +1,9 @@
+import { useRouter } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
+import Search from 'lucide-react-native/icons/search';
 import { Banner } from '@/components/design-system/Banner';
 import { CompactBar } from '@/components/design-system/CompactBar';
+import { IconButton } from '@/components/design-system/IconButton';
 import { outsidersIn, partnerIn, titleOf } from '@/domain/chat/rooms';
 import { useViewpoint } from '@/hooks/chat/useChat';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -13,6 +16,7 @@ type RoomBarProps = { room: Room };
 
 export function RoomBar({ room }: RoomBarProps) {
   const t = useTranslate();
+  const router = useRouter();
   const goBack = useGoBack('/chats');
   const isBesideList = useIsWide();
   const viewpoint = useViewpoint();
@@ -33,7 +37,16 @@ export function RoomBar({ room }: RoomBarProps) {
         title={titleOf(room, viewpoint)}
         subtitle={facts.filter(Boolean).join(' · ')}
         onBack={isBesideList ? undefined : goBack}
-        actions={<RoomMenu room={room} />}
+        actions={
+          <>
+            <IconButton
+              icon={Search}
+              label={t('search.title')}
+              onPress={() => router.push(`/chats/search?in=${room.id}`)}
+            />
+            <RoomMenu room={room} />
+          </>
+        }
       />
       {outsiders.length > 0 && (
         <Banner flush icon={Building} tone="external" message={t('chat.room.outsiderNotice', { companies })} />

@@ -61,3 +61,11 @@ test('a deactivated member sends nothing, even on a socket still open, and gets 
   expect(await outcomeOf(mina, direct)).toBe('partner_gone');
   expect(await outcomeOf(mina, group)).toBe('sent');
 });
+
+test("a block ends the blocked person's contact link", async () => {
+  const { mina, sora } = await setUp();
+  const contact = { type: 'person', name: 'Mina', email: mina.email, linkEnabled: true };
+  expect(await sora.api.contacts.create.mutate(contact)).toMatchObject({ linkEnabled: true });
+  await mina.api.blocks.set.mutate({ userId: sora.id, blocked: true });
+  expect((await sora.api.contacts.list.query({})).items).toMatchObject([{ name: 'Mina', linkEnabled: false }]);
+});
