@@ -1,5 +1,5 @@
 import type { Role } from '@/types/account';
-import type { Contact } from '@/types/contacts/contact';
+import type { Contact, ContactGroup } from '@/types/contacts/contact';
 import type { ContactDetails } from '@/types/contacts/details';
 
 export const BLANK_DETAILS: ContactDetails = {
@@ -26,3 +26,7 @@ export const formatBusinessNumber = (digits: string) => digits.replace(/^(\d{3})
 /** For a contact that the user can see. */
 export const mayEditContact = (user: { id: string; role: Role }, contact: Pick<Contact, 'ownerId'>) =>
   contact.ownerId === user.id || user.role === 'admin';
+
+/** For a group that the user can see. */
+export const mayManageGroup = (user: { role: Role }, group: Pick<ContactGroup, 'scope'>) =>
+  group.scope === 'personal' || user.role === 'admin';

@@ -37,7 +37,8 @@ export type NewContact = z.infer<typeof newContactSchema>;
 export const contactChangesSchema = anyFields.extend({ id: idSchema, version: z.int() });
 export type ContactChanges = z.infer<typeof contactChangesSchema>;
 
-export const newContactsSchema = z.object({ contacts: z.array(contactRules).max(CONTACT_LIMITS.createdPerCall) });
+const keyedContactSchema = contactRules.and(z.object({ key: z.string().min(1).max(100).optional() }));
+export const newContactsSchema = z.object({ contacts: z.array(keyedContactSchema).max(CONTACT_LIMITS.createdPerCall) });
 
 export const contactIdsSchema = z.object({ ids: z.array(idSchema).min(1).max(CONTACT_LIMITS.idsPerCall) });
 

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { v5 } from 'uuid';
 import { contactGroups, contacts, groupedContacts } from '@/backend/db/schema/contacts';
 import { HOUR } from '@/constants/time';
 import type { ContactDetails } from '@/types/contacts/details';
@@ -7,7 +8,7 @@ import type { Allowance } from '../limiter';
 import { announceChange } from './announce';
 import { groupHolderId } from './gate';
 
-const ADDED_PER_USER: Allowance = { name: 'contacts-added', points: 100_000, perMs: HOUR };
+export const ADDED_PER_USER: Allowance = { name: 'contacts-added', points: 200_000, perMs: HOUR };
 
 /**
  * Adds private contacts from a JSON array of checked details, which only PostgreSQL has to parse. Each joins those of
@@ -16,7 +17,7 @@ const ADDED_PER_USER: Allowance = { name: 'contacts-added', points: 100_000, per
 export const insertBatch = ({ db, now }: ServiceContext, actor: Actor, json: string) =>
   db.execute(sql`
     with incoming as materialized (
-      select gen_random_uuid() as id, * from json_to_recordset(${json}::json) as given(
+      select coalesce("fixedId", gen_random_uuid()) as id, * from json_to_recordset(${json}::json) as given("fixedId" uuid,
         type text, name text, phone text, email text, "morePhones" text[], "moreEmails" text[], "orgName" text,
         title text, "businessNumber" text, representative text, industry text, address text, memo text, groups text[])
     ), added as (
@@ -25,14 +26,21 @@ export const insertBatch = ({ db, now }: ServiceContext, actor: Actor, json: str
       select id, ${actor.id}, ${now()}, type, name, phone, email, "morePhones", "moreEmails", "orgName",
         title, "businessNumber", representative, industry, address, memo
       from incoming
+      on conflict do nothing
     )
     insert into ${groupedContacts} (group_id, contact_id)
     select distinct ${contactGroups.id}, incoming.id
     from incoming, unnest(groups) as wanted
     join ${contactGroups} on ${groupHolderId} = ${actor.id} and lower(${contactGroups.name}) = lower(wanted)`);
 
-export async function createContacts(context: ServiceContext, actor: Actor, batch: ContactDetails[]) {
+/** A contact's `key` decides its id, so that sending it again after a lost reply adds nothing. */
+export async function createContacts(
+  context: ServiceContext,
+  actor: Actor,
+  batch: (ContactDetails & { key?: string })[],
+) {
   await context.limiter.spend(ADDED_PER_USER, actor.id, batch.length);
-  await insertBatch(context, actor, JSON.stringify(batch));
+  const rows = batch.map(({ key, ...details }) => ({ ...details, fixedId: key && v5(Buffer.from(key), actor.id) }));
+  await insertBatch(context, actor, JSON.stringify(rows));
   await announceChange(context, actor);
 }

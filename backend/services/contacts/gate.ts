@@ -1,8 +1,9 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, isNull, sql } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
 import { isAnyId } from '@/backend/db/queries';
 import { contactGroups, contacts } from '@/backend/db/schema/contacts';
-import { mayEditContact } from '@/domain/contacts/details';
+import { mayEditContact, mayManageGroup } from '@/domain/contacts/details';
+import type { ContactGroup } from '@/types/contacts/contact';
 import type { Actor } from '../context';
 import { forbidden, notFound } from '../refusal';
 
@@ -37,16 +38,19 @@ export function requireOwned(actor: Actor, seen: { ownerId: string }[]) {
   if (seen.some(({ ownerId }) => ownerId !== actor.id)) throw forbidden('contact_not_owned');
 }
 
-export const mayManageGroup = (actor: Actor, group: { companyId: string | null }) =>
-  group.companyId === null || actor.role === 'admin';
+export const groupScope = sql<
+  ContactGroup['scope']
+>`case when ${contactGroups.companyId} is null then 'personal' else 'company' end`;
+
+export const selectGroups = (db: Database, actor: Actor, ids: string[]) =>
+  db
+    .select({ id: contactGroups.id, companyId: contactGroups.companyId, scope: groupScope })
+    .from(contactGroups)
+    .where(and(isAnyId(contactGroups.id, ids), isGroupVisibleTo(actor)));
 
 /** Locks the group until the transaction ends. */
 export async function lockManagedGroup(tx: Database, actor: Actor, id: string) {
-  const [group] = await tx
-    .select()
-    .from(contactGroups)
-    .where(and(eq(contactGroups.id, id), isGroupVisibleTo(actor)))
-    .for('no key update');
+  const [group] = await selectGroups(tx, actor, [id]).for('no key update');
   if (!group) throw notFound();
   if (!mayManageGroup(actor, group)) throw forbidden('admins_only');
   return group;

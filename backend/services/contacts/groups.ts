@@ -3,18 +3,19 @@ import type { Database } from '@/backend/db/database';
 import { isAnyId, isUniqueViolation, onlyRow } from '@/backend/db/queries';
 import { contactGroups, groupedContacts } from '@/backend/db/schema/contacts';
 import { CONTACT_LIMITS } from '@/constants/contacts';
+import { mayManageGroup } from '@/domain/contacts/details';
 import type { Contact, ContactGroup, NewGroup } from '@/types/contacts/contact';
 import { requireAdmin } from '../company/gate';
 import type { Actor, ServiceContext } from '../context';
 import { badRequest, forbidden, notFound } from '../refusal';
 import { announceChange } from './announce';
-import { groupHolderId, isGroupVisibleTo, lockContacts, lockManagedGroup, mayManageGroup } from './gate';
+import { groupHolderId, groupScope, isGroupVisibleTo, lockContacts, lockManagedGroup, selectGroups } from './gate';
 
 const groupColumns = {
   id: contactGroups.id,
   ownerId: contactGroups.ownerId,
   name: contactGroups.name,
-  scope: sql<ContactGroup['scope']>`case when ${contactGroups.companyId} is null then 'personal' else 'company' end`,
+  scope: groupScope,
 };
 
 function refuseTakenName(error: unknown): never {
@@ -46,7 +47,8 @@ export async function createGroup(context: ServiceContext, actor: Actor, { name,
   return group;
 }
 
-type GroupChange = (tx: Database, group: typeof contactGroups.$inferSelect) => Promise<unknown>;
+type Holding = { companyId: string | null };
+type GroupChange = (tx: Database, group: Holding) => Promise<unknown>;
 
 async function changeGroup(context: ServiceContext, actor: Actor, id: string, change: GroupChange) {
   const changed = await context.db.transaction(async (tx) => {
@@ -76,8 +78,6 @@ const leave = (tx: Database, groupIds: string[], contactIds: string[]) =>
     .delete(groupedContacts)
     .where(and(isAnyId(groupedContacts.groupId, groupIds), isAnyId(groupedContacts.contactId, contactIds)));
 
-type Holding = { companyId: string | null };
-
 function requireSharedForCompanyGroups(groups: Holding[], joining: Holding[]) {
   if (groups.some(({ companyId }) => companyId) && joining.some(({ companyId }) => !companyId))
     throw badRequest('contact_not_shared');
@@ -94,11 +94,7 @@ export const removeFromGroup = (context: ServiceContext, actor: Actor, groupId: 
 
 /** Makes these a contact's groups, among those that the actor manages. It stays in any others. */
 export async function setGroupsOf(tx: Database, actor: Actor, contact: Contact, groupIds: string[]) {
-  const groups = await tx
-    .select()
-    .from(contactGroups)
-    .where(and(isAnyId(contactGroups.id, [...groupIds, ...contact.groupIds]), isGroupVisibleTo(actor)))
-    .for('key share');
+  const groups = await selectGroups(tx, actor, [...groupIds, ...contact.groupIds]).for('key share');
   if (!groupIds.every((id) => groups.some((group) => group.id === id))) throw notFound();
 
   const joined = groups.filter(({ id }) => !contact.groupIds.includes(id));

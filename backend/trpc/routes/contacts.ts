@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { createContacts } from '@/backend/services/contacts/batches';
 import { readBookChanges } from '@/backend/services/contacts/book';
+import { exportFile, importFile, previewFile, recordPhoneExport } from '@/backend/services/contacts/files';
 import { addToGroup, createGroup, deleteGroup, removeFromGroup, renameGroup } from '@/backend/services/contacts/groups';
 import { findLinkableProfile } from '@/backend/services/contacts/links';
 import { deleteContacts, restoreContacts } from '@/backend/services/contacts/removal';
@@ -15,6 +16,7 @@ import {
   newContactsSchema,
   newGroupSchema,
 } from '@/types/contacts/contact';
+import { fileExportSchema, fileImportSchema, fileReadingSchema } from '@/types/contacts/files';
 import { emailSchema, idSchema, nameSchema } from '@/types/fields';
 import { plainJson } from '../plainJson';
 import { memberProcedure, router } from '../procedures';
@@ -47,6 +49,18 @@ export const contactsRouter = router({
   restore: memberProcedure
     .input(contactIdsSchema)
     .mutation(({ ctx, input }) => restoreContacts(ctx.services, ctx.actor, input.ids)),
+  previewFile: memberProcedure
+    .input(fileReadingSchema)
+    .mutation(({ ctx, input }) => previewFile(ctx.services, ctx.actor, input).then(plainJson)),
+  importFile: memberProcedure
+    .input(fileImportSchema)
+    .mutation(({ ctx, input }) => importFile(ctx.services, ctx.actor, input)),
+  exportFile: memberProcedure
+    .input(fileExportSchema)
+    .mutation(({ ctx, input }) => exportFile(ctx.services, ctx.actor, input)),
+  recordPhoneExport: memberProcedure
+    .input(z.object({ count: z.int32().positive() }))
+    .mutation(({ ctx, input }) => recordPhoneExport(ctx.services, ctx.actor, input.count)),
 });
 
 const membersSchema = contactIdsSchema.extend({ groupId: idSchema });

@@ -1,4 +1,6 @@
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { contacts } from '@/backend/db/schema/contacts';
 import { createCompany } from '../../support/accounts';
 import { refusalOf } from '../../support/client';
 import { suiteServer } from '../../support/suiteServer';
@@ -58,4 +60,35 @@ test('only a person with a member’s email can be linked, and becoming a busine
   expect(await refusalOf(link(mina, sora, { type: 'corporation' }))).toBe('BAD_REQUEST contact_not_linkable');
   expect((await mina.api.contacts.list.query({})).items).toEqual([]);
   expect(await change(mina, await link(mina, sora), { type: 'corporation' })).toMatchObject({ linkEnabled: false });
+});
+
+const block = (member, other) => member.api.blocks.set.mutate({ userId: other.id, blocked: true });
+const closeCompany = (admin) => admin.api.company.setExternalChat.mutate({ enabled: false });
+
+test.each([
+  ['being blocked', ({ sora, mina }) => block(sora, mina)],
+  ['blocking', ({ sora, mina }) => block(mina, sora)],
+  ['deactivation', ({ yuna, sora }) => yuna.api.company.deactivate.mutate({ userId: sora.id })],
+  ['deleting the account', ({ sora }) => sora.api.account.delete.mutate({ password: sora.password })],
+  ['their company closing itself', ({ yuna }) => closeCompany(yuna)],
+  ['our company closing itself', ({ mina }) => closeCompany(mina)],
+])('%s ends that link alone, keeps its values and refuses a new one', async (_cause, end) => {
+  const people = await twoCompanies();
+  const { mina, jun, sora } = people;
+  const [outside, inside] = [await link(mina, sora), await link(mina, jun)];
+  await end(people);
+
+  expect(await current(mina, outside)).toMatchObject({ name: 'Sora', email: sora.email, linkEnabled: false });
+  expect(await current(mina, inside)).toEqual(inside);
+  expect(await refusalOf(link(mina, sora))).toBe('BAD_REQUEST contact_not_linkable');
+});
+
+test('deleting an account erases its private contacts and leaves the shared ones', async () => {
+  const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina', 'Jun']);
+  await jun.api.contacts.create.mutate({ type: 'person', name: 'Private' });
+  const shared = await jun.api.contacts.create.mutate({ type: 'person', name: 'Shared', shared: true });
+  await jun.api.account.delete.mutate({ password: jun.password });
+
+  expect(await current(mina, shared)).toEqual(shared);
+  expect(await server.context.db.$count(contacts, eq(contacts.ownerId, jun.id))).toBe(1);
 });

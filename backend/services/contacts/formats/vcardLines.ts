@@ -1,0 +1,37 @@
+import iconv from 'iconv-lite';
+
+/** `value` is escaped as vCard 4.0 has it, whichever version it came from. */
+export type CardLine = { name: string; parameters: string; value: string };
+
+const LINE = /^(?:[\w-]+\.)?([\w-]+)(;(?:"[^"]*"|[^:"])*)?:(.*)$/s;
+const QUOTED_PRINTABLE = /^[^:]*;(ENCODING=)?QUOTED-PRINTABLE[;:]/i;
+
+function unfold(card: string) {
+  const lines: { parts: string[]; isQuotedPrintable: boolean }[] = [];
+  for (const text of card.split(/\r\n?|\n/)) {
+    const { parts, isQuotedPrintable } = lines.at(-1) ?? {};
+    const last = parts?.at(-1);
+    if (isQuotedPrintable && last?.endsWith('=')) parts?.splice(-1, 1, last.slice(0, -1), text);
+    else if (parts && /^[ \t]/.test(text)) parts.push(text.slice(1));
+    else if (text) lines.push({ parts: [text], isQuotedPrintable: QUOTED_PRINTABLE.test(text) });
+  }
+  return lines.map(({ parts }) => parts.join(''));
+}
+
+function decodeQuotedPrintable(value: string, parameters: string) {
+  const charset = /CHARSET=([\w-]+)/i.exec(parameters)?.[1] ?? '';
+  const bytes = value.replace(/=([0-9A-F]{2})/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
+  return iconv.decode(Buffer.from(bytes, 'latin1'), iconv.encodingExists(charset) ? charset : 'utf8');
+}
+
+/** Brings what lies between a card's BEGIN and END up to the one version that ical.js is then given. */
+export function linesOf(card: string): CardLine[] {
+  const isVersion2 = /^VERSION:\s*2/im.test(card);
+  return unfold(card).flatMap((line) => {
+    const [, name, parameters = '', written = ''] = LINE.exec(line) ?? [];
+    const text = QUOTED_PRINTABLE.test(line) ? decodeQuotedPrintable(written, parameters) : written;
+    // Version 2.1 escapes only semicolons.
+    const value = (isVersion2 ? text.replace(/\\(?!;)/g, '\\\\') : text).replace(/\r\n?|\n/g, '\\n');
+    return name && value.trim() ? { name: name.toLowerCase(), parameters, value } : [];
+  });
+}
