@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
@@ -52,6 +53,11 @@ export function MoreScreen() {
             detail={t('security.summary')}
             leading={<IconDisc icon={KeyRound} tone="help" />}
             onPress={() => router.navigate('/more/security')}
+          />
+          <Row
+            label={t('chat.blocking.title')}
+            leading={<IconDisc icon={Ban} />}
+            onPress={() => router.navigate('/more/blocked')}
           />
           <Row
             label={t('settings.display.title')}
