@@ -14,6 +14,7 @@ export const CALENDAR_LIMITS = {
 } as const;
 
 export const REMINDER_MINUTES = [0, 5, 10, 15, 30, 60, 120, 1440, 2880, 10_080] as const;
+export type ReminderMinutes = (typeof REMINDER_MINUTES)[number] | null;
 
 /** An all-day event has no time of its own, so its reminder counts back from this hour of its first day. */
 export const ALL_DAY_REMINDER_HOUR = 9;

@@ -48,7 +48,7 @@ export const MONTHLY_DAYS = ['date', 'nthWeekday', 'lastWeekday', 'lastDay'] as 
 const countUpTo = (most: number, code: ErrorCode) =>
   z.int(failsWith(code)).min(1, failsWith(code)).max(most, failsWith(code));
 
-const recurrenceSchema = z.object({
+export const recurrenceSchema = z.object({
   frequency: z.enum(FREQUENCIES),
   interval: countUpTo(CALENDAR_LIMITS.repeatInterval, 'invalid_repeat_interval').default(1),
   /** Weekly, in the event's zone, with Sunday as 0. None means the day of its start. */
@@ -145,6 +145,8 @@ export type Occurrence = z.infer<typeof occurrenceSchema>;
 export const eventSchema = occurrenceSchema.extend({
   version: z.number(),
   timeZone: z.string(),
+  /** The date of `originalStart` in that zone, from which a pattern takes its weekday or day of the month. */
+  patternDay: z.string(),
   notes: z.string().nullable(),
   /** `custom` is an imported rule that the editor cannot express. */
   recurrence: z.union([recurrenceSchema, z.literal('custom')]).nullable(),

@@ -9,8 +9,10 @@ import { requireEvent, type OpenedEvent } from './gate';
 import { answerOf, toOccurrence } from './occurrences';
 import { readReminderMinutes } from './reminders';
 import { readEventFiles } from './series/files';
-import { nextOccurrence, occurrenceAt, type EventRow } from './series/series';
+import { nextOccurrence, occurrenceAt, originalStartOf, type EventRow } from './series/series';
+import { isoDate } from './time/clocks';
 import { toRecurrence } from './time/patterns';
+import { wallOfStart } from './time/repetition';
 
 /** One occurrence in full. No access check: for a row that the gate has let through. */
 export async function describeEvent(
@@ -24,6 +26,7 @@ export async function describeEvent(
     ...toOccurrence(row, actor.id),
     version: event.version,
     timeZone: event.timeZone,
+    patternDay: isoDate(wallOfStart(event, originalStartOf(row))),
     notes: row.notes,
     recurrence: event.repetition && toRecurrence(event.repetition),
     attachments,

@@ -1,0 +1,3 @@
+export { CalendarLayout as default } from '@/screens/calendar/CalendarLayout';
+
+export const unstable_settings = { anchor: 'index' };

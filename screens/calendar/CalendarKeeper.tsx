@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { dayOf, shiftDay } from '@/domain/calendar/days';
+import { useCalendarsQuery } from '@/hooks/calendar/useCalendars';
+import { useOccurrences } from '@/hooks/calendar/useOccurrences';
+import { useScheduledReminders } from '@/hooks/calendar/useScheduledReminders';
+import { useNow } from '@/hooks/useNow';
+import { refreshCalendar } from '@/services/calendar/refresh';
+
+const DAYS_HELD = { past: 7, coming: 42 };
+
+/** Whatever tab is open, keeps the calendar live, the weeks around today on the device, and reminders scheduled. */
+export function CalendarKeeper() {
+  const services = useServices();
+  const { socket } = useWorkspace();
+  const today = dayOf(useNow());
+
+  useCalendarsQuery();
+  useOccurrences(shiftDay(today, -DAYS_HELD.past), shiftDay(today, DAYS_HELD.coming));
+  useScheduledReminders();
+  useEffect(
+    () => socket.events.listen(({ type }) => type === 'calendar.changed' && void refreshCalendar(services)),
+    [socket, services],
+  );
+  return null;
+}

@@ -1,0 +1,25 @@
+import { Row, type RowProps } from '@/components/design-system/Row';
+import { ExternalTag } from '@/components/ExternalTag';
+import { PersonAvatar } from '@/components/PersonAvatar';
+import { useUser } from '@/contexts/WorkspaceContext';
+import { isExternal } from '@/domain/chat/rooms';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Person } from '@/types/account';
+
+type PersonRowProps = Omit<RowProps, 'label'> & { person: Person };
+
+/** Company names are self-declared, so an outsider's verified address is shown too. */
+export function PersonRow({ person, ...row }: PersonRowProps) {
+  const t = useTranslate();
+  const user = useUser();
+  const isOutsider = isExternal(person, user);
+  return (
+    <Row
+      label={person.id === user.id ? t('common.you') : person.displayName}
+      detail={isOutsider ? `${person.companyName} · ${person.email}` : undefined}
+      leading={<PersonAvatar person={person} />}
+      tag={isOutsider && <ExternalTag />}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import Hand from 'lucide-react-native/icons/hand';
+import { Animated, View, type ViewStyle } from 'react-native';
+import { AppText } from '@/components/design-system/AppText';
+import { Glyph } from '@/components/design-system/Glyph';
+import { Touchable } from '@/components/design-system/Touchable';
+import { useCalendarLook } from '@/hooks/calendar/useCalendarLook';
+import { useTranslate } from '@/hooks/useTranslate';
+import { spokenSummary, titleOf } from '@/lib/calendar/wording';
+import { classes } from '@/lib/classes';
+import { formatDate } from '@/lib/dates';
+import type { Occurrence } from '@/types/calendar';
+import type { ViewActions } from './viewProps';
+
+const LINE_HEIGHT = 14;
+
+type EventBlockProps = Pick<ViewActions, 'onOpen'> & {
+  occurrence: Occurrence;
+  frame: Pick<ViewStyle, 'top' | 'left' | 'width'> & { height: number };
+  /** For a view in which its place does not tell the time. */
+  withTime?: boolean;
+  /** Keeps the title of a block that is wider than the screen in view. */
+  titleShift?: Animated.Value;
+};
+
+export const percent = (share: number) => `${share * 100}%` as const;
+
+/** An event at its place in a grid. One that the user has yet to accept is drawn hollow. */
+export function EventBlock({ occurrence, frame, withTime, titleShift, onOpen }: EventBlockProps) {
+  const t = useTranslate();
+  const { color, wash, ink } = useCalendarLook(occurrence.calendarId);
+  const { answer, allDay, start, supportRequested, busyOnly } = occurrence;
+  const isHollow = answer === 'pending' || answer === 'declined';
+  const lines = Math.max(Math.floor((frame.height - 6) / LINE_HEIGHT), 1);
+  const isTall = lines > 2;
+
+  const words = (
+    <View className={classes('items-start gap-0.5 py-0.5 pl-1 pr-0.5', !isTall && 'flex-row')}>
+      {supportRequested && <Glyph icon={Hand} tone="help" size={13} />}
+      <AppText
+        variant="tag"
+        weight="semibold"
+        numberOfLines={supportRequested && isTall ? lines - 1 : lines}
+        maxFontSizeMultiplier={1.2}
+        className={classes('shrink', answer === 'declined' && 'line-through')}
+        style={{ color: ink }}
+      >
+        {withTime && !allDay ? `${formatDate(t, start, 'time')} ${titleOf(t, occurrence)}` : titleOf(t, occurrence)}
+      </AppText>
+    </View>
+  );
+  const face = (
+    <View className="flex-1 overflow-hidden rounded-[6px] bg-card">
+      <View
+        className={classes(
+          'flex-1 border-l-[3px]',
+          lines === 1 && 'justify-center',
+          isHollow && 'rounded-[6px] border',
+        )}
+        style={{ borderColor: color, backgroundColor: isHollow ? undefined : wash }}
+      >
+        {titleShift ? (
+          <Animated.View style={{ transform: [{ translateX: titleShift }] }}>{words}</Animated.View>
+        ) : (
+          words
+        )}
+      </View>
+    </View>
+  );
+  const label = spokenSummary(t, occurrence);
+  return busyOnly ? (
+    <View accessible role="img" aria-label={label} className="absolute p-px" style={frame}>
+      {face}
+    </View>
+  ) : (
+    <Touchable label={label} onPress={() => onOpen(occurrence)} className="absolute p-px" style={frame}>
+      {face}
+    </Touchable>
+  );
+}

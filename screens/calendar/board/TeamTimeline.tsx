@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, useState } from 'react';
+import { Animated, Platform, View } from 'react-native';
+import { AppText } from '@/components/design-system/AppText';
+import { Banner } from '@/components/design-system/Banner';
+import { useUser } from '@/contexts/WorkspaceContext';
+import { occurrencesByPerson } from '@/domain/calendar/availability';
+import { groupByDay, HOURS, type Day } from '@/domain/calendar/days';
+import { useCalendars } from '@/hooks/calendar/useCalendars';
+import { useColleagues } from '@/hooks/calendar/useColleagues';
+import { useNow } from '@/hooks/useNow';
+import { useTranslate } from '@/hooks/useTranslate';
+import { dayHeading } from '@/lib/calendar/wording';
+import { useCalendarView } from '@/stores/calendarView';
+import { HOUR_WIDTH, MemberLane, NAME_WIDTH, Pinned, type Lane } from './MemberLane';
+import { useMorningFirst } from './useMorningFirst';
+import type { BoardViewProps } from './viewProps';
+
+type Line = Lane | { day: Day; member?: undefined };
+
+function useLines({ days, occurrences }: Pick<BoardViewProps, 'days' | 'occurrences'>) {
+  const user = useUser();
+  const calendars = useCalendars();
+  const colleagues = useColleagues().data;
+  const hiddenIds = useCalendarView((state) => state.hiddenIds);
+
+  return useMemo(() => {
+    const shown = calendars.filter(({ id }) => !hiddenIds.includes(id));
+    const members = [...occurrencesByPerson(shown, occurrences, user.id)].map(([id, own]) => {
+      const displayName = calendars.find(({ ownerId }) => ownerId === id)?.ownerName ?? '';
+      return {
+        member: colleagues?.find((person) => person.id === id) ?? { id, displayName },
+        byDay: groupByDay(own, days),
+      };
+    });
+    const lanesOn = (day: Day) =>
+      members.map(({ member, byDay }) => ({ day, member, occurrences: byDay.get(day) ?? [] }));
+    return { lines: days.flatMap((day): Line[] => [{ day }, ...lanesOn(day)]), isAlone: members.length === 1 };
+  }, [calendars, colleagues, days, hiddenIds, occurrences, user.id]);
+}
+
+/** A band for each day, with a lane in it for the user and for each colleague who shares a calendar. */
+export function TeamTimeline({ days, occurrences, onOpen, onCreate }: BoardViewProps) {
+  const t = useTranslate();
+  const now = useNow();
+  const { lines, isAlone } = useLines({ days, occurrences });
+  const morningFirst = useMorningFirst('x', HOUR_WIDTH);
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const [onScroll] = useState(() =>
+    Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], { useNativeDriver: Platform.OS !== 'web' }),
+  );
+
+  const renderLine = ({ item }: { item: Line }) =>
+    item.member ? (
+      <MemberLane lane={item} now={now} scrolled={scrolled} onOpen={onOpen} onCreate={onCreate} />
+    ) : (
+      <View className="flex-row border-b border-inset bg-page">
+        <Pinned scrolled={scrolled}>
+          <AppText role="heading" aria-level={2} variant="section" tone="secondary" className="px-3 py-2">
+            {dayHeading(t, item.day, now)}
+          </AppText>
+        </Pinned>
+      </View>
+    );
+
+  return (
+    <View testID="timeline" className="flex-1 bg-card">
+      <Animated.ScrollView {...morningFirst} horizontal bounces={false} scrollEventThrottle={1} onScroll={onScroll}>
+        <View style={{ width: NAME_WIDTH + HOURS.length * HOUR_WIDTH }}>
+          <View aria-hidden className="flex-row border-b border-inset">
+            <Pinned scrolled={scrolled}>
+              <View className="flex-1 bg-card" style={{ width: NAME_WIDTH }} />
+            </Pinned>
+            {HOURS.map((hour) => (
+              <AppText
+                key={hour}
+                variant="caption"
+                weight="semibold"
+                tone="quiet"
+                className="py-1.5"
+                style={{ width: HOUR_WIDTH }}
+              >
+                {String(hour).padStart(2, '0')}
+              </AppText>
+            ))}
+          </View>
+          <FlashList
+            data={lines}
+            keyExtractor={({ day, member }) => `${day} ${member?.id}`}
+            getItemType={({ member }) => (member ? 'lane' : 'day')}
+            renderItem={renderLine}
+            nestedScrollEnabled
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+        </View>
+      </Animated.ScrollView>
+      {isAlone && <Banner flush icon={Users} message={t('calendar.aloneInTimeline')} />}
+    </View>
+  );
+}

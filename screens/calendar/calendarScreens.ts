@@ -1,0 +1,9 @@
+export { Board } from './board/Board';
+export { CalendarScreen } from './CalendarScreen';
+export { CalendarSettingsScreen } from './CalendarSettingsScreen';
+export { CalendarsScreen } from './CalendarsScreen';
+export { DuplicateEventScreen } from './DuplicateEventScreen';
+export { EditEventScreen } from './EditEventScreen';
+export { EventScreen } from './EventScreen';
+export { InvitationsScreen } from './InvitationsScreen';
+export { NewEventScreen } from './NewEventScreen';

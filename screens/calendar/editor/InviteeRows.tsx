@@ -1,0 +1,110 @@
+import Hand from 'lucide-react-native/icons/hand';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/design-system/Button';
+import { SwitchRow } from '@/components/design-system/ChoiceRows';
+import { IconButton } from '@/components/design-system/IconButton';
+import { IconDisc } from '@/components/design-system/IconDisc';
+import { Row } from '@/components/design-system/Row';
+import { RowGroup } from '@/components/design-system/RowGroup';
+import { Sheet } from '@/components/design-system/Sheet';
+import { Tag } from '@/components/design-system/Tag';
+import { FormFailure } from '@/components/form/FormFailure';
+import { PeoplePicker } from '@/components/pickers/PeoplePicker';
+import { useUser } from '@/contexts/WorkspaceContext';
+import { clashes, occurrencesByPerson } from '@/domain/calendar/availability';
+import { daysTouched, shiftDay } from '@/domain/calendar/days';
+import { timesOf } from '@/domain/calendar/draft';
+import { useCalendars } from '@/hooks/calendar/useCalendars';
+import { useOccurrences } from '@/hooks/calendar/useOccurrences';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Person } from '@/types/account';
+import type { EventTimes } from '@/types/calendar';
+import { PersonRow } from '../PersonRow';
+import type { EventForm } from './useEventForm';
+
+const LONGEST_CHECKED_DAYS = 62;
+
+/** For each person whose time the user can see, whether anything but the event itself takes up these times. */
+function useWhoIsBusy({ allDay, start, end }: EventTimes, eventId: string | undefined) {
+  const user = useUser();
+  const calendars = useCalendars();
+  const { first, last } = daysTouched({ allDay, start, end });
+  const isCheckable = start <= end && last <= shiftDay(first, LONGEST_CHECKED_DAYS);
+  const { occurrences, isComplete } = useOccurrences(first, isCheckable ? last : first);
+
+  return useMemo(() => {
+    const clashing = occurrences.filter((each) => each.id !== eventId && clashes(each, { allDay, start, end }));
+    const known = isCheckable && isComplete ? occurrencesByPerson(calendars, clashing, user.id) : [];
+    return new Map([...known].map(([id, own]) => [id, own.length > 0]));
+  }, [allDay, start, end, eventId, calendars, occurrences, isCheckable, isComplete, user.id]);
+}
+
+type InviteeRowsProps = { form: EventForm; eventId: string | undefined; withOutsiders: boolean };
+
+export function InviteeRows({ form, eventId, withOutsiders }: InviteeRowsProps) {
+  const t = useTranslate();
+  const [isPicking, setIsPicking] = useState(false);
+  const { invitees, supportRequested } = form.values;
+  const busy = useWhoIsBusy(timesOf(form.values), eventId);
+
+  const setInvitees = (people: Person[]) => void form.setFieldValue('invitees', people);
+  const availabilityOf = ({ id }: Person) =>
+    busy.has(id) &&
+    (busy.get(id) ? <Tag tone="bad" label={t('calendar.busy')} /> : <Tag tone="good" label={t('calendar.free')} />);
+
+  function renderInvitee(person: Person) {
+    const remove = () => setInvitees(invitees.filter(({ id }) => id !== person.id));
+    const trailing = (
+      <View className="-mr-3 flex-row items-center">
+        {availabilityOf(person)}
+        <IconButton
+          icon={X}
+          tone="secondary"
+          label={t('common.removeNamed', { name: person.displayName })}
+          onPress={remove}
+        />
+      </View>
+    );
+    return <PersonRow key={person.id} person={person} trailing={trailing} />;
+  }
+
+  const close = () => setIsPicking(false);
+  return (
+    <>
+      <RowGroup label={t('calendar.editor.fields.invitees')}>
+        {invitees.map(renderInvitee)}
+        <Row
+          label={t('calendar.editor.invite')}
+          leading={<IconDisc icon={UserPlus} />}
+          onPress={() => setIsPicking(true)}
+        />
+        <SwitchRow
+          label={t('calendar.editor.fields.supportRequested')}
+          detail={t('calendar.editor.supportDetail')}
+          leading={<IconDisc icon={Hand} tone="help" />}
+          checked={supportRequested}
+          onChange={(checked) => void form.setFieldValue('supportRequested', checked)}
+        />
+      </RowGroup>
+      <FormFailure form={{ status: form.getFieldMeta('inviteeIds').error }} />
+      {isPicking && (
+        <Sheet
+          holdsList
+          title={t('calendar.editor.invite')}
+          onClose={close}
+          footer={<Button label={t('common.done')} onPress={close} />}
+        >
+          <PeoplePicker
+            picked={invitees}
+            onChange={setInvitees}
+            withOutsiders={withOutsiders}
+            tagFor={availabilityOf}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

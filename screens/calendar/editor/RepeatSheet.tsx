@@ -1,0 +1,119 @@
+import { View } from 'react-native';
+import { ActionPair } from '@/components/design-system/ActionPair';
+import { Button } from '@/components/design-system/Button';
+import { Chip } from '@/components/design-system/Chip';
+import { RadioRow } from '@/components/design-system/ChoiceRows';
+import { Segments } from '@/components/design-system/Segments';
+import { Sheet } from '@/components/design-system/Sheet';
+import { TextField } from '@/components/form/TextField';
+import { WhenField } from '@/components/form/WhenField';
+import { dayOf, timeOn, type Day } from '@/domain/calendar/days';
+import { useWeekStart } from '@/hooks/calendar/useWeekStart';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useTranslate } from '@/hooks/useTranslate';
+import { describeMonthlyDay, weekdayName } from '@/lib/calendar/wording';
+import { FREQUENCIES, MONTHLY_DAYS, type CalendarEvent, type Recurrence } from '@/types/calendar';
+import { choicesOf, choicesSchemaFor, ENDINGS } from './repeatChoices';
+
+type RepeatSheetProps = {
+  value: CalendarEvent['recurrence'];
+  /** The day on which the event starts. */
+  day: Day;
+  onChange(value: Recurrence | null): void;
+  onClose(): void;
+};
+
+export function RepeatSheet({ value, day, onChange, onClose }: RepeatSheetProps) {
+  const t = useTranslate();
+  const weekStart = useWeekStart();
+  const title = t('calendar.editor.fields.recurrence');
+
+  function finish(recurrence: Recurrence | null) {
+    onChange(recurrence);
+    onClose();
+  }
+  const form = useSchemaForm({ schema: choicesSchemaFor(day), initialValues: choicesOf(value, day), onSubmit: finish });
+  const { frequency, weekdays, monthlyDay, ending, until } = form.values;
+  const set = (changes: Partial<typeof form.values>) => void form.setValues({ ...form.values, ...changes });
+
+  function renderWeekday(weekday: number) {
+    const isChosen = weekdays.includes(weekday);
+    const toggled = isChosen ? weekdays.filter((each) => each !== weekday) : [...weekdays, weekday].sort();
+    return (
+      <Chip
+        key={weekday}
+        role="checkbox"
+        aria-checked={isChosen}
+        chosen={isChosen}
+        text={weekdayName(t, weekday)}
+        label={weekdayName(t, weekday, 'longWeekday')}
+        onPress={() => toggled.length > 0 && set({ weekdays: toggled })}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<ActionPair onCancel={onClose} action={{ label: t('common.done'), onPress: form.submitForm }} />}
+    >
+      <View className="gap-3 px-4">
+        <Segments
+          label={title}
+          options={FREQUENCIES.map((each) => ({ value: each, label: t(`calendar.repeat.frequencies.${each}`) }))}
+          value={frequency}
+          onChange={(chosen) => set({ frequency: chosen })}
+        />
+        <TextField
+          form={form}
+          name="interval"
+          label={t(`calendar.repeat.intervals.${frequency}`)}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+        {frequency === 'weekly' && (
+          <View className="flex-row flex-wrap gap-x-0.5">
+            {Array.from({ length: 7 }, (_, column) => renderWeekday((weekStart + column) % 7))}
+          </View>
+        )}
+        {frequency === 'monthly' && (
+          <View className="-mx-4">
+            {MONTHLY_DAYS.map((each) => (
+              <RadioRow
+                key={each}
+                label={t('calendar.repeat.onDays', { days: describeMonthlyDay(t, each, day) })}
+                checked={each === monthlyDay}
+                onChange={() => set({ monthlyDay: each })}
+              />
+            ))}
+          </View>
+        )}
+        <Segments
+          label={t('calendar.repeat.ending')}
+          options={ENDINGS.map((each) => ({ value: each, label: t(`calendar.repeat.endings.${each}`) }))}
+          value={ending}
+          onChange={(chosen) => set({ ending: chosen })}
+        />
+        {ending === 'until' && (
+          <WhenField
+            label={t('calendar.repeat.lastDay')}
+            value={timeOn(until, 0)}
+            error={form.errors.until}
+            onChange={(time) => set({ until: dayOf(time) })}
+          />
+        )}
+        {ending === 'count' && (
+          <TextField
+            form={form}
+            name="count"
+            label={t('calendar.repeat.times')}
+            inputMode="numeric"
+            selectTextOnFocus
+          />
+        )}
+        {value && <Button kind="link" label={t('calendar.repeat.stop')} onPress={() => finish(null)} />}
+      </View>
+    </Sheet>
+  );
+}
