@@ -60,5 +60,16 @@ export const PALETTES = { light, dark };
 /** For avatars and calendars, in both schemes. White text on each meets WCAG AA. */
 export const ACCENTS = ['#2563EB', '#0F766E', '#7C3AED', '#B45309', '#BE185D', '#15803D', '#475569'] as const;
 
+/** Each accent's name, and its shade for text in each scheme. These meet WCAG AA on a card and on the accent's wash. */
+export const ACCENT_INKS = {
+  '#2563EB': { name: 'blue', light: '#1D4ED8', dark: '#93C5FD' },
+  '#0F766E': { name: 'teal', light: '#115E59', dark: '#5EEAD4' },
+  '#7C3AED': { name: 'violet', light: '#6D28D9', dark: '#C4B5FD' },
+  '#B45309': { name: 'amber', light: '#92400E', dark: '#FCD34D' },
+  '#BE185D': { name: 'pink', light: '#9D174D', dark: '#F9A8D4' },
+  '#15803D': { name: 'green', light: '#166534', dark: '#86EFAC' },
+  '#475569': { name: 'grey', light: '#334155', dark: '#CBD5E1' },
+} as const;
+
 /** From this width, the tabs become a rail and lists keep their detail beside them. */
 export const WIDE_FROM = 900;

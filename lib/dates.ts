@@ -13,6 +13,8 @@ export const formatDate = (t: Translate, when: MomentInput, pattern: PatternOf<T
     .locale(t.language)
     .format(t(`dates.patterns.${pattern}`));
 
+export const deviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 export const isSameDay = (a: MomentInput, b: MomentInput) => moment(a).isSame(b, 'day');
 
 const daysAgo = (when: MomentInput, now: number) =>

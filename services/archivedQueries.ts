@@ -1,7 +1,19 @@
 import * as z from 'zod';
 import { personSchema } from '@/types/account';
+import {
+  calendarSchema,
+  dueReminderSchema,
+  eventSchema,
+  occurrenceSchema,
+  openInvitationSchema,
+} from '@/types/calendar';
 
 /** The tRPC queries whose results are kept on disk, by path, each with the schema that it is read back through. */
 export const ARCHIVED_QUERIES: Record<string, z.ZodType> = {
   'people.colleagues': z.array(personSchema),
+  'calendars.list': z.array(calendarSchema),
+  'events.list': z.array(occurrenceSchema),
+  'events.get': eventSchema,
+  'events.invitations': z.array(openInvitationSchema),
+  'events.reminders': z.array(dueReminderSchema),
 };

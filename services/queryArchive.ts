@@ -1,4 +1,5 @@
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import { isTRPCClientError } from '@trpc/client';
 import * as z from 'zod';
 import { DAY } from '@/constants/time';
 import type { Device } from '@/lib/device/Device';
@@ -11,6 +12,9 @@ const KEPT_FOR_MS = 30 * DAY;
 const recordSchema = z.object({ key: z.array(z.unknown()), data: z.unknown(), savedAt: z.number() });
 
 const schemaFor = ([path]: QueryKey) => (Array.isArray(path) ? ARCHIVED_QUERIES[path.join('.')] : undefined);
+
+/** Deleted, or no longer the user's to see. */
+const isWithdrawn = (error: unknown) => isTRPCClientError(error) && error.data?.code === 'NOT_FOUND';
 
 /** Query results on disk, so that their screens open without a network. */
 export function queryArchive({ storage, clock }: Device, queryClient: QueryClient, userId: string) {
@@ -25,8 +29,12 @@ export function queryArchive({ storage, clock }: Device, queryClient: QueryClien
     }
     return queryClient.getQueryCache().subscribe((event) => {
       const { queryKey, queryHash, state } = event.query;
-      if (event.type !== 'updated' || event.action.type !== 'success' || !schemaFor(queryKey)) return;
-      records.put(queryHash, { key: queryKey, data: state.data, savedAt: clock.now() }).catch(tolerateCacheFailure);
+      if (event.type !== 'updated' || !schemaFor(queryKey)) return;
+      if (event.action.type === 'success') {
+        records.put(queryHash, { key: queryKey, data: state.data, savedAt: clock.now() }).catch(tolerateCacheFailure);
+      } else if (event.action.type === 'error' && isWithdrawn(event.action.error)) {
+        records.remove(queryHash).catch(tolerateCacheFailure);
+      }
     });
   }
 

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { isExternal } from '@/domain/chat/rooms';
@@ -25,10 +25,12 @@ type PeoplePickerProps = {
   withOutsiders: boolean;
   /** Besides the user, who is never offered. */
   excludedIds?: string[];
+  /** Stands after a colleague's name. */
+  tagFor?(person: Person): ReactNode;
 };
 
 /** Fills its parent with a search field, the people picked so far, and a list to tick. */
-export function PeoplePicker({ picked, onChange, withOutsiders, excludedIds = [] }: PeoplePickerProps) {
+export function PeoplePicker({ picked, onChange, withOutsiders, tagFor, excludedIds = [] }: PeoplePickerProps) {
   const t = useTranslate();
   const user = useUser();
   const [query, setQuery] = useState('');
@@ -50,7 +52,7 @@ export function PeoplePicker({ picked, onChange, withOutsiders, excludedIds = []
           label={person.displayName}
           detail={isOutsider ? `${person.companyName} · ${person.email}` : (person.title ?? person.email)}
           leading={<PersonAvatar person={person} />}
-          tag={isOutsider && <ExternalTag />}
+          tag={isOutsider ? <ExternalTag /> : tagFor?.(person)}
           checked={picked.some(({ id }) => id === person.id)}
           onChange={(checked) => (checked ? pick(person) : drop(person))}
         />

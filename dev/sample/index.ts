@@ -1,12 +1,14 @@
 import { sql } from 'drizzle-orm';
 import type { ServiceContext } from '@/backend/services/context';
 import type { MailServer } from '../standIns/mailServer';
+import { addCalendars } from './calendars';
 import { addChats } from './chats';
 import { addCompanies } from './companies';
 
 const PARTS: Record<string, (context: ServiceContext, mailServer: MailServer) => Promise<void>> = {
   companies: addCompanies,
   chats: addChats,
+  calendars: addCalendars,
 };
 
 /** Adds each part that the database does not have yet, whole or not at all, through the real services. */

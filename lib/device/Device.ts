@@ -3,6 +3,7 @@ import type { Clock } from '../clock';
 import type { Unsubscribe } from '../Signal';
 import type { DeviceFiles } from './files/DeviceFiles';
 import type { DevicePermissions } from './permissions/DevicePermissions';
+import type { DeviceReminders } from './reminders/DeviceReminders';
 
 export type SecretStore = {
   get(key: string): Promise<string | null>;
@@ -36,6 +37,7 @@ export type Device = {
   storage: KeyValueStore;
   files: DeviceFiles;
   permissions: DevicePermissions;
+  reminders: DeviceReminders;
   tabs: SiblingTabs;
   clock: Clock;
   fetch(url: string, init: RequestInit): Promise<Response>;

@@ -8,12 +8,14 @@ import type { Device } from './Device';
 import { realFiles } from './files/realFiles';
 import { realPermissions } from './permissions/realPermissions';
 import { platform } from './platform';
+import { realReminders } from './reminders/realReminders';
 import { openWebSocket } from './webSocket';
 
 export const realDevice: Device = {
   ...platform,
   files: realFiles,
   permissions: realPermissions,
+  reminders: realReminders,
   clock: systemClock,
   fetch: (url, init) => fetch(url, init),
   openSocket: openWebSocket,

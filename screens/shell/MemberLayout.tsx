@@ -5,6 +5,7 @@ import { useSignInState } from '@/hooks/account/useSignInState';
 import { useIsWide } from '@/hooks/useIsWide';
 import { LowerTrustNotice } from '../account/qr/LowerTrustNotice';
 import { SignInScreen } from '../account/SignInScreen';
+import { CalendarKeeper } from '../calendar/CalendarKeeper';
 import { TabNavigation } from './TabNavigation';
 import { TABS } from './tabs';
 import { UpdateRequiredScreen } from './UpdateRequiredScreen';
@@ -20,6 +21,7 @@ export function MemberLayout() {
   if (!workspace) return null;
   return (
     <>
+      <CalendarKeeper key={`calendar-${user.id}`} />
       <LowerTrustNotice />
       <Tabs
         key={user.id}

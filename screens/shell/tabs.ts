@@ -1,3 +1,4 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Menu from 'lucide-react-native/icons/menu';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -10,6 +11,7 @@ export type Tab = { route: string; path: string; label: TextKey; icon: Icon };
 export const TABS: Tab[] = [
   { route: 'index', path: '/', label: 'common.tabs.home', icon: LayoutDashboard },
   { route: 'chats', path: '/chats', label: 'common.tabs.chats', icon: MessageCircle },
+  { route: 'calendar', path: '/calendar', label: 'common.tabs.calendar', icon: CalendarIcon },
   { route: 'admin', path: '/admin', label: 'common.tabs.admin', icon: Shield },
   { route: 'more', path: '/more', label: 'common.tabs.more', icon: Menu },
 ];

@@ -34,6 +34,14 @@ export function testPhone(server, network) {
     secrets: memoryStore(),
     files: testFiles(dial),
     permissions: testPermissions(),
+    reminders: {
+      scheduled: [],
+      replaceAll: async (reminders) => void (phone.reminders.scheduled = reminders),
+      listen(listeners) {
+        phone.reminders.listeners = listeners;
+        return () => {};
+      },
+    },
     tabs: { exclusive: (_name, task) => task(), tell() {}, listen: () => () => {} },
     clock: systemClock,
     randomId: randomUUID,

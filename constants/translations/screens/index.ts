@@ -1,6 +1,7 @@
 import type { Language } from '../bilingual';
 import { account } from './account';
 import { admin } from './admin';
+import { calendar } from './calendar';
 import { chat } from './chat';
 import { common } from './common';
 import { company } from './company';
@@ -16,6 +17,7 @@ import { weather } from './weather';
 export const screenTexts = <L extends Language>(language: L) => ({
   account: account[language],
   admin: admin[language],
+  calendar: calendar[language],
   chat: chat[language],
   common: common[language],
   company: company[language],

@@ -41,7 +41,12 @@ function NewSharesSheet({ calendarId, excludedIds, onClose }: NewSharesSheetProp
   const share = () => sharing.mutate({ people, access }, { onSuccess: onClose });
   const footer = (
     <>
-      <Segments label={t('calendar.sharing.access')} options={levelOptions(t)} value={access} onChange={setAccess} />
+      <Segments<ShareLevel>
+        label={t('calendar.sharing.access')}
+        options={levelOptions(t)}
+        value={access}
+        onChange={setAccess}
+      />
       <ActionPair
         onCancel={onClose}
         action={{
