@@ -3,11 +3,11 @@ import { instantsOf } from './days';
 
 /**
  * Whose time the viewer can see, their own and that of each colleague who shares a calendar, with what takes it up:
- * their calendars' events, and the visible ones that they have accepted. The viewer's open invitations count too.
+ * their calendars' events, and the visible ones that they have accepted.
+ * The viewer also has their open invitations and the company's events.
  */
 export function occurrencesByPerson(calendars: Calendar[], occurrences: Occurrence[], viewerId: string) {
-  const personal = calendars.filter(({ scope }) => scope === 'personal');
-  const owners = new Map(personal.map(({ id, ownerId }) => [id, ownerId]));
+  const owners = new Map(calendars.map(({ id, scope, ownerId }) => [id, scope === 'company' ? viewerId : ownerId]));
   const byPerson = new Map([viewerId, ...owners.values()].map((id): [string, Occurrence[]] => [id, []]));
   for (const occurrence of occurrences) {
     const { calendarId, acceptedIds, answer } = occurrence;

@@ -6,7 +6,7 @@ import { useCalendarsQuery } from '@/hooks/calendar/useCalendars';
 import { useOccurrences } from '@/hooks/calendar/useOccurrences';
 import { useScheduledReminders } from '@/hooks/calendar/useScheduledReminders';
 import { useNow } from '@/hooks/useNow';
-import { refreshCalendar } from '@/services/calendar/refresh';
+import { followCalendarChanges } from '@/services/calendar/refresh';
 
 const DAYS_HELD = { past: 7, coming: 42 };
 
@@ -19,9 +19,6 @@ export function CalendarKeeper() {
   useCalendarsQuery();
   useOccurrences(shiftDay(today, -DAYS_HELD.past), shiftDay(today, DAYS_HELD.coming));
   useScheduledReminders();
-  useEffect(
-    () => socket.events.listen(({ type }) => type === 'calendar.changed' && void refreshCalendar(services)),
-    [socket, services],
-  );
+  useEffect(() => followCalendarChanges(services, socket), [socket, services]);
   return null;
 }

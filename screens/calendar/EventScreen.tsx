@@ -2,7 +2,6 @@ import { useRouter } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { AnswerButtons } from '@/components/calendar/AnswerButtons';
-import { AppText } from '@/components/design-system/AppText';
 import { Banner } from '@/components/design-system/Banner';
 import { Button } from '@/components/design-system/Button';
 import { Card } from '@/components/design-system/Card';
@@ -14,6 +13,7 @@ import { EventActions } from './event/EventActions';
 import { EventFacts } from './event/EventFacts';
 import { EventPeople } from './event/EventPeople';
 import { HelpCard } from './event/HelpCard';
+import { LinkedText } from './event/LinkedText';
 import { useRoutedEvent } from './event/useRoutedEvent';
 import { InnerScreen, WaitingScreen } from './InnerScreen';
 
@@ -51,7 +51,7 @@ export function EventScreen() {
         {event?.supportRequested && <HelpCard event={event} />}
         {!!event?.notes && (
           <Card>
-            <AppText selectable>{event.notes}</AppText>
+            <LinkedText text={event.notes} />
           </Card>
         )}
         {event ? <EventPeople event={event} /> : awaitedRest}

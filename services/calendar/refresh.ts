@@ -1,7 +1,10 @@
 import type { ApiClient } from '@/lib/api/client';
+import type { LiveSocket } from '../LiveSocket';
+
+type Queries = Pick<ApiClient, 'queryClient' | 'trpc'>;
 
 /** Fetches anew whatever of calendars and events is in use, and marks the rest as stale. */
-export async function refreshCalendar({ queryClient, trpc }: Pick<ApiClient, 'queryClient' | 'trpc'>) {
+export async function refreshCalendar({ queryClient, trpc }: Queries) {
   await Promise.all(
     [trpc.calendars.pathFilter(), trpc.events.pathFilter()].map(async (filter) => {
       // A first fetch that is under way could bring what was true before the change.
@@ -9,4 +12,20 @@ export async function refreshCalendar({ queryClient, trpc }: Pick<ApiClient, 'qu
       await queryClient.invalidateQueries(filter);
     }),
   );
+}
+
+/** Refreshes at each change that the server announces. A burst of them costs two refreshes, not one each. */
+export function followCalendarChanges(client: Queries, socket: LiveSocket) {
+  let isRefreshing = false;
+  let hasNews = false;
+  return socket.events.listen(async ({ type }) => {
+    hasNews ||= type === 'calendar.changed';
+    if (isRefreshing) return;
+    isRefreshing = true;
+    while (hasNews) {
+      hasNews = false;
+      await refreshCalendar(client);
+    }
+    isRefreshing = false;
+  });
 }

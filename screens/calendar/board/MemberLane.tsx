@@ -15,7 +15,7 @@ import type { Occurrence } from '@/types/calendar';
 import { EventBlock } from './EventBlock';
 import { pressedMinute, type ViewActions } from './viewProps';
 
-export const HOUR_WIDTH = 48;
+export const HOUR_WIDTH = 42;
 export const NAME_WIDTH = 96;
 const LEAST_MINUTES = 30;
 const PADDING = 4;

@@ -16,6 +16,7 @@ import { describeHours, describeRecurrence, otherZoneNote, titleOf } from '@/lib
 import { formatDate } from '@/lib/dates';
 import type { CalendarEvent, Occurrence } from '@/types/calendar';
 import { ReminderRow } from '../ReminderRow';
+import { LinkedText } from './LinkedText';
 
 type EventFactsProps = { outline: Occurrence; event: CalendarEvent | undefined };
 
@@ -58,9 +59,7 @@ export function EventFacts({ outline, event }: EventFactsProps) {
         {!!outline.location && (
           <View className="flex-row items-center gap-3 px-4 py-3">
             <IconDisc icon={MapPin} tone="good" />
-            <AppText selectable variant="label" className="flex-1">
-              {outline.location}
-            </AppText>
+            <LinkedText text={outline.location} variant="label" className="flex-1" />
           </View>
         )}
         {event && <ReminderRow minutes={event.reminderMinutes} allDay={event.allDay} onChange={remind.mutate} />}

@@ -87,11 +87,19 @@ test('an event that cannot be read is named with its cause, and the rest come in
   const start = 'DTSTART:20410304T090000Z';
   const broken = {
     invalid_event_time: [[], ['DTSTART:20410230T090000Z'], ['DTSTART:soon'], [start, 'DURATION:long']],
+    repeating_event_too_long: [[start, 'DURATION:P300D', 'RRULE:FREQ=HOURLY']],
     end_before_start: [[start, 'DTEND:20410303T090000Z']],
     event_zone_unknown: [['DTSTART;TZID=Atlantis:20410304T090000'], ['DTSTART;TZID=BST:20410304T090000']],
     event_malformed: [[start, 'a stray line']],
     event_title_too_long: [[`SUMMARY:${'x'.repeat(501)}`, start]],
-    invalid_repeat_rule: ['FREQ=OFTEN', 'FREQ=DAILY;INTERVAL=0', 'BYDAY=MO'].map((rule) => [start, `RRULE:${rule}`]),
+    invalid_repeat_rule: [
+      'FREQ=OFTEN',
+      'FREQ=DAILY;INTERVAL=0',
+      'BYDAY=MO',
+      'FREQ=MONTHLY;BYMONTHDAY=32',
+      'FREQ=YEARLY;RSCALE=MAYAN',
+      'FREQ=HOURLY;RSCALE=GREGORIAN;SKIP=OMIT',
+    ].map((rule) => [start, `RRULE:${rule}`]),
     repeats_too_often: ['SECONDLY', 'MINUTELY', 'DAILY;BYMINUTE=0,30'].map((rule) => [start, `RRULE:FREQ=${rule}`]),
     repeats_never: ['YEARLY;BYMONTH=2;BYMONTHDAY=30', 'HOURLY;BYMONTH=4;BYMONTHDAY=31', 'DAILY;UNTIL=20400101'].map(
       (rule) => [start, `RRULE:FREQ=${rule}`],

@@ -116,3 +116,14 @@ test('reminders are each person’s own, the nearest 60, and end with access', a
   await share(mina, jun, 'busy');
   expect(await timesFor(jun)).toEqual([]);
 });
+
+test('someone who has blocked an organiser gets no more invitations or mail from them', async () => {
+  const [mina] = await createTeam(server, ['Mina']);
+  const [sora] = await createTeam(server, ['Sora'], 'Daon');
+  const { id, version } = await addEvent(mina, { inviteeIds: [sora.id] });
+  await sora.api.people.block.mutate({ userId: mina.id });
+
+  await mina.api.events.update.mutate({ id, version, title: 'Answer me' });
+  expect(await refusalOf(addEvent(mina, { inviteeIds: [sora.id] }))).toBe('NOT_FOUND person_not_found');
+  expect(eventMailsTo(sora).map(({ subject }) => subject)).toEqual(['Invitation: Stock count']);
+});

@@ -7,21 +7,30 @@ import { parseTime } from './readTimes';
 
 const listOf = (item: string) => new RegExp(`^${item}(,${item})*$`);
 const WEEKDAY = '(SU|MO|TU|WE|TH|FR|SA)';
-const NUMBERS = listOf('[-+]?\\d{1,3}');
+const numbers = (least: number, most: number) => ({
+  test: (list: string) =>
+    listOf('[-+]?\\d+').test(list) &&
+    // Where a part can count from the end, it has no zero.
+    list
+      .split(',')
+      .map(Number)
+      .every((each) => each >= least && each <= most && (each !== 0 || least === 0)),
+});
 
-const PARTS: Record<string, RegExp> = {
-  RSCALE: /^[A-Z-]+$/,
+// The library passes over a value that it does not know, and would repeat the event on the wrong days.
+const PARTS: Record<string, Pick<RegExp, 'test'>> = {
+  RSCALE: /^(GREGORIAN|CHINESE|HEBREW|INDIAN|COPTIC|ISLAMIC(-UMALQURA|-CIVIL|-TBLA)?)$/,
   FREQ: /^(SECONDLY|MINUTELY|HOURLY|DAILY|WEEKLY|MONTHLY|YEARLY)$/,
   INTERVAL: /^[1-9]\d{0,3}$/,
-  BYMONTH: listOf('\\d{1,2}L?'),
-  BYWEEKNO: NUMBERS,
-  BYYEARDAY: NUMBERS,
-  BYMONTHDAY: NUMBERS,
+  BYMONTH: listOf('(0?[1-9]|1[0-2])L?'),
+  BYWEEKNO: numbers(-53, 53),
+  BYYEARDAY: numbers(-366, 366),
+  BYMONTHDAY: numbers(-31, 31),
   BYDAY: listOf(`([-+]?\\d{1,2})?${WEEKDAY}`),
-  BYHOUR: NUMBERS,
-  BYMINUTE: NUMBERS,
-  BYSECOND: NUMBERS,
-  BYSETPOS: NUMBERS,
+  BYHOUR: numbers(0, 23),
+  BYMINUTE: numbers(0, 59),
+  BYSECOND: numbers(0, 59),
+  BYSETPOS: numbers(-366, 366),
   WKST: listOf(WEEKDAY),
   SKIP: /^(OMIT|BACKWARD|FORWARD)$/,
   COUNT: /^\d+$/,
@@ -41,12 +50,16 @@ export function readRule(rule: string, start: { wall: number; isDate: boolean },
   const parts = new Map(
     written.filter((part) => part && !part.startsWith('X-')).map((part) => part.split('=') as [string, string]),
   );
+  if (parts.get('RSCALE') === 'GREGORIAN' && !parts.has('SKIP')) parts.delete('RSCALE');
   if (!parts.has('FREQ') || [...parts].some(([name, value]) => !PARTS[name]?.test(value))) {
     throw badRequest('invalid_repeat_rule');
   }
   const isWithinTheHour = ['BYMINUTE', 'BYSECOND'].some((name) => parts.get(name)?.includes(','));
   if (isWithinTheHour || /SECONDLY|MINUTELY/.test(parts.get('FREQ') ?? '')) throw badRequest('repeats_too_often');
   if (start.isDate && parts.get('FREQ') === 'HOURLY') throw badRequest('invalid_repeat_rule');
+  // A rule with a calendar of its own is walked from its first day at every read, so its steps must be few.
+  const hasFewSteps = /YEARLY|MONTHLY/.test(parts.get('FREQ') ?? '') && start.wall >= Date.UTC(1900, 0);
+  if (parts.has('RSCALE') && !hasFewSteps) throw badRequest('invalid_repeat_rule');
 
   const until = parts.get('UNTIL');
   const count = parts.has('COUNT') ? Number(parts.get('COUNT')) : null;

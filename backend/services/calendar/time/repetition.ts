@@ -10,6 +10,8 @@ export type Schedule = Period & { timeZone: string; repetition: Repetition | nul
 
 // Dates and weekdays come round together every 28 years, or 40 across a century that has no leap day.
 const PATTERN_CYCLE_MS = 41 * 366 * DAY;
+// An event that outlasted thousands of its own repeats would fill every day of its viewers' calendars.
+const MOST_AT_ONCE = 32;
 
 export function clockOf({ allDay, timeZone, repetition }: Omit<Schedule, 'start' | 'end'>) {
   if (allDay) return UTC_CLOCK;
@@ -50,9 +52,15 @@ export function wallOfStart(schedule: Schedule, start: number) {
 
 /** Makes a repetition begin on a date that its pattern gives, and end where its count runs out. */
 export function settleRepetition(draft: Repetition, period: Period): Repetition {
-  if (lengthOf(period) > CALENDAR_LIMITS.rangeDays * DAY) throw badRequest('repeating_event_too_long');
   const firstWall = firstWallFrom(draft, draft.firstWall);
   if (firstWall === undefined) throw badRequest('repeats_never');
+  const length = lengthOf(period);
+  if (
+    length > CALENDAR_LIMITS.rangeDays * DAY ||
+    wallsBetween(draft, firstWall, firstWall + length).length > MOST_AT_ONCE
+  ) {
+    throw badRequest('repeating_event_too_long');
+  }
   if (!draft.count) return { ...draft, firstWall };
 
   // Counting stops after a lifetime, so that no rule can keep the server busy.
