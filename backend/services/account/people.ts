@@ -29,7 +29,7 @@ const isWithinReachOf = ({ companyId }: Actor) =>
   sql`(${companies.id} = ${companyId}
     or ${companies.externalChat} and (select own.external_chat from ${companies} own where own.id = ${companyId}))`;
 
-const hasNotBlocked = ({ id }: Actor) =>
+export const hasNotBlocked = ({ id }: Actor) =>
   sql`not exists (select from ${blocks} where ${blocks.blockerId} = ${users.id} and ${blocks.blockedId} = ${id})`;
 
 // Rooms still show someone whose account or company has been deleted.

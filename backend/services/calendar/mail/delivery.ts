@@ -5,6 +5,7 @@ import { isAnyId } from '@/backend/db/queries';
 import { users } from '@/backend/db/schema/account';
 import { DAY, HOUR } from '@/constants/time';
 import type { Unmailed } from '@/types/calendar';
+import { hasNotBlocked } from '../../account/people';
 import { readUser } from '../../account/profile';
 import type { Actor, ServiceContext } from '../../context';
 import type { Allowance } from '../../limiter';
@@ -27,17 +28,17 @@ const sealTicket = (context: ServiceContext, actor: Actor, notices: Notice[]) =>
     .setExpirationTime(new Date(context.now().getTime() + TICKET_LIFE_MS))
     .encrypt(ticketKey(context));
 
-const readRecipients = ({ db }: ServiceContext, userIds: string[]) =>
+const readRecipients = ({ db }: ServiceContext, sender: Actor, userIds: string[]) =>
   db
     .select({ id: users.id, email: users.email, displayName: users.displayName, language: users.language })
     .from(users)
-    .where(and(isAnyId(users.id, userIds), isNull(users.deactivatedAt)));
+    .where(and(isAnyId(users.id, userIds), isNull(users.deactivatedAt), hasNotBlocked(sender)));
 
 /** All of the calendar's mail leaves through here, after the commit. A failure is reported, never thrown. */
 export async function mailNotices(context: ServiceContext, actor: Actor, notices: Notice[]): Promise<Unmailed | null> {
   const others = notices.flatMap(({ userIds }) => userIds).filter((id) => id !== actor.id);
   if (others.length === 0) return null;
-  const [sender, recipients] = await Promise.all([readUser(context, actor.id), readRecipients(context, others)]);
+  const [sender, recipients] = await Promise.all([readUser(context, actor.id), readRecipients(context, actor, others)]);
   const letters = notices.flatMap((notice) =>
     recipients.filter(({ id }) => notice.userIds.includes(id)).map((recipient) => ({ notice, recipient })),
   );
