@@ -1,7 +1,39 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const BLUE = '#2563EB';
 const PAGE = { light: '#F4F7FB', dark: '#0F172A' };
+
+const PURPOSES = {
+  en: {
+    NSCameraUsageDescription: 'Madang uses the camera for photo attachments, your profile picture and QR login.',
+    NSPhotoLibraryUsageDescription: 'Madang uses the photos that you pick as attachments and as your profile picture.',
+    NSContactsUsageDescription: 'Madang imports the contacts that you tick, and exports yours to this phone.',
+    NSLocationWhenInUseUsageDescription:
+      'Madang shows the weather where you are, and records where you approve a QR login.',
+  },
+  ko: {
+    NSCameraUsageDescription: '사진 첨부, 프로필 사진, QR 로그인에 카메라를 사용합니다.',
+    NSPhotoLibraryUsageDescription: '선택한 사진을 첨부 파일과 프로필 사진으로 사용합니다.',
+    NSContactsUsageDescription: '선택한 연락처를 가져오고, 마당의 연락처를 휴대전화로 내보냅니다.',
+    NSLocationWhenInUseUsageDescription: '현재 위치의 날씨를 보여 주고, QR 로그인을 승인한 위치를 기록합니다.',
+  },
+};
+
+// Libraries declare these, and the app uses none of them.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
+/** Reminders are scheduled on the phone, but expo-notifications always asks for remote push as well. */
+const withoutRemotePush = (config) =>
+  withEntitlementsPlist(config, (entitled) => {
+    delete entitled.modResults['aps-environment'];
+    return entitled;
+  });
 
 /** @type {(context: import('expo/config').ConfigContext) => import('expo/config').ExpoConfig} */
 module.exports = ({ projectRoot }) => {
@@ -15,14 +47,20 @@ module.exports = ({ projectRoot }) => {
     platforms: ['ios', 'android', 'web'],
     userInterfaceStyle: 'automatic',
     icon: image('icon'),
-    ios: { bundleIdentifier: 'app.madang', supportsTablet: true },
+    locales: { ko: { ios: PURPOSES.ko } },
+    ios: {
+      bundleIdentifier: 'app.madang',
+      supportsTablet: true,
+      infoPlist: {
+        ...PURPOSES.en,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
+    },
     android: {
       package: 'app.madang',
       adaptiveIcon: { foregroundImage: image('adaptive-icon'), backgroundColor: BLUE },
       allowBackup: false,
-      // Without these, Android may deliver an event's reminder late.
-      permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.RECORD_AUDIO'],
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     web: { output: 'single', favicon: image('favicon') },
     plugins: [
@@ -32,13 +70,13 @@ module.exports = ({ projectRoot }) => {
       'expo-localization',
       'expo-sqlite',
       'expo-web-browser',
+      withoutRemotePush,
+      'expo-contacts',
+      ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+      ['expo-image-picker', { microphonePermission: false }],
       [
-        'expo-image-picker',
-        {
-          photosPermission: 'Madang uses the photos that you pick as attachments and as your profile picture.',
-          cameraPermission: 'Madang uses the camera for photo attachments, your profile picture and QR sign-in.',
-          microphonePermission: false,
-        },
+        'expo-location',
+        { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
       [

@@ -61,7 +61,7 @@ export type LoggedAct = {
   kind: ActKind;
   actorName: string;
   personName: string | null;
-  detail: string | null;
+  emails: string[];
   count: number | null;
   at: string;
 };

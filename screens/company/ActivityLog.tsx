@@ -15,14 +15,14 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { formatDate } from '@/lib/dates';
 import type { LoggedAct } from '@/types/company';
 
-function ActRow({ act: { kind, actorName, personName, count, detail, at } }: { act: LoggedAct }) {
+function ActRow({ act: { kind, actorName, personName, count, emails, at } }: { act: LoggedAct }) {
   const t = useTranslate();
   const when = `${formatDate(t, at, 'fullDate')} ${formatDate(t, at, 'time')}`;
   const isExport = kind === 'contactsExported' || kind === 'calendarExported';
   return (
     <Row
       label={t(`admin.log.acts.${kind}`, { actor: actorName, person: personName ?? '', count: count ?? 0 })}
-      detail={[when, detail].filter(Boolean).join(' · ')}
+      detail={[when, emails.join(', ')].filter(Boolean).join(' · ')}
       leading={isExport ? <IconDisc icon={Download} tone="caution" /> : <IconDisc icon={Shield} />}
     />
   );

@@ -17,7 +17,7 @@ export const loggedActs = pgTable(
       .notNull()
       .references(() => users.id),
     personId: uuid().references(() => users.id),
-    detail: text(),
+    emails: text().array().notNull().default([]),
     count: integer(),
     at: instant().notNull(),
   },

@@ -6,7 +6,7 @@ import { eraseCalendarsOf, removeMemberFromCalendars } from '../calendar/departu
 import { departFromChats } from '../chat/departure';
 import { dissolveCompany } from '../company/dissolution';
 import { countOtherMembers, requireAnotherAdmin, underCompanyLock } from '../company/gate';
-import { recordAct } from '../company/log';
+import { eraseAddressFromLog, recordAct } from '../company/log';
 import { endForbiddenLinks } from '../contacts/links';
 import { erasePrivateContacts } from '../contacts/removal';
 import type { Actor, Caller, ServiceContext } from '../context';
@@ -31,7 +31,7 @@ async function eraseBelongings(inside: ServiceContext, userId: string) {
 
 /** The row stays, with nothing personal in it, because messages and shared contacts still point at it. */
 export async function deleteAccount(context: ServiceContext, caller: Caller, actor: Actor, password: string) {
-  const { id, language } = await confirmPassword(context, caller, actor, password);
+  const { id, email, language } = await confirmPassword(context, caller, actor, password);
   const nobody = {
     email: `${id}@deleted.invalid`,
     displayName: mailText(language, 'account.deletedName'),
@@ -51,6 +51,7 @@ export async function deleteAccount(context: ServiceContext, caller: Caller, act
 
     await db.update(users).set(nobody).where(eq(users.id, id));
     await inside.publisher.disconnect(await deleteSignIns(db, id));
+    await eraseAddressFromLog(inside, actor, email);
     await recordAct(inside, actor, { kind: 'accountDeleted' });
     return [...(await eraseBelongings(inside, id)), ...(isLast ? await dissolveCompany(inside, actor) : [])];
   });

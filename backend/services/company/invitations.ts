@@ -61,7 +61,7 @@ export async function invite(context: ServiceContext, actor: Actor, emails: stri
       .insert(invitations)
       .values(invited.map((email) => ({ companyId: actor.companyId, email, ...terms })))
       .onConflictDoUpdate({ target: [invitations.companyId, invitations.email], set: terms });
-    await recordAct(inside, actor, { kind: 'invited', count: invited.length, detail: invited.join(', ') });
+    await recordAct(inside, actor, { kind: 'invited', count: invited.length, emails: invited });
   });
 
   const mailed = await mailInvitations(context, inviter, invited);
@@ -82,7 +82,7 @@ export function revokeInvitation(context: ServiceContext, actor: Actor, email: s
   return asAdmin(context, actor, async (inside) => {
     const thatInvitation = and(eq(invitations.companyId, actor.companyId), eq(invitations.email, email));
     if (!(await inside.db.delete(invitations).where(thatInvitation)).rowCount) throw notFound('invitation_gone');
-    await recordAct(inside, actor, { kind: 'invitationRevoked', detail: email });
+    await recordAct(inside, actor, { kind: 'invitationRevoked', emails: [email] });
   });
 }
 

@@ -1,4 +1,4 @@
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { users } from '@/backend/db/schema/account';
 import { loggedActs } from '@/backend/db/schema/companyLog';
@@ -9,7 +9,7 @@ import { requireAdmin } from './gate';
 
 const ACTS_PER_PAGE = 50;
 
-type Act = { kind: ActKind; personId?: string; detail?: string; count?: number };
+type Act = { kind: ActKind; personId?: string; emails?: string[]; count?: number };
 
 /** Adds a line to the log that the company's admins read. An export gives only its `count`, never what was in it. */
 export async function recordAct({ db, now }: Pick<ServiceContext, 'db' | 'now'>, actor: Actor, act: Act) {
@@ -19,10 +19,10 @@ export async function recordAct({ db, now }: Pick<ServiceContext, 'db' | 'now'>,
 /** The latest first. */
 export async function readLog({ db }: ServiceContext, actor: Actor, cursor?: string | null): Promise<Page<LoggedAct>> {
   requireAdmin(actor);
-  const { id, kind, detail, count, at } = loggedActs;
+  const { id, kind, emails, count, at } = loggedActs;
   const people = alias(users, 'people');
   const found = await db
-    .select({ id, kind, detail, count, at, actorName: users.displayName, personName: people.displayName })
+    .select({ id, kind, emails, count, at, actorName: users.displayName, personName: people.displayName })
     .from(loggedActs)
     .innerJoin(users, eq(users.id, loggedActs.actorId))
     .leftJoin(people, eq(people.id, loggedActs.personId))
@@ -31,4 +31,12 @@ export async function readLog({ db }: ServiceContext, actor: Actor, cursor?: str
     .limit(ACTS_PER_PAGE + 1);
   const items = found.slice(0, ACTS_PER_PAGE).map((act) => ({ ...act, at: act.at.toISOString() }));
   return { items, nextCursor: found.length > items.length ? String(items.at(-1)?.id) : null };
+}
+
+/** For a deleted account: the lines about its invitation stay, without its address. */
+export async function eraseAddressFromLog({ db }: ServiceContext, { companyId }: Actor, email: string) {
+  await db
+    .update(loggedActs)
+    .set({ emails: sql`array_remove(${loggedActs.emails}, ${email})` })
+    .where(and(eq(loggedActs.companyId, companyId), arrayContains(loggedActs.emails, [email])));
 }

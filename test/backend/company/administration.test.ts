@@ -104,7 +104,7 @@ test('the log holds the acts of one company that took effect, the latest first, 
     { kind: 'externalChatOn' },
   ]);
   expect(await company.log.query({ cursor: first.nextCursor })).toMatchObject({
-    items: [{ kind: 'externalChatOn' }, { kind: 'externalChatOff' }, { kind: 'invited', detail: jun.email }],
+    items: [{ kind: 'externalChatOn' }, { kind: 'externalChatOff' }, { kind: 'invited', emails: [jun.email] }],
     nextCursor: null,
   });
   expect((await yuna.api.company.log.query({})).items).toEqual([]);
