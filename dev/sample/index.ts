@@ -4,9 +4,11 @@ import type { MailServer } from '../standIns/mailServer';
 import { addCalendars } from './calendars';
 import { addChats } from './chats';
 import { addCompanies } from './companies';
+import { addInvitations } from './invitations';
 
 const PARTS: Record<string, (context: ServiceContext, mailServer: MailServer) => Promise<void>> = {
   companies: addCompanies,
+  invitations: addInvitations,
   chats: addChats,
   calendars: addCalendars,
 };

@@ -27,11 +27,11 @@ export function EntranceFrame({ title, message, footer, aside, children }: Entra
   return (
     <Screen>
       <View style={{ height: top }} />
-      <ScreenBody>
+      <ScreenBody className={hasAside ? 'web:max-w-4xl' : undefined}>
         <View
           className={classes(
             'w-full grow gap-5 self-center',
-            hasAside ? 'max-w-[820px]' : 'max-w-md',
+            hasAside ? 'max-w-[780px]' : 'max-w-md',
             isWide ? 'justify-center' : 'px-2 pt-12',
           )}
         >

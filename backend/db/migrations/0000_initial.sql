@@ -169,7 +169,7 @@ CREATE TABLE "logged_acts" (
 	"kind" text NOT NULL,
 	"actor_id" uuid NOT NULL,
 	"person_id" uuid,
-	"detail" text,
+	"emails" text[] DEFAULT '{}' NOT NULL,
 	"count" integer,
 	"at" timestamp (3) with time zone NOT NULL
 );
