@@ -1,9 +1,11 @@
 import { createReadStream } from 'node:fs';
-import { mkdir, open, rm, stat } from 'node:fs/promises';
+import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { renditionSchema, type Rendition } from '@/types/files';
 
 export type Content = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+
+const PARTS = [...renditionSchema.options, 'draft'] as const;
 
 /** Opens the file only when the first chunk is asked for, so a reply that is never sent holds nothing open. */
 async function* readLazily(path: string): AsyncGenerator<Uint8Array, void> {
@@ -12,7 +14,8 @@ async function* readLazily(path: string): AsyncGenerator<Uint8Array, void> {
 
 /** Files in a folder, each under an id that the server chose. No name that a user gave ever reaches the disk. */
 export function createFileStore(folder: string) {
-  const pathOf = (id: string, rendition: Rendition = 'full') => resolve(folder, id.slice(0, 2), `${id}.${rendition}`);
+  const pathOf = (id: string, part: (typeof PARTS)[number] = 'full') =>
+    resolve(folder, id.slice(0, 2), `${id}.${part}`);
 
   return {
     pathOf,
@@ -30,13 +33,28 @@ export function createFileStore(folder: string) {
       }
     },
 
+    /** For a library that writes to a path itself, and may be reading the rendition that it replaces. */
+    async rewrite<Result>(id: string, rendition: Rendition, writeTo: (path: string) => Promise<Result>) {
+      const draftPath = pathOf(id, 'draft');
+      const draft = await open(draftPath, 'w', 0o600);
+      try {
+        const result = await writeTo(draftPath);
+        await draft.sync();
+        await rename(draftPath, pathOf(id, rendition));
+        return result;
+      } finally {
+        await draft.close();
+        await rm(draftPath, { force: true });
+      }
+    },
+
     async read(id: string, rendition: Rendition) {
       const path = pathOf(id, rendition);
       return { sizeBytes: (await stat(path)).size, chunks: readLazily(path) };
     },
 
     async remove(id: string) {
-      await Promise.all(renditionSchema.options.map((rendition) => rm(pathOf(id, rendition), { force: true })));
+      await Promise.all(PARTS.map((part) => rm(pathOf(id, part), { force: true })));
     },
   };
 }

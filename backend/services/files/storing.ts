@@ -16,12 +16,9 @@ export type NewFile = { name: string; mime: string; content: Content };
 
 async function writeRenditions(files: FileStore, fileId: string, { mime, content }: NewFile) {
   const sizeBytes = await files.write(fileId, 'full', content);
-  const image = await redrawImage(files.pathOf(fileId));
-  if (!image) return { kind: 'file', sizeBytes, mime: MIME.test(mime) ? mime : UNKNOWN_MIME } as const;
-
-  const { full, thumbnail, ...details } = image;
-  await files.write(fileId, 'thumbnail', [thumbnail]);
-  return { kind: 'image', sizeBytes: await files.write(fileId, 'full', [full]), ...details } as const;
+  const image = await redrawImage(files.pathOf(fileId), (...output) => files.rewrite(fileId, ...output));
+  if (image) return { kind: 'image', ...image } as const;
+  return { kind: 'file', sizeBytes, mime: MIME.test(mime) ? mime : UNKNOWN_MIME } as const;
 }
 
 /** Stores an upload or a generated file. Until something uses it, only its owner can read it, for seven days. */

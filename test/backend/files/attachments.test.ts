@@ -105,6 +105,38 @@ test('a photo is stored upright, without its location, and with a thumbnail', as
   expect([thumbnail.height, thumbnail.exif]).toEqual([640, undefined]);
 });
 
+test('a photo that was cut short loses its location too, whatever it is called', async () => {
+  const whole = await cameraPhoto();
+  const photo = await upload(ana, 'scan.dat', whole.subarray(0, whole.length - 500));
+  expect(photo.kind).toBe('image');
+  expect((await sharp((await download(ana, photo.id)).bytes).metadata()).exif).toBeUndefined();
+});
+
+test.each(['gif', 'webp'])('an animated %s keeps its frames', async (format) => {
+  const frame = (background) =>
+    sharp({ create: { width: 30, height: 20, channels: 3, background } })
+      .png()
+      .toBuffer();
+  const frames = await Promise.all(['red', 'blue'].map(frame));
+  const image = await upload(
+    ana,
+    'wave',
+    await sharp(frames, { join: { animated: true } })
+      .toFormat(format)
+      .toBuffer(),
+  );
+  expect(image).toMatchObject({ kind: 'image', mime: `image/${format}`, width: 30, height: 20 });
+  expect((await sharp((await download(ana, image.id)).bytes).metadata()).pages).toBe(2);
+});
+
+test('a picture with too many pixels is not decoded, and stays a file', async () => {
+  const bytes = await cameraPhoto();
+  const frameHeader = bytes.lastIndexOf(Buffer.from([0xff, 0xc0]));
+  bytes.writeUInt16BE(30_000, frameHeader + 5);
+  bytes.writeUInt16BE(30_000, frameHeader + 7);
+  expect(await upload(ana, 'huge.jpg', bytes)).toMatchObject({ kind: 'file', sizeBytes: bytes.length });
+});
+
 test('uses share their bytes, which go with the last; nobody attaches what they may not read', async () => {
   const before = await countStoredFiles(server);
   const { id: attachmentId } = await upload(ana);
