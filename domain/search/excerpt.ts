@@ -1,6 +1,8 @@
 import { termsOf } from './terms';
 
 const LEAD_CHARACTERS = 20;
+// About what two lines of a small phone hold.
+const SHOWN_WHOLE = 40;
 
 const literally = (term: string) => term.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
@@ -9,6 +11,6 @@ export function excerptOf(text: string, query: string) {
   const anyTerm = new RegExp(`(${termsOf(query).map(literally).join('|')})`, 'iu');
   const [lead = '', ...rest] = text.replace(/\s+/g, ' ').split(anyTerm);
   const characters = [...lead];
-  const isCut = rest.length > 0 && characters.length > LEAD_CHARACTERS;
+  const isCut = rest.length > 0 && text.length > SHOWN_WHOLE && characters.length > LEAD_CHARACTERS;
   return [isCut ? `…${characters.slice(-LEAD_CHARACTERS).join('').replace(/^\S* /, '')}` : lead, ...rest];
 }
