@@ -5,11 +5,13 @@ import { addCalendars } from './calendars';
 import { addChats } from './chats';
 import { addCompanies } from './companies';
 import { addInvitations } from './invitations';
+import { addPhotos } from './photos';
 
 const PARTS: Record<string, (context: ServiceContext, mailServer: MailServer) => Promise<void>> = {
   companies: addCompanies,
   invitations: addInvitations,
   chats: addChats,
+  photos: addPhotos,
   calendars: addCalendars,
 };
 

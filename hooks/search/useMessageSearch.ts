@@ -13,11 +13,12 @@ export function useMessageSearch(query: string, roomId: string | undefined) {
     ),
   );
 
-  // The screen stays open under the thread that a hit leads to, and must not go on showing what was deleted there.
+  // The screen stays open under the thread that a hit leads to, and must not go on showing what has changed there.
   useEffect(
     () =>
       socket.events.listen(({ type }) => {
-        if (type === 'message.deleted') void queryClient.invalidateQueries(trpc.messages.search.pathFilter());
+        if (type === 'message.deleted' || type === 'message.updated')
+          void queryClient.invalidateQueries(trpc.messages.search.pathFilter());
       }),
     [socket, queryClient, trpc],
   );
