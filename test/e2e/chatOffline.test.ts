@@ -1,13 +1,13 @@
 import { truncate, writeFile } from 'node:fs/promises';
 import { createCompany, createRoom } from '../support/accounts';
 import { airplaneMode, button, DESKTOP, expect, field, shown, test } from '../support/browser';
-import { historyOf } from '../support/chat';
+import { wholeHistory } from '../support/history';
 import { cameraPhoto } from '../support/files';
 
 async function setUp(server) {
   const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina Kim', 'Jun Park']);
   const { id } = await createRoom(mina, [jun]);
-  const arrived = async () => (await historyOf(jun, id)).map(({ text, attachment }) => text ?? attachment.name);
+  const arrived = async () => (await wholeHistory(jun, id)).map(({ text, attachment }) => text ?? attachment.name);
   return { mina, path: `/chats/${id}`, arrived };
 }
 

@@ -1,6 +1,7 @@
 import { createCompany, createRoom } from '../support/accounts';
 import { button, DESKTOP, expect, field, shown, test } from '../support/browser';
-import { historyOf, listedRoom } from '../support/chat';
+import { listedRoom } from '../support/chat';
+import { wholeHistory } from '../support/history';
 import { download, upload } from '../support/files';
 
 async function setUp(server) {
@@ -59,7 +60,7 @@ test('a message is answered with a mention, reacted to, read, edited, copied and
   server,
   visit,
 }) => {
-  const { mina, jun, roomId, path, junLine } = await setUp(server);
+  const { mina, jun, hana, roomId, path, junLine } = await setUp(server);
   const question = await junLine.say(roomId, 'Who files it?');
   await junLine.say(roomId, 'See https://tax.example/vat.');
   const page = await visit(path, mina, { viewport: DESKTOP, permissions: ['clipboard-read', 'clipboard-write'] });
@@ -77,9 +78,11 @@ test('a message is answered with a mention, reacted to, read, edited, copied and
   await expect(field(page, 'Message')).toBeFocused();
   await page.keyboard.type('You, @ju');
   await button(page, 'Mention Jun Park').click();
+  await page.keyboard.type('or @h');
   await page.keyboard.press('Enter');
-  const reply = { text: 'You, @Jun Park', replyToId: question.id, mentionIds: [jun.id] };
-  await expect.poll(async () => (await historyOf(jun, roomId)).at(-1)).toMatchObject(reply);
+  await page.keyboard.press('Enter');
+  const reply = { text: 'You, @Jun Park or @Hana Seo', replyToId: question.id, mentionIds: [jun.id, hana.id] };
+  await expect.poll(async () => (await wholeHistory(jun, roomId)).at(-1)).toMatchObject(reply);
 
   junLine.write({ type: 'room.read', roomId });
   junLine.write({ type: 'room.typing', roomId });

@@ -4,14 +4,14 @@ import { AppText } from '@/components/design-system/AppText';
 import type { Icon } from '@/components/design-system/Glyph';
 import { IconButton } from '@/components/design-system/IconButton';
 import { LIMITS } from '@/constants/limits';
-import { begunMention } from '@/domain/chat/messageText';
 import type { Composition } from '@/hooks/chat/useComposition';
 import { useTranslate } from '@/hooks/useTranslate';
 import { haptic } from '@/lib/haptics';
+import type { Person } from '@/types/account';
 import { messageTextSchema } from '@/types/chat';
 import { countCharacters, errorCodeOf } from '@/types/fields';
 import { ComposerInput } from './ComposerInput';
-import { MentionChoices } from './MentionChoices';
+import { MentionChoices, useMentionChoices } from './MentionChoices';
 
 const COUNT_SHOWN_FROM = LIMITS.messageLength * 0.9;
 
@@ -34,7 +34,7 @@ export function TextBox({ roomId, composition, action, subjectId, leading }: Tex
   const problem = text.error && t(`errors.${errorCodeOf(text.error.issues[0])}`);
   const canSubmit = text.success && (length > 0 || mayBeBlank);
   const beforeCaret = typed.slice(0, caret);
-  const mention = begunMention(beforeCaret);
+  const choices = useMentionChoices(roomId, beforeCaret);
 
   useEffect(() => {
     if (subjectId) input.current?.focus();
@@ -46,7 +46,7 @@ export function TextBox({ roomId, composition, action, subjectId, leading }: Tex
     composition.type(changed);
   }
 
-  function completeMention(name: string) {
+  function completeMention({ displayName: name }: Person) {
     type(`${beforeCaret.slice(0, beforeCaret.lastIndexOf('@'))}@${name} ${typed.slice(beforeCaret.length)}`);
     input.current?.focus();
   }
@@ -59,7 +59,7 @@ export function TextBox({ roomId, composition, action, subjectId, leading }: Tex
 
   return (
     <>
-      {mention !== undefined && <MentionChoices roomId={roomId} query={mention} onChoose={completeMention} />}
+      {choices.length > 0 && <MentionChoices choices={choices} onChoose={completeMention} />}
       {(!!problem || length >= COUNT_SHOWN_FROM) && (
         <AppText
           role={problem ? 'alert' : undefined}
@@ -80,7 +80,7 @@ export function TextBox({ roomId, composition, action, subjectId, leading }: Tex
             value={typed}
             onChangeText={type}
             onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
-            onSend={submit}
+            onSend={() => (choices[0] ? completeMention(choices[0]) : submit())}
             className="max-h-36 min-h-[42px] px-4 py-2.5"
           />
         </View>

@@ -1,9 +1,14 @@
 import { useRouter } from 'expo-router';
-import { memo } from 'react';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { IconButton } from '@/components/design-system/IconButton';
 import { MenuSheet } from '@/components/design-system/MenuSheet';
 import { titleOf } from '@/domain/chat/rooms';
 import { useViewpoint } from '@/hooks/chat/useChat';
 import { useRoomActions } from '@/hooks/chat/useRoomActions';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { HeldRoom } from '@/stores/chat/heldRoom';
 import { RoomRow } from './RoomRow';
 import { Swipeable } from './Swipeable';
@@ -15,6 +20,21 @@ export function RoomItemMenu({ room, isOpen, onClose }: RoomItemMenuProps) {
   const viewpoint = useViewpoint();
   const { markRead, pin, mute, leave } = useRoomActions(room, () => isOpen && router.dismissTo('/chats'));
   return <MenuSheet title={titleOf(room, viewpoint)} items={[markRead, pin, mute, leave]} onClose={onClose} />;
+}
+
+/** On a desktop, a button for the menu appears under the pointer, or when the keyboard reaches it. */
+function WithMenuButton({ onPress, children }: { onPress(): void; children: ReactNode }) {
+  const t = useTranslate();
+  const isDesktop = useIsWide() && Platform.OS === 'web';
+  if (!isDesktop) return children;
+  return (
+    <View className="group justify-center">
+      {children}
+      <View className="absolute right-3 opacity-0 focus-within:opacity-100 group-hover:opacity-100">
+        <IconButton kind="inset" icon={Ellipsis} label={t('common.moreActions')} onPress={() => onPress()} />
+      </View>
+    </View>
+  );
 }
 
 type RoomItemProps = {
@@ -41,7 +61,9 @@ export const RoomItem = memo(function RoomItem({
   const actions = [markRead, mute, leave].filter((action) => action !== false);
   return (
     <Swipeable actions={actions} isSwiped={isSwiped} onSwipe={(swiped) => onSwipe(swiped ? room.id : null)}>
-      <RoomRow room={room} now={now} isOpen={isOpen} onOpen={() => onOpen(room.id)} onMenu={() => onMenu(room.id)} />
+      <WithMenuButton onPress={() => onMenu(room.id)}>
+        <RoomRow room={room} now={now} isOpen={isOpen} onOpen={() => onOpen(room.id)} onMenu={() => onMenu(room.id)} />
+      </WithMenuButton>
     </Swipeable>
   );
 });

@@ -82,9 +82,13 @@ export function Thread({ room, target, onJump }: ThreadProps) {
     );
   }
 
+  // The keyboard or a growing composer must not cover the message that was last in view.
+  const keepEndInView = () =>
+    targetSeq === undefined && shown?.newest === room.lastSeq && list.current?.scrollToEnd({ animated: false });
+
   const targetIndex = messages.findIndex(({ seq }) => seq === targetSeq);
   return (
-    <View role="log" aria-label={t('chat.room.thread')} className="flex-1">
+    <View role="log" aria-label={t('chat.room.thread')} onLayout={keepEndInView} className="flex-1">
       <FlashList
         // The list only finds its place when it mounts, so it starts anew at a jump, and once the first page has filled it.
         key={`${target.visit} ${lacksFirstPage} ${targetIndex < 0}`}

@@ -199,3 +199,23 @@ test('the badge clears though the newest message is deleted, and counts no room 
   for (const id of [roomId, group.id]) await mina.api.rooms.leave.mutate({ roomId: id });
   await expect.poll(badge).toBe(0);
 });
+
+test('a message marked failed is settled once the server shows that it has it', async () => {
+  const { app, mina, jun, roomId, texts } = await setUp();
+  await jun.api.blocks.set.mutate({ userId: mina.id, blocked: true });
+  await app.chat.queue.enqueue({ roomId, text: 'got through' });
+  await expect.poll(app.unsent).toMatchObject([{ failure: 'not_delivered' }]);
+
+  await jun.api.blocks.set.mutate({ userId: mina.id, blocked: false });
+  await (await mina.connect()).say(roomId, 'got through', { clientId: app.unsent()[0].clientId });
+  await expect.poll(app.unsent).toEqual([]);
+  expect(texts()).toEqual(['got through']);
+});
+
+test("a direct room turns read-only with its partner's deactivation, and back", async () => {
+  const { app, mina, jun, roomId } = await setUp();
+  await mina.api.company.deactivate.mutate({ userId: jun.id });
+  await expect.poll(() => app.room(roomId).readOnly).toBe('partner_gone');
+  await mina.api.company.reactivate.mutate({ userId: jun.id });
+  await expect.poll(() => app.room(roomId).readOnly).toBeNull();
+});

@@ -3,7 +3,7 @@ import { sweepFiles } from '@/backend/services/files/erasing';
 import { DAY } from '@/constants/time';
 import { createCompany, createRoom } from '../../support/accounts';
 import { launchApp, newPhone } from '../../support/app';
-import { historyOf } from '../../support/chat';
+import { wholeHistory } from '../../support/history';
 import { download } from '../../support/files';
 import { suiteServer } from '../../support/suiteServer';
 
@@ -20,7 +20,7 @@ async function setUp() {
     await app.chat.queue.enqueue({ roomId }, phone.files.create('ledger.csv', 'December'));
     await app.chat.queue.enqueue({ roomId, text: 'after' });
   }
-  const arrived = async () => (await historyOf(jun, roomId)).map(({ text, attachment }) => text ?? attachment.name);
+  const arrived = async () => (await wholeHistory(jun, roomId)).map(({ text, attachment }) => text ?? attachment.name);
   return { jun, roomId, phone, app, queueFileAndText, arrived };
 }
 
@@ -48,7 +48,7 @@ test('an upload cut off by going offline costs no try, and goes up from its own 
   expect((await launchApp(phone)).unsent()).toMatchObject([{ tries: 0 }, { tries: 0 }]);
   phone.setOnline(true);
   await expect.poll(arrived).toEqual(['ledger.csv', 'after']);
-  const [{ attachment }] = await historyOf(jun, roomId);
+  const [{ attachment }] = await wholeHistory(jun, roomId);
   expect(String((await download(jun, attachment.id)).bytes)).toBe('December');
   await expect.poll(() => phone.files.contents.size).toBe(0);
 });

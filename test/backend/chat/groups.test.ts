@@ -2,7 +2,8 @@ import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { departFromChats } from '@/backend/services/chat/departure';
 import { createCompany, createRoom } from '../../support/accounts';
-import { historyOf, listedRoom } from '../../support/chat';
+import { listedRoom } from '../../support/chat';
+import { wholeHistory } from '../../support/history';
 import { refusalOf } from '../../support/client';
 import { countStoredFiles, download, upload } from '../../support/files';
 import { suiteServer } from '../../support/suiteServer';
@@ -15,7 +16,7 @@ const [sora, theo] = await createCompany(server, 'Daon', ['Sora', 'Theo']);
 const newGroupId = async (others = [jun, hana]) => (await createRoom(mina, others, 'Team')).id;
 const add = (adder, roomId, person, shareHistory) =>
   adder.api.rooms.addMembers.mutate({ roomId, memberIds: [person.id], shareHistory });
-const textsFor = async (member, roomId) => (await historyOf(member, roomId)).flatMap(({ text }) => text ?? []);
+const textsFor = async (member, roomId) => (await wholeHistory(member, roomId)).flatMap(({ text }) => text ?? []);
 
 test('someone added later gets nothing of earlier messages, whatever then happens to them', async () => {
   const roomId = await newGroupId();
@@ -32,7 +33,7 @@ test('someone added later gets nothing of earlier messages, whatever then happen
   const { epoch } = await sora.api.rooms.catchUp.query(nothing);
   const seen = [
     newcomer.events,
-    await historyOf(sora, roomId),
+    await wholeHistory(sora, roomId),
     await sora.api.messages.list.query({ roomId, cursor: '2' }),
     await sora.api.messages.quoted.query({ roomId, id }),
     await sora.api.messages.files.query({ roomId }),
@@ -67,11 +68,11 @@ test('joins, renames and exits show in the thread without being unread, and only
   await mina.api.rooms.removeMember.mutate({ roomId, userId: sora.id });
   await jun.api.rooms.leave.mutate({ roomId });
 
-  const history = await historyOf(hana, roomId);
+  const history = await wholeHistory(hana, roomId);
   expect(history.map(({ notice }) => notice.kind)).toEqual(['added', 'renamed', 'removed', 'left']);
   expect(await listedRoom(hana, roomId)).toMatchObject({ type: 'group', title: 'Year-end', unreadCount: 0 });
   expect(await refusalOf(mina.api.messages.delete.mutate({ id: history[2].id }))).toBe('FORBIDDEN forbidden');
-  for (const gone of [sora, jun]) expect(await refusalOf(historyOf(gone, roomId))).toBe('NOT_FOUND not_a_member');
+  for (const gone of [sora, jun]) expect(await refusalOf(wholeHistory(gone, roomId))).toBe('NOT_FOUND not_a_member');
 });
 
 test('ownership passes to the longest-standing colleague, else member, and the last to leave deletes all', async () => {

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { createCompany, createRoom } from '../../support/accounts';
-import { historyOf, listedRoom } from '../../support/chat';
+import { listedRoom } from '../../support/chat';
+import { wholeHistory } from '../../support/history';
 import { refusalOf } from '../../support/client';
 import { countStoredFiles, download, upload } from '../../support/files';
 import { suiteServer } from '../../support/suiteServer';
@@ -32,7 +33,7 @@ test('only the sender edits or deletes, and deleting erases all but who and when
 
   await Promise.all([1, 2].map(() => mina.api.messages.delete.mutate({ id })));
   expect(await junLine.next('message.deleted')).toMatchObject({ roomId, id });
-  const [deleted] = await historyOf(jun, roomId);
+  const [deleted] = await wholeHistory(jun, roomId);
   expect(deleted).toMatchObject({ senderId: mina.id, status: 'deleted', text: null, attachment: null });
   expect(deleted.mentionIds).toBeUndefined();
   expect((await download(mina, file.id)).status).toBe(404);
@@ -48,7 +49,7 @@ test('reactions made at once all count, and a repeat counts once', async () => {
   await react(mina, '👍', false);
   await react(mina, '✅', false);
 
-  const [{ reactions }] = await historyOf(jun, roomId);
+  const [{ reactions }] = await wholeHistory(jun, roomId);
   expect(reactions.map(({ emoji, userIds }) => [emoji, userIds.sort()])).toEqual([['👍', [jun.id, hana.id].sort()]]);
   expect(await refusalOf(react(mina, '<b>', true))).toBe('BAD_REQUEST bad_request');
 });
@@ -64,7 +65,7 @@ test('a file keeps its place among texts and its Korean name, and a replay adds 
     minaLine.say(roomId, 'after'),
   ]);
 
-  const history = await historyOf(jun, roomId);
+  const history = await wholeHistory(jun, roomId);
   expect(history.map(({ text, attachment }) => text ?? attachment.name)).toEqual(['before', '계약서.pdf', 'after']);
   expect((await junLine.next('message.new', ({ message }) => message.seq === 2)).message).toEqual(history[1]);
   expect((await jun.api.messages.files.query({ roomId })).items).toEqual([history[1]]);
@@ -81,7 +82,7 @@ test('a file can be passed on only by someone who may read it, and then outlives
   expect(refusal).toMatchObject({ reason: 'attachment_not_found', final: true });
   await junLine.say(direct.id, undefined, { attachmentId });
   await mina.api.messages.delete.mutate({ id });
-  const [forwarded] = await historyOf(sora, direct.id);
+  const [forwarded] = await wholeHistory(sora, direct.id);
   expect(forwarded.seq).toBe(1);
   expect((await download(sora, forwarded.attachment.id)).status).toBe(200);
 });
