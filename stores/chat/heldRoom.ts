@@ -69,7 +69,7 @@ export function withNewMessage(room: HeldRoom, message: Message, userId: string)
 export function withRevisedMessage(room: HeldRoom, message: Message, userId: string): HeldRoom {
   if (message.rev !== room.rev + 1) return room;
   const replace = (held: Message) => (held.id === message.id && held.rev < message.rev ? message : held);
-  // Deletion is a message's last change, so until this one it counted as any other.
+  // Deletion is a message's last change, so until this one it was counted.
   const wasUnread =
     message.status === 'deleted' && countsAsUnread({ ...message, status: 'sent' }, room.readSeq, userId);
   return {

@@ -74,7 +74,7 @@ test('three texts and a photo queued offline arrive once and in order, though th
 }) => {
   const { mina, path, arrived } = await setUp(server);
   const airplane = airplaneMode();
-  const page = await visit(path, mina, { ...airplane, serviceWorkers: 'allow' });
+  const page = await visit(path, mina, airplane);
   await send(page, 'Boarding');
   await expect(shown(page, /^Sent/)).toBeVisible();
   await page.evaluate(async () => void (await navigator.serviceWorker.ready));

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Row } from '@/components/design-system/Row';
 import { RowGroup } from '@/components/design-system/RowGroup';
 import { ExternalTag } from '@/components/ExternalTag';
@@ -8,18 +7,16 @@ import { isExternal } from '@/domain/chat/rooms';
 import { useChat, useMembers } from '@/hooks/chat/useChat';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Person } from '@/types/account';
-import { MemberMenu } from './MemberMenu';
 
-type MembersProps = { roomId: string; label?: string };
+type MembersProps = { roomId: string; label?: string; onChoose(member: Person): void };
 
-export function Members({ roomId, label }: MembersProps) {
+export function Members({ roomId, label, onChoose }: MembersProps) {
   const t = useTranslate();
   const user = useUser();
   const ownerId = useChat(({ rooms }) => rooms[roomId]?.ownerId);
   const members = [...useMembers(roomId)].sort(
     (a, b) => Number(b.id === ownerId) - Number(a.id === ownerId) || a.displayName.localeCompare(b.displayName),
   );
-  const [chosen, setChosen] = useState<Person | null>(null);
 
   function renderMember(member: Person) {
     const isOutsider = isExternal(member, user);
@@ -37,15 +34,10 @@ export function Members({ roomId, label }: MembersProps) {
         leading={<PersonAvatar person={member} />}
         tag={isOutsider && <ExternalTag />}
         trailing={null}
-        onPress={member.id === user.id ? undefined : () => setChosen(member)}
+        onPress={member.id === user.id ? undefined : () => onChoose(member)}
       />
     );
   }
 
-  return (
-    <>
-      <RowGroup label={label}>{members.map(renderMember)}</RowGroup>
-      {chosen && <MemberMenu roomId={roomId} member={chosen} onClose={() => setChosen(null)} />}
-    </>
-  );
+  return <RowGroup label={label}>{members.map(renderMember)}</RowGroup>;
 }

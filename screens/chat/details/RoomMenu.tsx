@@ -14,9 +14,11 @@ import { useBlocking } from '@/hooks/chat/useBlocking';
 import { useViewpoint } from '@/hooks/chat/useChat';
 import { useRoomActions } from '@/hooks/chat/useRoomActions';
 import { useTranslate } from '@/hooks/useTranslate';
+import type { Person } from '@/types/account';
 import type { Room } from '@/types/chat';
 import { AddMembersSheet } from './AddMembersSheet';
 import { FilesSheet } from './FilesSheet';
+import { MemberMenu } from './MemberMenu';
 import { Members } from './Members';
 import { RenameSheet } from './RenameSheet';
 
@@ -29,7 +31,7 @@ export function RoomMenu({ room }: RoomMenuProps) {
   const viewpoint = useViewpoint();
   const { block } = useBlocking();
   const { pin, mute, leave } = useRoomActions(room, () => router.dismissTo('/chats'));
-  const [open, setOpen] = useState<'menu' | 'members' | 'files' | 'add' | 'rename' | null>(null);
+  const [open, setOpen] = useState<'menu' | 'members' | 'files' | 'add' | 'rename' | Person | null>(null);
   const close = () => setOpen(null);
   const partner = partnerIn(room, viewpoint);
   const canWrite = !room.readOnly;
@@ -56,9 +58,10 @@ export function RoomMenu({ room }: RoomMenuProps) {
       {open === 'menu' && <MenuSheet title={titleOf(room, viewpoint)} items={items} onClose={close} />}
       {open === 'members' && (
         <Sheet title={t('chat.members.title')} onClose={close}>
-          <Members roomId={room.id} />
+          <Members roomId={room.id} onChoose={setOpen} />
         </Sheet>
       )}
+      {open && typeof open === 'object' && <MemberMenu roomId={room.id} member={open} onClose={close} />}
       {open === 'files' && <FilesSheet roomId={room.id} onClose={close} />}
       {open === 'add' && <AddMembersSheet room={room} onClose={close} />}
       {open === 'rename' && <RenameSheet room={room} onClose={close} />}

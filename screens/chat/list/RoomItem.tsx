@@ -30,7 +30,7 @@ function WithMenuButton({ onPress, children }: { onPress(): void; children: Reac
   return (
     <View className="group justify-center">
       {children}
-      <View className="absolute right-3 opacity-0 focus-within:opacity-100 group-hover:opacity-100">
+      <View className="absolute right-3 rounded-control bg-inset opacity-0 focus-within:opacity-100 group-hover:opacity-100">
         <IconButton kind="inset" icon={Ellipsis} label={t('common.moreActions')} onPress={() => onPress()} />
       </View>
     </View>

@@ -14,7 +14,7 @@ declare module 'react-native-swipe-list-view' {
   }
 }
 
-const ACTION_WIDTH = 76;
+const BUTTON_SPAN = 76;
 /** Less sideways movement than this is a tap or a scroll. */
 const SWIPE_FROM = 12;
 
@@ -24,7 +24,7 @@ type SwipeableProps = { actions: MenuItem[]; isSwiped: boolean; onSwipe(isSwiped
 export function Swipeable({ actions, isSwiped, onSwipe, children }: SwipeableProps) {
   const row = useRef<SwipeRow<unknown>>(null);
   const close = () => row.current?.closeRow();
-  const width = actions.length * ACTION_WIDTH;
+  const width = actions.length * BUTTON_SPAN;
 
   useEffect(() => {
     if (!isSwiped) row.current?.closeRowWithoutAnimation();
@@ -39,7 +39,7 @@ export function Swipeable({ actions, isSwiped, onSwipe, children }: SwipeablePro
         onPress();
       }}
       className={classes('items-center justify-center gap-1', destructive ? 'bg-filled-bad' : 'bg-filled')}
-      style={{ width: ACTION_WIDTH }}
+      style={{ width: BUTTON_SPAN }}
     >
       <Glyph icon={icon} tone="on-filled" />
       <AppText variant="caption" weight="semibold" tone="on-filled" className="text-center">
