@@ -60,6 +60,8 @@ module.exports = ({ projectRoot }) => {
       package: 'app.madang',
       adaptiveIcon: { foregroundImage: image('adaptive-icon'), backgroundColor: BLUE },
       allowBackup: false,
+      // Without these, Android may deliver an event's reminder late.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     web: { output: 'single', favicon: image('favicon') },
