@@ -2,5 +2,8 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { realDevice } from '@/lib/device/realDevice';
 import { Root } from '@/Root';
+import { localPush } from './standIns/localPush';
 
-registerRootComponent(() => <Root device={realDevice} />);
+const device = { ...realDevice, ...localPush(realDevice) };
+
+registerRootComponent(() => <Root device={device} />);

@@ -7,6 +7,8 @@ import {
   occurrenceSchema,
   openInvitationSchema,
 } from '@/types/calendar';
+import { agendaSchema } from '@/types/home';
+import { notificationSettingsSchema } from '@/types/notifications';
 
 /** The tRPC queries whose results are kept on disk, by path, each with the schema that it is read back through. */
 export const ARCHIVED_QUERIES: Record<string, z.ZodType> = {
@@ -16,4 +18,6 @@ export const ARCHIVED_QUERIES: Record<string, z.ZodType> = {
   'events.get': eventSchema,
   'events.invitations': z.array(openInvitationSchema),
   'events.reminders': z.array(dueReminderSchema),
+  'home.agenda': agendaSchema,
+  'notifications.settings': notificationSettingsSchema,
 };

@@ -3,6 +3,7 @@ import { createApiClient } from '@/lib/api/client';
 import type { Device } from '@/lib/device/Device';
 import { unsubscribeAll, type Unsubscribe } from '@/lib/Signal';
 import { Account } from './account/Account';
+import { tieAlertsToSignIn } from './deviceAlerts';
 import { openWorkspace, type Foundation, type Workspace } from './workspace';
 
 /** The app without its screens. */
@@ -36,6 +37,7 @@ export function createServices(device: Device) {
         leave();
         leave = enterWorkspace(user?.id);
       }),
+      tieAlertsToSignIn(device, account),
       account.start(),
       () => leave(),
     );

@@ -163,7 +163,11 @@ export const eventSchema = occurrenceSchema.extend({
 export type CalendarEvent = z.infer<typeof eventSchema>;
 
 /** The next occurrence that awaits an answer, and how far that answer will reach. */
-export const openInvitationSchema = occurrenceSchema.extend({ inviterName: z.string(), scope: replyScopeSchema });
+export const openInvitationSchema = occurrenceSchema.extend({
+  inviterId: z.string(),
+  inviterName: z.string(),
+  scope: replyScopeSchema,
+});
 export type OpenInvitation = z.infer<typeof openInvitationSchema>;
 
 /** Whose mail did not go out, and what `events.resendMail` needs to try again. */

@@ -4,6 +4,8 @@ import { blocksRouter, messagesRouter, roomsRouter } from './routes/chat';
 import { calendarsRouter, eventsRouter } from './routes/calendar';
 import { companyRouter } from './routes/company';
 import { contactGroupsRouter, contactsRouter } from './routes/contacts';
+import { homeRouter } from './routes/home';
+import { notificationsRouter } from './routes/notifications';
 
 export const apiRouter = router({
   account: accountRouter,
@@ -16,6 +18,8 @@ export const apiRouter = router({
   events: eventsRouter,
   contacts: contactsRouter,
   contactGroups: contactGroupsRouter,
+  home: homeRouter,
+  notifications: notificationsRouter,
 });
 
 export type ApiRouter = typeof apiRouter;

@@ -7,7 +7,6 @@ import { describeHours, titleOf } from '@/lib/calendar/wording';
 import { deviceTimeZone, formatDate, isSameDay } from '@/lib/dates';
 import type { Reminder } from '@/lib/device/reminders/DeviceReminders';
 import type { Translate } from '@/lib/i18n';
-import { unsubscribeAll } from '@/lib/Signal';
 import { showToast } from '@/stores/overlays';
 import type { DueReminder } from '@/types/calendar';
 import { usePermission } from '../usePermission';
@@ -19,11 +18,11 @@ function inWords(t: Translate, due: DueReminder): Reminder {
   return { at: Date.parse(due.remindAt), title: titleOf(t, due), body, path: eventPath(due) };
 }
 
-/** Keeps the device's reminders equal to the user's nearest, and removes them at sign-out. */
+/** Keeps the device's reminders equal to the user's nearest. */
 export function useScheduledReminders() {
   const t = useTranslate();
   const router = useRouter();
-  const { trpc, device, account } = useServices();
+  const { trpc, device } = useServices();
   const { isAllowed } = usePermission('notifications');
   const { data: nearest } = useQuery(trpc.events.reminders.queryOptions({ timeZone: deviceTimeZone() }));
 
@@ -46,13 +45,5 @@ export function useScheduledReminders() {
       action: { label: t('calendar.reminder.open'), onPress: () => open(due[0]?.path ?? '/calendar') },
     }),
   );
-  useEffect(
-    () =>
-      unsubscribeAll(
-        device.reminders.listen({ onOpen: (path) => onOpen(path), onDue: (due) => onDue(due) }),
-        // Not on unmounting, which also happens when Android closes the app.
-        account.store.subscribe(({ user }) => user || schedule([])),
-      ),
-    [device, account],
-  );
+  useEffect(() => device.reminders.listen({ onOpen: (path) => onOpen(path), onDue: (due) => onDue(due) }), [device]);
 }

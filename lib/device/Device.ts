@@ -1,6 +1,7 @@
 import type { Coordinates } from '@/types/weather';
 import type { Clock } from '../clock';
 import type { Unsubscribe } from '../Signal';
+import type { DevicePush } from './DevicePush';
 import type { DeviceFiles } from './files/DeviceFiles';
 import type { DevicePermissions } from './permissions/DevicePermissions';
 import type { DeviceReminders } from './reminders/DeviceReminders';
@@ -38,6 +39,8 @@ export type Device = {
   files: DeviceFiles;
   permissions: DevicePermissions;
   reminders: DeviceReminders;
+  /** Absent unless the entry hands one in. Alerts then come by mail alone. */
+  push?: DevicePush;
   tabs: SiblingTabs;
   clock: Clock;
   fetch(url: string, init: RequestInit): Promise<Response>;

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
@@ -47,6 +48,12 @@ export function MoreScreen() {
             detail={t('qrLogin.purpose')}
             leading={<IconDisc icon={ScanLine} />}
             onPress={() => router.navigate('/qr-login')}
+          />
+          <Row
+            label={t('notifications.title')}
+            detail={t('notifications.summary')}
+            leading={<IconDisc icon={Bell} tone="caution" />}
+            onPress={() => router.navigate('/more/notifications')}
           />
           <Row
             label={t('security.title')}

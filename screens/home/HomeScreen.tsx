@@ -1,44 +1,75 @@
-import moment from 'moment';
+import { useRouter } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
-import { AppText } from '@/components/design-system/AppText';
 import { CompactBar } from '@/components/design-system/CompactBar';
+import { ErrorState } from '@/components/design-system/ErrorState';
+import { IconButton } from '@/components/design-system/IconButton';
 import { Screen, ScreenBody } from '@/components/design-system/Screen';
+import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { useUser } from '@/contexts/WorkspaceContext';
+import { dayOf, shiftDay } from '@/domain/calendar/days';
+import { eventsOn } from '@/domain/home';
+import { useAgenda } from '@/hooks/home/useAgenda';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useNow } from '@/hooks/useNow';
 import { useTranslate } from '@/hooks/useTranslate';
+import { classes } from '@/lib/classes';
 import { formatDate } from '@/lib/dates';
 import { ScanButton } from '../account/qr/ScanButton';
+import { DayCard } from './DayCard';
+import { Greeting } from './Greeting';
 import { InvitePrompt } from './InvitePrompt';
+import { LeadCard } from './LeadCard';
 import { UnreadCard } from './UnreadCard';
 import { WeatherCard } from './WeatherCard';
 
-function partOfDay(now: number) {
-  const hour = moment(now).hour();
-  if (hour >= 5 && hour < 12) return 'morning';
-  return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
+function BarActions() {
+  const t = useTranslate();
+  const router = useRouter();
+  return (
+    <>
+      <IconButton
+        icon={Search}
+        label={t('search.title')}
+        onPress={() => router.navigate('/chats/search', { withAnchor: true })}
+      />
+      <ScanButton />
+    </>
+  );
 }
 
 export function HomeScreen() {
   const t = useTranslate();
   const now = useNow();
-  const user = useUser();
+  const isWide = useIsWide();
+  const today = dayOf(now);
+  const tomorrow = shiftDay(today, 1);
+  const { agenda, error, retry } = useAgenda(today);
+
+  const todays = agenda && eventsOn(today, agenda, now);
+  const tomorrows = agenda && isWide ? eventsOn(tomorrow, agenda, now) : undefined;
+  const waiting = error ? <ErrorState error={error} onRetry={retry} /> : <SkeletonRows count={3} />;
+  const column = classes('gap-3', isWide && 'flex-1');
 
   return (
     <Screen>
-      <CompactBar title={formatDate(t, now, 'longDay')} actions={<ScanButton />} />
+      <CompactBar title={formatDate(t, now, 'longDay')} actions={<BarActions />} />
       <OfflineBanner />
-      <ScreenBody>
-        <View>
-          <AppText variant="title">{t(`home.greeting.${partOfDay(now)}`, { name: user.displayName })}</AppText>
-          <AppText variant="control" tone="secondary">
-            {user.companyName}
-          </AppText>
-        </View>
-        <InvitePrompt />
-        <View className="flex-row gap-3">
-          <UnreadCard />
-          <WeatherCard />
+      <ScreenBody className={classes(isWide && 'max-w-5xl gap-5 p-8')}>
+        <Greeting agenda={agenda} now={now} />
+        <View className={classes('gap-3', isWide && 'flex-row items-start')}>
+          <View className={column}>
+            <InvitePrompt />
+            {agenda && <LeadCard agenda={agenda} now={now} />}
+            <View className="flex-row gap-3">
+              <UnreadCard />
+              <WeatherCard />
+            </View>
+          </View>
+          <View className={column}>
+            {todays ? <DayCard day={today} events={todays} now={now} /> : waiting}
+            {!!tomorrows?.length && <DayCard day={tomorrow} events={tomorrows} now={now} />}
+          </View>
         </View>
       </ScreenBody>
     </Screen>

@@ -6,6 +6,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { LowerTrustNotice } from '../account/qr/LowerTrustNotice';
 import { SignInScreen } from '../account/SignInScreen';
 import { CalendarKeeper } from '../calendar/CalendarKeeper';
+import { NotificationKeeper } from '../notifications/NotificationKeeper';
 import { TabNavigation } from './TabNavigation';
 import { TABS } from './tabs';
 import { UpdateRequiredScreen } from './UpdateRequiredScreen';
@@ -22,6 +23,7 @@ export function MemberLayout() {
   return (
     <>
       <CalendarKeeper key={`calendar-${user.id}`} />
+      <NotificationKeeper key={`notifications-${user.id}`} />
       <LowerTrustNotice />
       <Tabs
         key={user.id}

@@ -37,6 +37,7 @@ export function testPhone(server, network) {
     reminders: {
       scheduled: [],
       replaceAll: async (reminders) => void (phone.reminders.scheduled = reminders),
+      clear: () => phone.reminders.replaceAll([]),
       listen(listeners) {
         phone.reminders.listeners = listeners;
         return () => {};

@@ -3,6 +3,7 @@ import { personSchema } from '../account';
 import { calendarEvents } from './calendar';
 import { chatEvents, chatFrames } from './chat';
 import { contactEvents } from './contacts';
+import { notificationEvents } from './notifications';
 
 /** What a client writes to the socket. */
 export const clientFrameSchema = z.discriminatedUnion('type', [
@@ -22,6 +23,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   ...chatEvents,
   ...calendarEvents,
   ...contactEvents,
+  ...notificationEvents,
 ]);
 export type ServerEvent = z.infer<typeof serverEventSchema>;
 

@@ -40,6 +40,8 @@ export const roomMembers = pgTable(
     // The room's last message when they joined. It is past `sinceSeq` when earlier messages were shared.
     joinedSeq: integer().notNull().default(0),
     readSeq: integer().notNull().default(0),
+    // The last message that a mail has told the member of.
+    mailedSeq: integer().notNull().default(0),
     // The member wrote `talliedOwn` of the messages after `readSeq`, up to `talliedSeq`.
     talliedSeq: integer().notNull().default(0),
     talliedOwn: integer().notNull().default(0),

@@ -13,6 +13,7 @@ import type { Actor, Caller, ServiceContext } from '../context';
 import { eraseUnusedFiles } from '../files/erasing';
 import { releaseUses } from '../files/uses';
 import { mailText } from '../mail';
+import { eraseNotificationSettings } from '../notifications/settings';
 import { confirmPassword } from './credentials';
 import { hashPassword } from './passwords';
 import { announceProfile } from './profile';
@@ -23,6 +24,7 @@ async function eraseBelongings(inside: ServiceContext, userId: string) {
   const { db } = inside;
   await db.delete(qrSessions).where(eq(qrSessions.approvedBy, userId));
   await db.delete(blocks).where(or(eq(blocks.blockerId, userId), eq(blocks.blockedId, userId)));
+  await eraseNotificationSettings(db, userId);
   await erasePrivateContacts(db, userId);
   await endForbiddenLinks(inside, { userId });
   await removeMemberFromCalendars(inside, userId);

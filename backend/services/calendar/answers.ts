@@ -78,7 +78,8 @@ export const listOpenInvitations = ({ db, now }: ServiceContext, actor: Actor) =
         const row = nextOccurrence(series, from, awaitsAnswer);
         if (!row) return [];
         const inviterName = inviters.find(({ id }) => id === row.createdBy)?.displayName ?? '';
-        return [{ ...toOccurrence(row, actor.id), inviterName, scope: awaitsAnswer(series.event) ? 'all' : 'this' }];
+        const scope = awaitsAnswer(series.event) ? 'all' : 'this';
+        return [{ ...toOccurrence(row, actor.id), inviterId: row.createdBy, inviterName, scope }];
       })
       .sort((one, other) => one.start.localeCompare(other.start));
   }, SNAPSHOT);

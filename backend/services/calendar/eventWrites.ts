@@ -9,6 +9,7 @@ import type { Actor, ServiceContext } from '../context';
 import { eraseUnusedFiles } from '../files/erasing';
 import { requireAttachment, type AttachmentRow } from '../files/gate';
 import type { Allowance } from '../limiter';
+import { publishEventNews } from '../notifications/eventNews';
 import { badRequest, forbidden, Refusal } from '../refusal';
 import { announceRows } from './announce';
 import { describeEvent } from './eventViews';
@@ -57,7 +58,9 @@ async function store(
 async function makeKnown(context: ServiceContext, actor: Actor, { outcome, version, released }: Stored) {
   await eraseUnusedFiles(context, released);
   await announceRows(context, [...outcome.was, ...outcome.remaining.flatMap(rowsOf)]);
-  return { unmailed: await mailNotices(context, actor, noticesFor(outcome, version)) };
+  const notices = noticesFor(outcome, version);
+  await publishEventNews(context, actor, notices);
+  return { unmailed: await mailNotices(context, actor, notices) };
 }
 
 type Edit = { series: Series; calendar: Calendar; isNew?: boolean; changes: Partial<EventFields> & EventTarget };

@@ -8,6 +8,7 @@ import { company } from './company';
 import { dates } from './dates';
 import { files } from './files';
 import { home } from './home';
+import { notifications } from './notifications';
 import { search } from './search';
 import { qrLogin } from './qrLogin';
 import { security } from './security';
@@ -24,6 +25,7 @@ export const screenTexts = <L extends Language>(language: L) => ({
   dates: dates[language],
   files: files[language],
   home: home[language],
+  notifications: notifications[language],
   search: search[language],
   qrLogin: qrLogin[language],
   security: security[language],

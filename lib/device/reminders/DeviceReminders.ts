@@ -12,5 +12,7 @@ export type ReminderListeners = {
 export type DeviceReminders = {
   /** Schedules these in place of all others. `kind` is what the system's settings call them. */
   replaceAll(reminders: Reminder[], kind: string): Promise<void>;
+  /** Removes those that are scheduled and those that the system still shows. */
+  clear(): Promise<void>;
   listen(listeners: ReminderListeners): Unsubscribe;
 };

@@ -19,16 +19,23 @@ async function schedule(reminders: Reminder[], kind: string) {
   }
 }
 
+async function removeAll() {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}
+
 let latest = Promise.resolve();
+
+/** One after the other, or two renewals would both leave their reminders behind. */
+function inTurn(run: () => Promise<void>) {
+  latest = latest.then(run, run);
+  return latest;
+}
 
 /** The system holds them, so they fire with the app closed and with no network. */
 export const realReminders: DeviceReminders = {
-  replaceAll(reminders, kind) {
-    // One after the other, or two renewals would both leave their reminders behind.
-    const run = () => schedule(reminders, kind);
-    latest = latest.then(run, run);
-    return latest;
-  },
+  replaceAll: (reminders, kind) => inTurn(() => schedule(reminders, kind)),
+  clear: () => inTurn(removeAll),
 
   listen({ onOpen }) {
     function open(response: Notifications.NotificationResponse | null) {

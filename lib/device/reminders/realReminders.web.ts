@@ -5,13 +5,16 @@ import type { DeviceReminders, Reminder } from './DeviceReminders';
 const CHECK_EVERY_MS = 5 * SECOND;
 
 let waiting: Reminder[] = [];
+const shown: Notification[] = [];
 
 function showInSystem(reminders: Reminder[], onOpen: (path: string) => void) {
   if (window.Notification?.permission !== 'granted') return false;
   try {
     for (const { at, title, body, path } of reminders) {
       // The tag makes several tabs show one notification.
-      new Notification(title, { body, tag: `${path} ${at}`, requireInteraction: true }).onclick = () => {
+      const notification = new Notification(title, { body, tag: `${path} ${at}`, requireInteraction: true });
+      shown.push(notification);
+      notification.onclick = () => {
         window.focus();
         onOpen(path);
       };
@@ -28,6 +31,11 @@ export const realReminders: DeviceReminders = {
   async replaceAll(reminders) {
     const now = Date.now();
     waiting = [...waiting.filter(({ at }) => at <= now), ...reminders.filter(({ at }) => at > now)];
+  },
+
+  async clear() {
+    waiting = [];
+    for (const notification of shown.splice(0)) notification.close();
   },
 
   listen({ onOpen, onDue }) {

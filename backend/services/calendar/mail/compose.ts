@@ -2,10 +2,10 @@ import type { Mail } from '@/backend/adapters/mailer';
 import type { Language } from '@/constants/translations/bilingual';
 import { eventPath } from '@/domain/calendar/paths';
 import { composeMail, mailText } from '../../mail';
+import type { Recipient } from '../../notifications/settings';
 import { writeMessage, type Party } from '../ics/write';
-import { originalStartText } from '../occurrences';
-import { eventIdOf, type EventRow } from '../series/series';
-import type { Notice } from './notices';
+import type { EventRow } from '../series/series';
+import { nameOfSubject, type Notice } from './notices';
 
 function describeTime({ allDay, start, end, timeZone, repetition }: EventRow, language: Language) {
   const when = allDay
@@ -26,21 +26,23 @@ function filesFor({ kind, rows, earlierRows, version }: Notice, organizer: Party
   return [...(isCancelled ? [] : [file('event.ics', 'REQUEST', rows)]), file('earlier.ics', 'REQUEST', earlierRows)];
 }
 
-export function composeNotice(
-  notice: Notice,
-  sender: Party,
-  recipient: Party & { language: Language },
-  site: string,
-): Mail {
+function withoutWords(notice: Notice, language: Language): Notice {
+  const title = mailText(language, 'notifications.hiddenTitle');
+  const blank = (row: EventRow) => ({ ...row, title, location: null, notes: null });
+  const { subject, rows, earlierRows } = notice;
+  return { ...notice, subject: blank(subject), rows: rows.map(blank), earlierRows: earlierRows.map(blank) };
+}
+
+export function composeNotice(news: Notice, sender: Party, recipient: Recipient, site: string): Mail {
+  const { email, language, settings } = recipient;
+  const notice = settings.showText ? news : withoutWords(news, language);
   const { subject } = notice;
-  const { email, language } = recipient;
-  const originalStart = subject.seriesId ? originalStartText(subject) : null;
   const mail = composeMail(email, language, `calendar.${notice.kind}`, {
     title: subject.title,
     sender: sender.displayName,
     senderEmail: sender.email,
     summary: [subject.title, describeTime(subject, language), subject.location].filter(Boolean).join('\n'),
-    link: site + eventPath({ id: eventIdOf(subject), originalStart }),
+    link: site + eventPath(nameOfSubject(notice)),
   });
   return { ...mail, attachments: filesFor(notice, sender, recipient) };
 }

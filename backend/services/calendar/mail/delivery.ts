@@ -1,21 +1,20 @@
 import { hash } from 'node:crypto';
-import { and, isNull } from 'drizzle-orm';
 import { EncryptJWT, jwtDecrypt } from 'jose';
-import { isAnyId } from '@/backend/db/queries';
-import { users } from '@/backend/db/schema/account';
 import { DAY, HOUR } from '@/constants/time';
+import { alertKindOf, isQuiet } from '@/domain/notifications';
 import type { Unmailed } from '@/types/calendar';
-import { hasNotBlocked } from '../../account/people';
 import { readUser } from '../../account/profile';
 import type { Actor, ServiceContext } from '../../context';
 import type { Allowance } from '../../limiter';
 import { sendMail } from '../../mail';
+import { readHearers } from '../../notifications/eventNews';
+import { sendInRounds } from '../../notifications/rounds';
 import { badRequest } from '../../refusal';
 import { composeNotice } from './compose';
 import type { Notice } from './notices';
+import { markAsUntold } from './quietHours';
 
 const EVENT_MAILS_PER_USER: Allowance = { name: 'event-mails', points: 2000, perMs: DAY };
-const MAILS_AT_ONCE = 10;
 const TICKET_LIFE_MS = HOUR;
 
 const ticketKey = ({ settings }: ServiceContext) => hash('sha256', `event-mail ${settings.JWT_SECRET}`, 'buffer');
@@ -28,40 +27,29 @@ const sealTicket = (context: ServiceContext, actor: Actor, notices: Notice[]) =>
     .setExpirationTime(new Date(context.now().getTime() + TICKET_LIFE_MS))
     .encrypt(ticketKey(context));
 
-const readRecipients = ({ db }: ServiceContext, sender: Actor, userIds: string[]) =>
-  db
-    .select({ id: users.id, email: users.email, displayName: users.displayName, language: users.language })
-    .from(users)
-    .where(and(isAnyId(users.id, userIds), isNull(users.deactivatedAt), hasNotBlocked(sender)));
-
 /** All of the calendar's mail leaves through here, after the commit. A failure is reported, never thrown. */
 export async function mailNotices(context: ServiceContext, actor: Actor, notices: Notice[]): Promise<Unmailed | null> {
-  const others = notices.flatMap(({ userIds }) => userIds).filter((id) => id !== actor.id);
-  if (others.length === 0) return null;
-  const [sender, recipients] = await Promise.all([readUser(context, actor.id), readRecipients(context, actor, others)]);
+  const recipients = await readHearers(context, actor, notices);
   const letters = notices.flatMap((notice) =>
-    recipients.filter(({ id }) => notice.userIds.includes(id)).map((recipient) => ({ notice, recipient })),
+    recipients
+      .filter(({ id, settings }) => notice.userIds.includes(id) && settings[`${alertKindOf(notice)}Mail`])
+      .map((recipient) => ({ notice, recipient })),
   );
+  if (letters.length === 0) return null;
 
-  const unsent = new Set(letters);
-  for (let start = 0; start < letters.length; start += MAILS_AT_ONCE) {
-    const results = await Promise.allSettled(
-      letters.slice(start, start + MAILS_AT_ONCE).map(async (letter) => {
-        await context.limiter.spend(EVENT_MAILS_PER_USER, actor.id);
-        await sendMail(context, composeNotice(letter.notice, sender, letter.recipient, context.settings.PUBLIC_URL));
-        unsent.delete(letter);
-      }),
-    );
-    // A whole round failing means the mail server is down; the sender should not wait for every time-out.
-    if (results.every(({ status }) => status === 'rejected')) break;
-  }
-  if (unsent.size === 0) return null;
+  const sender = await readUser(context, actor.id);
+  const unsent = await sendInRounds(context, letters, async ({ notice, recipient }) => {
+    await context.limiter.spend(EVENT_MAILS_PER_USER, actor.id);
+    if (isQuiet(recipient.settings, context.now())) await markAsUntold(context.db, actor, notice, recipient.id);
+    else await sendMail(context, composeNotice(notice, sender, recipient, context.settings.PUBLIC_URL));
+  });
+  if (unsent.length === 0) return null;
 
-  const owedTo = (notice: Notice) => [...unsent].filter((letter) => letter.notice === notice);
+  const owedTo = (notice: Notice) => unsent.filter((letter) => letter.notice === notice);
   const owed = notices
     .map((notice) => ({ ...notice, userIds: owedTo(notice).map(({ recipient }) => recipient.id) }))
     .filter(({ userIds }) => userIds.length > 0);
-  const names = [...new Set([...unsent].map(({ recipient }) => recipient.displayName))];
+  const names = [...new Set(unsent.map(({ recipient }) => recipient.displayName))];
   return { names, ticket: await sealTicket(context, actor, owed) };
 }
 

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
+import { originalStartText } from '../occurrences';
 import type { Outcome } from '../series/edit';
-import { hasSameWords, originalStartOf, rowsOf, type EventRow } from '../series/series';
+import { eventIdOf, hasSameWords, originalStartOf, rowsOf, type EventRow } from '../series/series';
 import { isSamePeriod } from '../time/periods';
 
 /** One piece of news, for all who are to hear exactly that. */
@@ -11,13 +12,20 @@ export type Notice = {
   subject: EventRow;
   /** The part of the event that these people are, or were, invited to. */
   rows: EventRow[];
+  /** Their part as it was before. */
+  knownRows: EventRow[];
   /** Their part of what goes on before a cut. */
   earlierRows: EventRow[];
   version: number;
 };
 
+export const nameOfSubject = ({ subject }: Notice) => ({
+  id: eventIdOf(subject),
+  originalStart: subject.seriesId ? originalStartText(subject) : null,
+});
+
 /** What one person is invited to. Occurrences that leave them out look cancelled to them. */
-function partFor(userId: string, rows: EventRow[]) {
+export function partFor(userId: string, rows: EventRow[]) {
   const isInvited = (row: EventRow) => row.inviteeIds.includes(userId);
   const closed = rows.filter((row) => !isInvited(row)).map(originalStartOf);
   return rows.filter(isInvited).map((row) => {
@@ -32,7 +40,7 @@ const readsTheSame = (row: EventRow, old: EventRow | undefined) =>
   isSamePeriod(row, old) &&
   isDeepStrictEqual([row.repetition, row.fileIds], [old.repetition, old.fileIds]);
 
-function newsBetween(was: EventRow[], now: EventRow[]): Pick<Notice, 'kind' | 'subject' | 'rows'> | undefined {
+export function newsBetween(was: EventRow[], now: EventRow[]): Pick<Notice, 'kind' | 'subject' | 'rows'> | undefined {
   const oldOf = (row: EventRow) => was.find(({ id }) => id === row.id);
   if (now.length === 0) return was[0] && { kind: 'cancellation', subject: was[0], rows: was };
 
@@ -47,11 +55,16 @@ export function noticesFor({ was, now, head }: Omit<Outcome, 'remaining'>, versi
   const notices = new Map<string, Notice>();
   for (const userId of new Set([...was, ...now].flatMap((row) => row.inviteeIds))) {
     const earlierRows = partFor(userId, rowsOf(head));
-    const news = newsBetween(partFor(userId, was), partFor(userId, now));
+    const knownRows = partFor(userId, was);
+    const news = newsBetween(knownRows, partFor(userId, now));
     if (!news) continue;
 
-    const key = [news.kind, news.subject.id, ...[...news.rows, ...earlierRows].map(({ id }) => id)].join();
-    const notice = notices.get(key) ?? { ...news, earlierRows, version, userIds: [] };
+    const key = [
+      news.kind,
+      news.subject.id,
+      ...[...news.rows, ...knownRows, ...earlierRows].map(({ id }) => id),
+    ].join();
+    const notice = notices.get(key) ?? { ...news, knownRows, earlierRows, version, userIds: [] };
     notices.set(key, { ...notice, userIds: [...notice.userIds, userId] });
   }
   return [...notices.values()];

@@ -1,0 +1,63 @@
+import { useQuery } from '@tanstack/react-query';
+import { usePathname, useRouter } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { isQuiet } from '@/domain/notifications';
+import { useUnreadTitle } from '@/hooks/notifications/useUnreadTitle';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { PushNotification } from '@/lib/device/DevicePush';
+import { showToast } from '@/stores/overlays';
+import { alertFor, pathOf } from './alerts';
+
+const PREVIEW_LENGTH = 100;
+
+function previewOf(text: string) {
+  const characters = [...text];
+  return characters.length > PREVIEW_LENGTH ? `${characters.slice(0, PREVIEW_LENGTH).join('')}…` : text;
+}
+
+function usePushNotifications() {
+  const t = useTranslate();
+  const router = useRouter();
+  const openPath = usePathname();
+  const { device, trpc } = useServices();
+  const { chat } = useWorkspace();
+  const { data: settings } = useQuery(trpc.notifications.settings.queryOptions(undefined, { enabled: !!device.push }));
+
+  const receive = useEffectEvent(async (notification: PushNotification) => {
+    const path = pathOf(notification);
+    const open = () => router.navigate(path, { withAnchor: true });
+    if (notification.wasTapped) return open();
+    if ('message' in notification) {
+      if (path === openPath) return;
+      // The first message of a room can come before the room does.
+      if (!chat.store.getState().rooms[notification.message.roomId]) await chat.sync.catchUp();
+    }
+
+    const alert = alertFor(t, notification, chat.store.getState());
+    if (!alert || !settings?.[`${alert.kind}Push`] || isQuiet(settings, device.clock.now())) return;
+    showToast({
+      message: settings.showText ? `${alert.heading}\n${previewOf(alert.text)}` : alert.heading,
+      action: { label: t('notifications.alerts.open'), onPress: open },
+    });
+  });
+  useEffect(() => device.push?.onNotification((notification) => void receive(notification)), [device]);
+}
+
+/** Whatever tab is open, shows pushes and the unread count, and follows settings changed on another device. */
+export function NotificationKeeper() {
+  const { trpc, queryClient } = useServices();
+  const { socket } = useWorkspace();
+
+  useUnreadTitle();
+  usePushNotifications();
+  useEffect(
+    () =>
+      socket.events.listen(({ type }) => {
+        if (type === 'notifications.changed') void queryClient.invalidateQueries(trpc.notifications.pathFilter());
+      }),
+    [socket, trpc, queryClient],
+  );
+  return null;
+}

@@ -1,0 +1,5 @@
+import { lazy } from 'react';
+
+export const NotificationsPage = lazy(async () => ({
+  default: (await import('./NotificationsScreen')).NotificationsScreen,
+}));
