@@ -4,6 +4,7 @@ import { unsubscribeAll } from '@/lib/Signal';
 import type { ServerEvent } from '@/types/events';
 import type { Account } from './account/Account';
 import { openChat } from './chat/openChat';
+import { openContacts } from './contacts/openContacts';
 import { openFiles } from './files/openFiles';
 import { LiveSocket } from './LiveSocket';
 import { queryArchive } from './queryArchive';
@@ -26,6 +27,7 @@ export async function openWorkspace({ device, account, api, queryClient }: Found
     checkSignIn: refreshUser,
   });
   const files = openFiles(device, account, userId);
+  const contacts = openContacts({ api, queryClient }, socket);
   const queries = queryArchive(device, queryClient, userId);
   const [chat, storedQueries] = await Promise.all([openChat(device, api, socket, files, userId), queries.read()]);
 
@@ -46,6 +48,7 @@ export async function openWorkspace({ device, account, api, queryClient }: Found
       queries.start(storedQueries),
       files.start(),
       chat.start(),
+      contacts.start(),
       socket.opened.listen(catchUp),
       socket.events.listen(hear),
       device.onForeground(catchUp),
@@ -57,7 +60,7 @@ export async function openWorkspace({ device, account, api, queryClient }: Found
     return stop;
   }
 
-  return { userId, socket, files, chat, start };
+  return { userId, socket, files, chat, contacts, start };
 }
 
 export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;

@@ -6,12 +6,14 @@ import { addChats } from './chats';
 import { addCompanies } from './companies';
 import { addInvitations } from './invitations';
 import { addPhotos } from './photos';
+import { addContacts } from './contacts';
 
 const PARTS: Record<string, (context: ServiceContext, mailServer: MailServer) => Promise<void>> = {
   companies: addCompanies,
   invitations: addInvitations,
   chats: addChats,
   photos: addPhotos,
+  contacts: addContacts,
   calendars: addCalendars,
 };
 

@@ -2,6 +2,7 @@ import type { Coordinates } from '@/types/weather';
 import type { Clock } from '../clock';
 import type { Unsubscribe } from '../Signal';
 import type { DevicePush } from './DevicePush';
+import type { AddressBook } from './addressBook/AddressBook';
 import type { DeviceFiles } from './files/DeviceFiles';
 import type { DevicePermissions } from './permissions/DevicePermissions';
 import type { DeviceReminders } from './reminders/DeviceReminders';
@@ -38,6 +39,8 @@ export type Device = {
   storage: KeyValueStore;
   files: DeviceFiles;
   permissions: DevicePermissions;
+  /** Absent in a browser. */
+  addressBook?: AddressBook;
   reminders: DeviceReminders;
   /** Absent unless the entry hands one in. Alerts then come by mail alone. */
   push?: DevicePush;

@@ -4,6 +4,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { AppState } from 'react-native';
 import { v4 } from 'uuid';
 import { systemClock } from '../clock';
+import { realAddressBook } from './addressBook/realAddressBook';
 import type { Device } from './Device';
 import { realFiles } from './files/realFiles';
 import { realPermissions } from './permissions/realPermissions';
@@ -15,6 +16,7 @@ export const realDevice: Device = {
   ...platform,
   files: realFiles,
   permissions: realPermissions,
+  addressBook: realAddressBook,
   reminders: realReminders,
   clock: systemClock,
   fetch: (url, init) => fetch(url, init),

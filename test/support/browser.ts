@@ -18,10 +18,12 @@ export async function submitSignIn(page, { email, password }) {
 }
 
 export const test = base.extend({
+  /** `test.use({ entry: 'dev' })` at the top of a file serves the site with the dev entry's stand-ins. */
+  entry: ['production', { option: true, scope: 'worker' }],
+
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, provide) => {
-      const server = await startBuiltServer();
+    async ({ entry }, provide) => {
+      const server = await startBuiltServer({}, entry);
       await provide(server);
       await server.stop();
     },

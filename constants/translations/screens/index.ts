@@ -5,6 +5,8 @@ import { calendar } from './calendar';
 import { chat } from './chat';
 import { common } from './common';
 import { company } from './company';
+import { contactFields } from './contactFields';
+import { contacts } from './contacts';
 import { dates } from './dates';
 import { files } from './files';
 import { home } from './home';
@@ -22,6 +24,8 @@ export const screenTexts = <L extends Language>(language: L) => ({
   chat: chat[language],
   common: common[language],
   company: company[language],
+  contactFields: contactFields[language],
+  contacts: contacts[language],
   dates: dates[language],
   files: files[language],
   home: home[language],

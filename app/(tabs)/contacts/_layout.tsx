@@ -1,0 +1,3 @@
+export { ContactsLayout as default } from '@/screens/contacts/pages';
+
+export const unstable_settings = { anchor: 'index' };

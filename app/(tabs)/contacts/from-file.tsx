@@ -1,0 +1,1 @@
+export { FileImportScreen as default } from '@/screens/contacts/pages';

@@ -1,0 +1,1 @@
+export { PhoneImportScreen as default } from '@/screens/contacts/pages';

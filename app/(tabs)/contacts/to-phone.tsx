@@ -1,0 +1,1 @@
+export { PhoneExportScreen as default } from '@/screens/contacts/pages';

@@ -1,0 +1,71 @@
+import { CONTACT_LIMITS } from '@/constants/contacts';
+import { useServices } from '@/contexts/ServicesContext';
+import { useUser, useWorkspace } from '@/contexts/WorkspaceContext';
+import { inBatches } from '@/domain/contacts/batches';
+import { mayEditContact } from '@/domain/contacts/details';
+import { showToast } from '@/stores/overlays';
+import type { Contact, ContactGroup } from '@/types/contacts/contact';
+import { useTranslate } from '../useTranslate';
+
+type Action = {
+  done: 'deleted' | 'restored' | 'shared' | 'madePrivate' | 'grouped' | 'ungrouped';
+  call(ids: string[]): Promise<unknown>;
+  /** The action passes over the contacts that fail this test, and says why. */
+  only?: [(contact: Contact) => boolean, 'contact_not_editable' | 'contact_not_owned' | 'contact_not_shared'];
+  undo?: Action;
+};
+
+/** What can be done to one contact or many. Each tells the user how it went, and resolves with whether it worked. */
+export function useContactActions() {
+  const t = useTranslate();
+  const user = useUser();
+  const { api } = useServices();
+  const { refresh } = useWorkspace().contacts;
+
+  async function apply(contacts: Contact[], { done, call, only, undo }: Action) {
+    const allowed = only ? contacts.filter(only[0]) : contacts;
+    const whyNotAll = only && allowed.length < contacts.length ? t(`errors.${only[1]}`) : '';
+    if (allowed.length === 0) {
+      showToast({ tone: 'bad', message: whyNotAll });
+      return false;
+    }
+    try {
+      for (const batch of inBatches(allowed, CONTACT_LIMITS.idsPerCall)) await call(batch.map(({ id }) => id));
+      showToast({
+        tone: 'good',
+        message: [t(`contacts.done.${done}`, { count: allowed.length }), whyNotAll].filter(Boolean).join('. '),
+        action: undo && { label: t('common.undo'), onPress: () => void apply(allowed, undo) },
+      });
+      return true;
+    } catch (error) {
+      showToast({ tone: 'bad', message: t.failure(error) });
+      return false;
+    } finally {
+      void refresh();
+    }
+  }
+
+  return {
+    remove: (contacts: Contact[]) =>
+      apply(contacts, {
+        done: 'deleted',
+        call: (ids) => api.contacts.delete.mutate({ ids }),
+        only: [(contact) => mayEditContact(user, contact), 'contact_not_editable'],
+        undo: { done: 'restored', call: (ids) => api.contacts.restore.mutate({ ids }) },
+      }),
+    share: (contacts: Contact[], shared: boolean) =>
+      apply(contacts, {
+        done: shared ? 'shared' : 'madePrivate',
+        call: (ids) => api.contacts.share.mutate({ ids, shared }),
+        only: [(contact) => contact.ownerId === user.id || contact.shared === shared, 'contact_not_owned'],
+      }),
+    addTo: ({ id: groupId, scope }: ContactGroup, contacts: Contact[]) =>
+      apply(contacts, {
+        done: 'grouped',
+        call: (ids) => api.contactGroups.add.mutate({ groupId, ids }),
+        only: [({ shared }) => shared || scope === 'personal', 'contact_not_shared'],
+      }),
+    removeFrom: ({ id: groupId }: ContactGroup, contacts: Contact[]) =>
+      apply(contacts, { done: 'ungrouped', call: (ids) => api.contactGroups.remove.mutate({ groupId, ids }) }),
+  };
+}

@@ -1,0 +1,2 @@
+/** A browser has none. The screens offer files instead. */
+export const realAddressBook = undefined;

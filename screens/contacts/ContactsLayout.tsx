@@ -1,0 +1,6 @@
+import { SplitStack } from '@/components/SplitStack';
+import { ContactList } from './list/ContactList';
+
+export function ContactsLayout() {
+  return <SplitStack list={<ContactList />} />;
+}

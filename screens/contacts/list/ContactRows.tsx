@@ -1,0 +1,66 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useGlobalSearchParams } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GroupedItem } from '@/components/design-system/RowGroup';
+import { SectionLabel } from '@/components/design-system/SectionLabel';
+import { sectionOf } from '@/domain/contacts/order';
+import { useIsWide } from '@/hooks/useIsWide';
+import type { Contact } from '@/types/contacts/contact';
+import { ContactRow } from './ContactRow';
+
+const FIXED_POSITION = { disabled: true };
+
+type ContactRowsProps = {
+  contacts: Contact[];
+  /** The list goes back to its top when this changes. */
+  filterKey: string;
+  header: ReactElement | null;
+  selectedIds: Set<string> | null;
+  onOpen(id: string): void;
+  onToggle(id: string): void;
+};
+
+/** Sorted contacts under their initials. */
+export function ContactRows({ contacts, filterKey, header, selectedIds, ...handlers }: ContactRowsProps) {
+  const isWide = useIsWide();
+  const { contactId: openId } = useGlobalSearchParams<{ contactId?: string }>();
+  const list = useRef<FlashListRef<Contact>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+
+  function renderContact({ item, index }: { item: Contact; index: number }) {
+    const section = sectionOf(item.name);
+    const differs = (other: Contact | undefined) => !other || sectionOf(other.name) !== section;
+    const isFirst = differs(contacts[index - 1]);
+    return (
+      <>
+        {isFirst && (
+          <View className="pt-3">
+            <SectionLabel>{section}</SectionLabel>
+          </View>
+        )}
+        <GroupedItem isFirst={isFirst} isLast={differs(contacts[index + 1])}>
+          <ContactRow
+            contact={item}
+            isOpen={isWide && item.id === openId}
+            isSelected={selectedIds?.has(item.id)}
+            {...handlers}
+          />
+        </GroupedItem>
+      </>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={contacts}
+      keyExtractor={({ id }) => id}
+      renderItem={renderContact}
+      ListHeaderComponent={header}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FIXED_POSITION}
+      contentContainerStyle={{ padding: 16, paddingTop: 0 }}
+    />
+  );
+}
