@@ -33,11 +33,13 @@ export async function nearestTown({ lat, lng }: Coordinates) {
   const meridianSpacing = Math.cos((lat * Math.PI) / 180);
   let nearest = { distance: Infinity, names: '', index: 0 };
   for (const { names, lats, lngs } of await towns) {
-    lats.forEach((townLat, index) => {
+    for (let index = 0; index < lats.length; index++) {
+      const northSouth = (lats[index] ?? 0) - lat;
+      if (northSouth ** 2 > nearest.distance) continue;
       const eastWest = Math.abs((lngs[index] ?? 0) - lng);
-      const distance = (townLat - lat) ** 2 + (Math.min(eastWest, 360 - eastWest) * meridianSpacing) ** 2;
+      const distance = northSouth ** 2 + (Math.min(eastWest, 360 - eastWest) * meridianSpacing) ** 2;
       if (distance < nearest.distance) nearest = { distance, names, index };
-    });
+    }
   }
   return nearest.names.split('\n')[nearest.index] ?? '';
 }
