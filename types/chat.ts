@@ -46,7 +46,7 @@ export const messageSchema = extrasSchema.extend({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-export const ROOM_TYPES = ['direct', 'group'] as const;
+const ROOM_TYPES = ['direct', 'group'] as const;
 
 const READ_ONLY_REASONS = ['external_chat_off', 'partner_blocked', 'partner_gone'] as const;
 export type ReadOnlyReason = (typeof READ_ONLY_REASONS)[number];
@@ -103,7 +103,7 @@ export const reactionChangeSchema = messageIdSchema.extend({
 });
 export type ReactionChange = z.infer<typeof reactionChangeSchema>;
 
-export const roomTitleSchema = typedText(LIMITS.roomTitleLength, 'room_title_too_long').min(
+const roomTitleSchema = typedText(LIMITS.roomTitleLength, 'room_title_too_long').min(
   1,
   failsWith('room_title_required'),
 );
