@@ -105,8 +105,9 @@ export class ChatSync {
     const asked = this.store.getState();
     try {
       const reply = await this.api.rooms.catchUp.query(describe(asked));
-      // Steps taken on a restored server's former data do not belong on its present data.
+      // Around a restore, a step may be about the former data or the present. Asking again is right for both.
       const steps = asked.epoch === reply.epoch ? this.journal : [];
+      if (steps.length < this.journal.length) void this.catchUp();
       this.store.setState(
         steps.reduce((state, step) => step(state), applyCatchUp(asked, reply)),
         true,

@@ -133,6 +133,21 @@ test('a new epoch drops the cache and keeps what is unsent', async () => {
   expect(texts()).toEqual(['from the backup', 'unsent']);
 });
 
+test('a message that arrives while the new epoch is being fetched is not lost', async () => {
+  const { app, phone, junSays, texts } = await setUp();
+  await server.context.db.execute(sql`update server_state set epoch = gen_random_uuid()`);
+  const { fetch } = phone;
+  phone.fetch = async (url, init) => {
+    phone.fetch = fetch;
+    const reply = await fetch(url, init);
+    await junSays('meanwhile');
+    await expect.poll(texts).toEqual(['meanwhile']);
+    return reply;
+  };
+  await app.chat.sync.catchUp();
+  await expect.poll(texts).toEqual(['meanwhile']);
+});
+
 test('the app opens without a network on what it saved, and a damaged record is fetched again', async () => {
   const { app, roomId, phone, junSays } = await setUp();
   await junSays('saved');
