@@ -60,7 +60,7 @@ export const contacts = bilingual({
       share: 'Share with the company',
       shared: 'Shared with the company',
       sharedBy: 'Shared by %{name}',
-      detail: 'Every colleague sees a shared contact, memo included. Its owner and admins can edit it.',
+      detail: 'Colleagues see it, memo included. Admins can edit it too.',
       privateDetail: 'Only you see this contact.',
     },
     link: {
@@ -238,7 +238,7 @@ export const contacts = bilingual({
       share: '회사와 공유',
       shared: '회사와 공유됨',
       sharedBy: '%{name} 님이 공유',
-      detail: '공유한 연락처는 메모까지 모든 동료에게 보입니다. 소유자와 관리자가 수정할 수 있습니다.',
+      detail: '메모까지 동료에게 보이며, 관리자도 수정할 수 있습니다.',
       privateDetail: '나만 볼 수 있는 연락처입니다.',
     },
     link: {

@@ -1,6 +1,8 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { View } from 'react-native';
 import { ActionPair } from '@/components/design-system/ActionPair';
+import { AppText } from '@/components/design-system/AppText';
 import { Banner } from '@/components/design-system/Banner';
 import { SwitchRow } from '@/components/design-system/ChoiceRows';
 import { CompactBar } from '@/components/design-system/CompactBar';
@@ -12,7 +14,6 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { CONTACT_TYPES } from '@/constants/contacts';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Contact } from '@/types/contacts/contact';
 import { fieldsOf, type ContactType } from '@/types/contacts/details';
@@ -33,11 +34,9 @@ function ContactEditor({ contact, initialType = 'person' }: ContactEditorProps) 
   const goBack = useGoBack(contact ? `/contacts/${contact.id}` : '/contacts');
 
   const { form, base, theirChanges } = useContactForm(contact, initialType, (saved) => {
-    guard.lift();
     if (contact) goBack();
     else router.replace(`/contacts/${saved.id}`);
   });
-  const guard = useLeaveGuard(form.dirty);
   const link = useLink(form, base);
   const { type } = form.values;
   const faulty = fieldsOf(type).filter((field) => form.submitCount > 0 && form.errors[field]);
@@ -55,15 +54,19 @@ function ContactEditor({ contact, initialType = 'person' }: ContactEditorProps) 
         />
         <ContactFields form={form} isLocked={link.locks} />
         {type === 'person' && (
-          <RowGroup>
-            <SwitchRow
-              label={t('contacts.link.toggle')}
-              detail={t(link.isAvailable ? 'contacts.link.available' : 'contacts.link.unavailable')}
-              disabled={!link.isAvailable}
-              checked={link.isOn}
-              onChange={link.set}
-            />
-          </RowGroup>
+          <View className="gap-1.5">
+            <RowGroup>
+              <SwitchRow
+                label={t('contacts.link.toggle')}
+                disabled={!link.isAvailable}
+                checked={link.isOn}
+                onChange={link.set}
+              />
+            </RowGroup>
+            <AppText variant="detail" tone="secondary" className="px-1">
+              {t(link.isAvailable ? 'contacts.link.available' : 'contacts.link.unavailable')}
+            </AppText>
+          </View>
         )}
         <GroupChoice form={form} mayShare={!contact || contact.ownerId === user.id} />
       </ScreenBody>

@@ -4,6 +4,8 @@ import type * as z from 'zod';
 import { useServices } from '@/contexts/ServicesContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { BLANK_DETAILS } from '@/domain/contacts/details';
+import { useContactBook } from '@/hooks/contacts/useContactBook';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { reasonOf } from '@/lib/api/failures';
 import { contactOptionsSchema, type Contact } from '@/types/contacts/contact';
@@ -31,6 +33,7 @@ function changesBetween(before: Draft, after: Draft): Partial<ContactValues> {
 export function useContactForm(contact: Contact | undefined, type: ContactType, onSaved: (saved: Contact) => void) {
   const { api } = useServices();
   const { contacts } = useWorkspace();
+  const { groups = [] } = useContactBook().data ?? {};
   const [initialValues] = useState(() => valuesOf(contact ?? { ...BLANK, type }));
   const [base, setBase] = useState(contact);
   const [theirChanges, setTheirChanges] = useState<Partial<ContactValues> | null>(null);
@@ -56,12 +59,17 @@ export function useContactForm(contact: Contact | undefined, type: ContactType, 
   const form: ContactForm = useSchemaForm({
     schema: formSchema,
     initialValues,
-    async onSubmit(draft) {
+    async onSubmit(values) {
+      // A group that was deleted meanwhile has no chip left to untick.
+      const groupIds = values.groupIds.filter((id) => groups.some((group) => group.id === id));
+      const draft = { ...values, groupIds, linkEnabled: values.linkEnabled && values.type === 'person' };
       const saved = await (base ? update(base, draft) : api.contacts.create.mutate(draft));
       contacts.put(saved);
+      guard.lift();
       onSaved(saved);
     },
   });
+  const guard = useLeaveGuard(form.dirty);
 
   return { form, base, theirChanges };
 }

@@ -38,6 +38,7 @@ const TABLE_VARIANTS = {
     Papa.unparse(rows.map((cells) => (isHeadings(cells) ? cells.map((cell) => ` ${cell.toUpperCase()}`) : cells))),
   'blank rows': (rows) => Papa.unparse(rows.flatMap((cells) => [[''], cells.map(() => ' '), cells])),
   'a title': (rows) => `Contacts; exported, by "Mina"\n\n${Papa.unparse(rows, { delimiter: '\t' })}`,
+  'a ruled line': (rows) => Papa.unparse([...rows, ['-----']]),
   'its headings repeated': (rows) => Papa.unparse([...rows, rows.find(isHeadings)]),
   'a cover sheet, as a workbook': (data) =>
     writeWorkbook([
@@ -58,6 +59,7 @@ const CARD_VARIANTS = {
   'bare carriage returns': (text) => text.replace(/\r?\n/g, '\r'),
   'lower-case properties': (text) => text.replace(/^\w[^:\n]*:(VCARD)?/gm, (head) => head.toLowerCase()),
   'a title and blank lines': (text) => `My cards\n\n${text.replaceAll('END:VCARD', 'END:VCARD\r\n \r\n')}`,
+  'spaces after soft line breaks': (text) => text.replace(/=$/gm, '=  '),
   'no break between cards': (text) => text.replace(/END:VCARD\s+/g, 'END:VCARD'),
 };
 
@@ -65,6 +67,11 @@ describe.each(CASES.filter((name) => name.endsWith('.vcf')))('%s', (name) => {
   test.each(Object.entries(CARD_VARIANTS))('reads the same with %s', async (_variant, rewrite) => {
     expect(await rowsOf(rewrite(textOf(name)))).toMatchObject(expectedRows(name));
   });
+});
+
+test('a fax number is known by its label, wherever that column stands', async () => {
+  const list = 'Phone 2 - Value,Phone 1 - Value,Name,Phone 1 - Label,Phone 2 - Label\n555-0101,555-0102,Ara,Home,Fax';
+  expect(await rowsOf(list)).toMatchObject([{ phones: ['555-0102'] }]);
 });
 
 test('a list of businesses comes in as businesses', async () => {
@@ -98,6 +105,12 @@ test('a card that is cut short is reported, and what has no field is named', asy
   expect(leftOut).toEqual(['FAX', 'BDAY']);
 });
 
+test('the encoding is found in a long file whose Korean comes last', async () => {
+  const korean = readFileSync(casePath('outlook-ko-cp949.vcf'));
+  const { rows } = await preview(Buffer.concat([Buffer.from(textOf('macos-folded-photo.vcf').repeat(100)), korean]));
+  expect(rows.at(-1).name).toBe('문태오');
+});
+
 test('text that the chosen encoding cannot read is reported, not imported garbled', async () => {
   const [row] = await rowsOf(readFileSync(casePath('outlook-ko-cp949.vcf')));
   expect(row.problem).toEqual({ reason: 'contact_row_wrong_encoding' });
@@ -107,7 +120,8 @@ test('files that are empty, foreign, too long or too large inside are refused by
   const workbook = unzipSync(readFileSync(casePath('customers-ko.xlsx')));
   const withSheet = (xml) => Buffer.from(zipSync({ ...workbook, 'xl/worksheets/sheet1.xml': Buffer.from(xml) }));
   const declaringTooMuch = withSheet(randomBytes(250_000));
-  declaringTooMuch.writeUInt32LE(201 * 1024 * 1024, declaringTooMuch.lastIndexOf('PK\x01\x02') + 24);
+  // In a zip's directory, a part's unpacked size stands 22 bytes before its name.
+  declaringTooMuch.writeUInt32LE(201 * 1024 * 1024, declaringTooMuch.lastIndexOf('xl/worksheets/sheet1.xml') - 22);
 
   expect(await reasonFor('')).toBe('contact_file_empty');
   expect(await reasonFor('Name,Phone\n')).toBe('contact_file_empty');

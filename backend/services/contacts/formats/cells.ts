@@ -13,6 +13,9 @@ const SHORTEST_WHOLE_NUMBER = 7;
 
 export const textOf = (cell: Cell | undefined) => String(cell ?? '').trim();
 
+/** Also a row that only draws a line, such as "-----". */
+export const isBlankRow = (cells: Cell[]) => cells.every((cell) => /^[-=_*`~\s]*$/.test(String(cell)));
+
 /** Gives a numeric cell back its zero where the region dials one. Numbers that begin alike are looked up once. */
 export function zeroRestorer(region: string) {
   const country = isSupportedCountry(region) ? region : undefined;

@@ -15,6 +15,9 @@ export type ReadOptions = Omit<FileReading, 'attachmentId'> & { region: string }
 type FileContent = FileLayout & { entries: NumberedEntry[] };
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
+const SAMPLE_BYTES = 64 * 1024;
+const BINARY = /\0\0/;
+const UNREADABLE_CHARACTER = '\uFFFD';
 const NAMING_ROLES: (ColumnRole | null)[] = ['name', 'givenName', 'familyName', 'orgName'];
 const NO_LAYOUT: FileLayout = { encoding: null, sheet: null, sheets: [], columns: [], hasHeadings: false, leftOut: [] };
 
@@ -31,17 +34,23 @@ async function readWorkbook(bytes: Buffer, options: ReadOptions): Promise<FileCo
   return { ...NO_LAYOUT, ...readRows(sheet.rows, options), sheet: sheet.name, sheets: sheets.map(({ name }) => name) };
 }
 
+const isGarbled = ({ entry }: NumberedEntry) => Object.values(entry).join().includes(UNREADABLE_CHARACTER);
+
+/** chardet is slow on a large file, so it gets the part around the first byte that is not ASCII. */
+function sampleOf(bytes: Buffer) {
+  const middle = bytes.toString('latin1').search(/[\x80-\xFF]/);
+  return bytes.subarray(Math.max(0, middle - SAMPLE_BYTES / 2)).subarray(0, SAMPLE_BYTES);
+}
+
 function readText(bytes: Buffer, options: ReadOptions): FileContent {
-  const encoding = options.encoding ?? chardet.detect(bytes) ?? '';
+  const encoding = options.encoding ?? chardet.detect(sampleOf(bytes)) ?? '';
   if (!iconv.encodingExists(encoding)) throw badRequest('contact_file_unreadable');
-  const text = iconv.decode(bytes, encoding);
-  if (text.includes('\0')) throw badRequest('contact_file_unreadable');
+  const decoded = iconv.decode(bytes, encoding);
+  if (BINARY.test(decoded)) throw badRequest('contact_file_unreadable');
+  const text = decoded.replaceAll('\0', UNREADABLE_CHARACTER);
 
   const content = CARD_START.test(text) ? readVCards(text) : readRows(readCsv(text), options);
-  if (text.includes('\uFFFD')) {
-    const garbled = content.entries.filter(({ entry }) => JSON.stringify(entry).includes('\uFFFD'));
-    for (const row of garbled) row.damage = 'contact_row_wrong_encoding';
-  }
+  for (const row of content.entries.filter(isGarbled)) row.damage = 'contact_row_wrong_encoding';
   return { ...NO_LAYOUT, ...content, encoding };
 }
 

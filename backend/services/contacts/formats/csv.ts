@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { CONTACT_LIMITS } from '@/constants/contacts';
-import { textOf, type Cell, type TableRow } from './cells';
+import { isBlankRow, type Cell, type TableRow } from './cells';
 import { bestOf, headingScore, TITLE_ROWS } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -35,7 +35,7 @@ function parseRows(text: string, delimiter: string, limit: number) {
           if (rows.length < limit) rest = part.slice(lineEnd + 1);
           return parser.abort();
         }
-        if (data.some(textOf)) rows.push({ row, cells: data.map(cellOf) });
+        if (!isBlankRow(data)) rows.push({ row, cells: data.map(cellOf) });
         if (rows.length >= limit) parser.abort();
         rowStart = meta.cursor;
       },

@@ -65,5 +65,11 @@ export function rolesOf(headings: string[]): (ColumnRole | null)[] {
   });
 }
 
-/** Google puts "Phone 1 - Label" before "Phone 1 - Value". */
-export const labelsNextPhone = (heading: string) => /^phone(label|type)$/.test(simplified(heading));
+/** The column that says what kind of number another holds, or -1: Google's "Phone 1 - Label" for "Phone 1 - Value". */
+export function labelColumnOf(heading: string, headings: string[]) {
+  if (simplified(heading) !== 'phonevalue') return -1;
+  const ordinalOf = (text: string) => text.replace(/\D/g, '');
+  return headings.findIndex(
+    (other) => /^phone(label|type)$/.test(simplified(other)) && ordinalOf(other) === ordinalOf(heading),
+  );
+}

@@ -2,7 +2,7 @@ import { FAX } from '@/domain/contacts/entries';
 import type { NumberedEntry } from '@/domain/contacts/review';
 import type { Entry, FileReading } from '@/types/contacts/files';
 import { textOf, valuesIn, zeroRestorer, type TableRow } from './cells';
-import { labelsNextPhone, rolesOf } from './headings';
+import { labelColumnOf, rolesOf } from './headings';
 
 /** How far down the headings may stand, below titles and notes. */
 export const TITLE_ROWS = 30;
@@ -46,13 +46,13 @@ export function readTable(rows: TableRow[], reading: Pick<FileReading, 'roles' |
   }));
 
   const withZero = zeroRestorer(region);
-  const isLabelled = columns.map((_, at) => labelsNextPhone(headings[at - 1] ?? ''));
+  const labelColumns = headings.map((heading) => labelColumnOf(heading, headings));
 
   function readRow({ row, cells, damage }: TableRow): NumberedEntry {
     const entry: Entry = {};
     cells.forEach((cell, at) => {
       const [role, text] = [roles[at], textOf(cell)];
-      if (!role || !text || (isLabelled[at] && FAX.test(textOf(cells[at - 1])))) return;
+      if (!role || !text || (role === 'phone' && FAX.test(textOf(cells[labelColumns[at] ?? -1])))) return;
       const values = role === 'phone' && typeof cell === 'number' ? [withZero(text)] : valuesIn(text, role);
       entry[role] = entry[role]?.concat(values) ?? values;
     });

@@ -10,7 +10,7 @@ function unfold(card: string) {
   const lines: { parts: string[]; isQuotedPrintable: boolean }[] = [];
   for (const text of card.split(/\r\n?|\n/)) {
     const { parts, isQuotedPrintable } = lines.at(-1) ?? {};
-    const last = parts?.at(-1);
+    const last = parts?.at(-1)?.trimEnd();
     if (isQuotedPrintable && last?.endsWith('=')) parts?.splice(-1, 1, last.slice(0, -1), text);
     else if (parts && /^[ \t]/.test(text)) parts.push(text.slice(1));
     else if (text) lines.push({ parts: [text], isQuotedPrintable: QUOTED_PRINTABLE.test(text) });

@@ -3,7 +3,7 @@ import readWorkbook from 'read-excel-file/node';
 import writeWorkbook from 'write-excel-file/node';
 import { CONTACT_LIMITS } from '@/constants/contacts';
 import { badRequest, Refusal } from '../../refusal';
-import { textOf, type Cell, type TableRow } from './cells';
+import { isBlankRow, type Cell, type TableRow } from './cells';
 import { TITLE_ROWS } from './table';
 
 const COLUMN_WIDTH = 20;
@@ -46,7 +46,7 @@ export async function readXlsx(bytes: Uint8Array): Promise<{ name: string; rows:
     const sheets = await readWorkbook(unpackWithinLimits(bytes));
     return sheets.flatMap(({ sheet: name, data }) => {
       const all = data.map((values, index) => ({ row: index + 1, cells: values.map(cellOf) }));
-      const rows = all.filter(({ cells }) => cells.some(textOf));
+      const rows = all.filter(({ cells }) => !isBlankRow(cells));
       return rows.length > 0 ? { name, rows } : [];
     });
   } catch (error) {
