@@ -29,13 +29,10 @@ export function createHonoApp(context: ServiceContext, site: Hono) {
       caller: callerOf(c),
       accessToken: bearerTokenOf(c),
     }),
-    onError({ error, path }) {
-      if (error.code === 'INTERNAL_SERVER_ERROR') context.log.error({ err: error.cause, path }, 'A call failed');
-    },
   });
 
   return new Hono()
-    .use(logRequests(context.log), findClientAddress(context.settings.TRUSTED_PROXIES), refuseOutdatedApps)
+    .use(logRequests(context.log), findClientAddress(context.settings.TRUSTED_PROXIES))
     .use(
       secureHeaders({
         strictTransportSecurity: context.settings.PUBLIC_URL.startsWith('https:') && 'max-age=15552000',
@@ -46,6 +43,7 @@ export function createHonoApp(context: ServiceContext, site: Hono) {
       await next();
       if (!c.res.headers.has('Cache-Control')) c.res.headers.set('Cache-Control', 'no-store');
     })
+    .use(refuseOutdatedApps)
     .route('/health', healthRoutes(context))
     .route('/auth', authRoutes(context))
     .route('/qr', qrLoginRoutes(context))

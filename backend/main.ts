@@ -10,6 +10,11 @@ const log = createLogger();
 const besideBundle = (path: string) => fileURLToPath(new URL(path, import.meta.url).href);
 
 async function serve() {
+  // Node would print the whole error, with the values of the statement that failed.
+  process.on('uncaughtException', (error) => {
+    log.fatal({ err: error }, 'Madang has crashed');
+    process.exit(1);
+  });
   const server = await startServer({
     settings: readSettings(process.env),
     log,

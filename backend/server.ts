@@ -5,13 +5,13 @@ import type { Duplex } from 'node:stream';
 import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 import type { Logger } from 'pino';
-import { HOUR, SECOND } from '@/constants/time';
-import { createFileStore } from './adapters/fileStore';
+import { HOUR, MINUTE, SECOND } from '@/constants/time';
+import { createFileStore, type FileStore } from './adapters/fileStore';
 import { createSmtpMailer } from './adapters/mailer';
 import { migrateDatabase, openDatabase } from './db/database';
 import { createHonoApp } from './hono';
 import { jobs } from './jobs';
-import { scheduleJobs } from './jobs/scheduler';
+import { scheduleJobs, type Job } from './jobs/scheduler';
 import { Hub } from './realtime/Hub';
 import { startPublisher } from './realtime/publisher';
 import { startSockets } from './realtime/sockets';
@@ -19,9 +19,13 @@ import type { ServiceContext } from './services/context';
 import { Limiter } from './services/limiter';
 import type { Settings } from './settings';
 
-const CLOSE_GRACE_MS = 5 * SECOND;
+// Within the ten seconds that a container is given to stop.
+const CLOSE_GRACE_MS = 8 * SECOND;
+const IDLE_SWEEP_MS = 100;
 // Long enough to upload the largest file on a poor signal.
 const REQUEST_TIMEOUT_MS = HOUR;
+// A transfer that stands still holds a file open.
+const STANDSTILL_MS = 5 * MINUTE;
 
 export type ServerParts = {
   settings: Settings;
@@ -30,10 +34,13 @@ export type ServerParts = {
   /** Answers whatever the API does not. */
   site: { routes: Hono; upgrade?(request: IncomingMessage, stream: Duplex, head: Buffer): void };
   now?: () => Date;
+  files?: FileStore;
+  timedJobs?: Job[];
 };
 
 /** Migrates the database, then serves the API, the socket and the site on one port. */
-export async function startServer({ settings, log, migrationsFolder, site, now = () => new Date() }: ServerParts) {
+export async function startServer({ settings, log, migrationsFolder, site, ...optional }: ServerParts) {
+  const { now = () => new Date(), files = createFileStore(settings.FILES_DIR), timedJobs = jobs } = optional;
   await migrateDatabase(settings.DATABASE_URL, migrationsFolder);
   const { db, pool } = openDatabase(settings.DATABASE_URL, log);
   const hub = new Hub();
@@ -44,7 +51,7 @@ export async function startServer({ settings, log, migrationsFolder, site, now =
     publisher,
     log,
     now,
-    files: createFileStore(settings.FILES_DIR),
+    files,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     limiter: new Limiter(pool, settings.RATE_LIMIT_SCALE),
   };
@@ -52,13 +59,14 @@ export async function startServer({ settings, log, migrationsFolder, site, now =
   const sockets = startSockets(context, hub);
   const http = createServer(getRequestListener(createHonoApp(context, site.routes).fetch));
   http.requestTimeout = REQUEST_TIMEOUT_MS;
+  http.timeout = STANDSTILL_MS;
   http.on('upgrade', (request, stream, head) => {
     if (request.url?.split('?')[0] === '/ws') void sockets.upgrade(request, stream, head);
     else if (site.upgrade) site.upgrade(request, stream, head);
     else stream.destroy();
   });
   await once(http.listen(settings.PORT, settings.HOST), 'listening');
-  const stopJobs = scheduleJobs(context, jobs);
+  const stopJobs = scheduleJobs(context, timedJobs);
 
   function dropStragglers() {
     http.closeAllConnections();
@@ -69,8 +77,10 @@ export async function startServer({ settings, log, migrationsFolder, site, now =
   async function close() {
     const closed = once(http.close(), 'close');
     const deadline = setTimeout(dropStragglers, CLOSE_GRACE_MS);
+    const sweeping = setInterval(() => http.closeIdleConnections(), IDLE_SWEEP_MS);
     await Promise.all([sockets.close(), stopJobs(), closed]);
     clearTimeout(deadline);
+    clearInterval(sweeping);
     await stopPublisher();
     await pool.end();
   }

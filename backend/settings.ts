@@ -13,6 +13,7 @@ const settingsSchema = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
   HOST: z.string().optional(),
   FILES_DIR: z.string().default('data/files'),
+  COMPANY_STORAGE_GB: z.coerce.number('must be a number').positive('must be above 0').default(100),
   WEATHER_URL: address(/^https?$/, 'https://weather.example.com').optional(),
   FOUNDER_EMAILS: z
     .string()

@@ -7,6 +7,10 @@ export type Content = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
 const PARTS = [...renditionSchema.options, 'draft'] as const;
 
+/** Node, the picture library and PostgreSQL all pass on the system's own words. */
+export const isDiskFull = (error: unknown) =>
+  error instanceof Error && /no space left on device|quota exceeded/i.test(error.message);
+
 /** Opens the file only when the first chunk is asked for, so a reply that is never sent holds nothing open. */
 async function* readLazily(path: string): AsyncGenerator<Uint8Array, void> {
   yield* createReadStream(path, { highWaterMark: 256 * 1024 });

@@ -1,5 +1,7 @@
 import sharp, { type Metadata, type OutputInfo } from 'sharp';
 import type { Rendition } from '@/types/files';
+import { isDiskFull } from './fileStore';
+import { takingTurns } from './turns';
 
 const MAX_DECODED_PIXELS = 64_000_000;
 // A plain JPEG shrinks as it is read, so even a 200-megapixel photo is never whole in memory.
@@ -37,7 +39,11 @@ async function reencode(path: string, metadata: Metadata, output: Output) {
     .resize({ width: Math.ceil(upright.width * scale) })
     .toFormat(format, ENCODINGS[format])
     .timeout({ seconds: 60 });
-  const full = await output('full', (target) => picture.toFile(target)).catch(() => null);
+  const full = await output('full', (target) => picture.toFile(target)).catch((error: unknown) => {
+    // Taken for unreadable, the picture would be kept as it came, with its location.
+    if (isDiskFull(error)) throw error;
+    return null;
+  });
   if (!full) return null;
 
   const thumbnail = sharp(path)
@@ -47,7 +53,8 @@ async function reencode(path: string, metadata: Metadata, output: Output) {
   return { mime: `image/${format}`, sizeBytes: full.size, width: full.width, height: full.pageHeight ?? full.height };
 }
 
-let latestTurn: Promise<unknown> = Promise.resolve();
+// One at a time, which bounds the memory that pixels take.
+const inTurn = takingTurns(1);
 
 /** Draws a picture anew, upright and with no metadata, then its thumbnail. Null if the file is no readable picture. */
 export async function redrawImage(path: string, output: Output) {
@@ -55,9 +62,5 @@ export async function redrawImage(path: string, output: Output) {
     .metadata()
     .catch(() => null);
   if (!metadata) return null;
-
-  // One at a time, which bounds the memory that pixels take.
-  const turn = latestTurn.then(() => reencode(path, metadata, output));
-  latestTurn = Promise.allSettled([turn]);
-  return turn;
+  return inTurn(() => reencode(path, metadata, output));
 }

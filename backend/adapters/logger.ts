@@ -1,15 +1,21 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type LevelWithSilent } from 'pino';
+import { pino, type DestinationStream, type LevelWithSilent } from 'pino';
 
+const BAD_VALUE_IN_POSTGRESQL = /^22/;
+
+/** Leaves out what can quote people's text: Drizzle's message, PostgreSQL's detail, and a value that could not be read. */
 function describe(error: unknown) {
-  // Drizzle's own message and PostgreSQL's detail quote the statement's values, which can be people's text.
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  return cause instanceof Error ? { message: cause.message, stack: cause.stack } : { message: String(cause) };
+  if (!(cause instanceof Error)) return { message: String(cause) };
+  const { code, message, stack } = cause as NodeJS.ErrnoException;
+  const quotesValue = cause instanceof SyntaxError || BAD_VALUE_IN_POSTGRESQL.test(code ?? '');
+  const safeMessage = quotesValue ? message.replace(/".*"/s, '"…"') : message;
+  return { code, message: safeMessage, stack: stack?.replace(message, () => safeMessage) };
 }
 
 /** Fields that every line logged within the scope carries. */
 export const logScope = new AsyncLocalStorage<{ requestId: string }>();
 
-export const createLogger = (level: LevelWithSilent = 'info') =>
-  pino({ level, mixin: () => ({ ...logScope.getStore() }), serializers: { err: describe } });
+export const createLogger = (level: LevelWithSilent = 'info', destination?: DestinationStream) =>
+  pino({ level, mixin: () => ({ ...logScope.getStore() }), serializers: { err: describe } }, destination);

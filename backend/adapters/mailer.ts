@@ -15,6 +15,11 @@ export type Mailer = {
 
 const TIMEOUT_MS = 5 * SECOND;
 
+/** A mail server's refusal can quote the subject, where a code stands, so only its number is passed on. */
+function failWithoutReply(error: Error & { responseCode?: number }): never {
+  throw error.responseCode ? new Error(`The mail server answered ${error.responseCode}`) : error;
+}
+
 export function createSmtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
@@ -25,7 +30,7 @@ export function createSmtpMailer(url: string, from: string): Mailer {
   });
   return {
     async send(mail) {
-      await transport.sendMail({ from, ...mail });
+      await transport.sendMail({ from, ...mail }).catch(failWithoutReply);
     },
   };
 }

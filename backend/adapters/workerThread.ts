@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { Worker } from 'node:worker_threads';
+import { takingTurns } from './turns';
 
-const THREADS_AT_ONCE = 2;
+const inTurn = takingTurns(2);
 
 export type WorkerLimits = { timeMs: number; memoryMb: number };
 
@@ -17,25 +18,9 @@ function locate(name: string) {
   return { file: fileURLToPath(new URL(path, import.meta.url).href), execArgv };
 }
 
-let running = 0;
-const waiting: (() => void)[] = [];
-
-async function takeTurn() {
-  if (running < THREADS_AT_ONCE) running++;
-  else await new Promise<void>((start) => waiting.push(start));
-}
-
-function passTurn() {
-  const next = waiting.shift();
-  if (next) next();
-  else running--;
-}
-
-/** Runs `backend/workers/<name>.ts` in a thread of its own, and resolves with the one message that it posts. */
-export async function runInThread(name: string, workerData: unknown, limits: WorkerLimits): Promise<unknown> {
+async function runNow(name: string, workerData: unknown, limits: WorkerLimits): Promise<unknown> {
   const { file, execArgv } = locate(name);
   let worker: Worker | undefined;
-  await takeTurn();
   try {
     worker = new Worker(file, { execArgv, workerData, resourceLimits: { maxOldGenerationSizeMb: limits.memoryMb } });
     const [reply] = await once(worker, 'message', { signal: AbortSignal.timeout(limits.timeMs) });
@@ -45,6 +30,9 @@ export async function runInThread(name: string, workerData: unknown, limits: Wor
     throw code === 'ABORT_ERR' || code === 'ERR_WORKER_OUT_OF_MEMORY' ? new WorkerLimitError(name, { cause }) : cause;
   } finally {
     void worker?.terminate();
-    passTurn();
   }
 }
+
+/** Runs `backend/workers/<name>.ts` in a thread of its own, and resolves with the one message that it posts. */
+export const runInThread = (name: string, workerData: unknown, limits: WorkerLimits) =>
+  inTurn(() => runNow(name, workerData, limits));

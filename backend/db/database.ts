@@ -14,15 +14,39 @@ export const connectionOptions = (url: string): pg.ClientConfig => ({
   connectionString: url,
   connectionTimeoutMillis: 10 * SECOND,
   keepAlive: true,
+  keepAliveInitialDelayMillis: 10 * SECOND,
   // Our statements are short, and compiling one takes far longer than running it.
   options: '-c jit=off',
 });
 
+// The network's codes, then PostgreSQL's for a broken connection, a shutdown or start-up, and too many connections.
+const AWAY_CODES = /^(ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|08|57P0|53300)/;
+// The driver gives its own errors no code.
+const AWAY_MESSAGES = /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a conn)/;
+
+export const isDatabaseAway = (error: unknown) =>
+  error instanceof Error &&
+  (AWAY_CODES.test((error as NodeJS.ErrnoException).code ?? '') || AWAY_MESSAGES.test(error.message));
+
+/** Drizzle never returns a connection on which `begin` failed, so each outage would shrink the pool for good. */
+function reclaimBrokenConnections(pool: pg.Pool) {
+  const lent = new Set<pg.PoolClient>();
+  pool.on('acquire', (connection) => lent.add(connection));
+  pool.on('release', (_error, connection) => lent.delete(connection));
+  pool.on('connect', (connection) =>
+    connection.on('error', (error) => {
+      if (!lent.has(connection)) return;
+      connection.release(error);
+      // Its borrower may yet release it, and the pool throws at a second release.
+      connection.release = () => {};
+    }),
+  );
+}
+
 export function openDatabase(url: string, log: Logger) {
   const pool = new pg.Pool({ ...connectionOptions(url), max: 12 });
   pool.on('error', (error) => log.warn({ err: error }, 'Lost an idle database connection'));
-  // A connection that breaks while in use fails its query; unheard, the event would also end the process.
-  pool.on('connect', (connection) => connection.on('error', () => {}));
+  reclaimBrokenConnections(pool);
   return { pool, db: drizzle(pool, { casing: 'snake_case' }) };
 }
 

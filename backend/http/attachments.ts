@@ -5,14 +5,14 @@ import { Hono } from 'hono';
 import { authenticate } from '@/backend/services/account/signIns';
 import type { ServiceContext } from '@/backend/services/context';
 import { openAttachment } from '@/backend/services/files/gate';
-import { storeFile } from '@/backend/services/files/storing';
+import { storeUpload } from '@/backend/services/files/storing';
 import type { Allowance } from '@/backend/services/limiter';
 import { notFound } from '@/backend/services/refusal';
 import { UNKNOWN_MIME } from '@/constants/files';
 import { HOUR } from '@/constants/time';
 import { idSchema } from '@/types/fields';
 import { renditionSchema, type Attachment, type Rendition } from '@/types/files';
-import { receiveFile } from './multipart';
+import { hearOut, receiveFile } from './multipart';
 import { bearerTokenOf } from './requests';
 
 const UPLOADS: Allowance = { name: 'uploads', points: 600, perMs: HOUR };
@@ -31,11 +31,16 @@ export const attachmentRoutes = (context: ServiceContext) =>
   new Hono<{ Bindings: HttpBindings }>()
     .post('/', async (c) => {
       const actor = await authenticate(context, bearerTokenOf(c));
-      await context.limiter.spend(UPLOADS, actor.id);
-      const file = await receiveFile(c.env.incoming);
-      // A phone's uploader names the part after its own copy of the file, so the app gives the name apart.
-      const name = new URLSearchParams(c.req.header('x-file')).get('name') ?? file.name;
-      return c.json(await storeFile(context, actor.id, { ...file, name }));
+      try {
+        await context.limiter.spend(UPLOADS, actor.id);
+        const file = await receiveFile(c.env.incoming);
+        // A phone's uploader names the part after its own copy of the file, so the app gives the name apart.
+        const name = new URLSearchParams(c.req.header('x-file')).get('name') ?? file.name;
+        return c.json(await storeUpload(context, actor, { ...file, name }));
+      } catch (error) {
+        await hearOut(c.env.incoming);
+        throw error;
+      }
     })
     .get('/:id', async (c) => {
       const actor = await authenticate(context, bearerTokenOf(c));

@@ -1,6 +1,7 @@
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { ServiceContext } from '@/backend/services/context';
-import { Refusal, type RefusalKind } from '@/backend/services/refusal';
+import { refusalFor } from '@/backend/services/faults';
+import type { RefusalKind } from '@/backend/services/refusal';
 
 const STATUS: Record<RefusalKind, ContentfulStatusCode> = {
   BAD_REQUEST: 400,
@@ -14,8 +15,8 @@ const STATUS: Record<RefusalKind, ContentfulStatusCode> = {
 };
 
 /** What the caller is told of an error. A fault is logged, and its details stay here. */
-export function describeFailure({ log }: ServiceContext, error: unknown) {
-  if (error instanceof Refusal) return { status: STATUS[error.kind], body: { error: error.reason, ...error.details } };
-  log.error({ err: error }, 'A request failed');
+export function describeFailure(context: ServiceContext, error: unknown) {
+  const refusal = refusalFor(context, error);
+  if (refusal) return { status: STATUS[refusal.kind], body: { error: refusal.reason, ...refusal.details } };
   return { status: 500, body: { error: 'server_error' } } as const;
 }

@@ -4,5 +4,5 @@ import { isDatabaseUp } from '@/backend/services/health';
 
 export const healthRoutes = (context: ServiceContext) =>
   new Hono().get('/', async (c) =>
-    (await isDatabaseUp(context)) ? c.json({ service: 'madang' }) : c.json({ error: 'server_error' }, 503),
+    (await isDatabaseUp(context)) ? c.json({ service: 'madang' }) : c.json({ error: 'server_unavailable' }, 503),
   );

@@ -29,9 +29,13 @@ export class Connection {
     this.write(encodeEvent(event));
   }
 
+  dropIfBehind() {
+    if (this.socket.bufferedAmount > MAX_BACKLOG_BYTES) this.socket.terminate();
+  }
+
   write(frame: Buffer) {
+    this.dropIfBehind();
     if (!this.isOpen) return;
-    if (this.socket.bufferedAmount > MAX_BACKLOG_BYTES) return this.socket.terminate();
     // All that one batch has for this socket leaves in one system call.
     if (!this.stream.writableCorked) {
       this.stream.cork();

@@ -2,8 +2,9 @@ import type { MessageWriter } from '@/backend/services/chat/MessageWriter';
 import { markRead } from '@/backend/services/chat/marks';
 import { announceTyping } from '@/backend/services/chat/typing';
 import type { ServiceContext } from '@/backend/services/context';
+import { refusalFor } from '@/backend/services/faults';
 import type { Allowance } from '@/backend/services/limiter';
-import { badRequest, Refusal } from '@/backend/services/refusal';
+import { badRequest, type RefusalKind } from '@/backend/services/refusal';
 import { SECOND } from '@/constants/time';
 import { parseJson } from '@/domain/json';
 import { clientFrameSchema, type ClientFrame, type ServerEvent } from '@/types/events';
@@ -12,6 +13,7 @@ import { errorCodeOf } from '@/types/fields';
 import type { Connection } from './Connection';
 
 const FRAMES_PER_USER: Allowance = { name: 'frames', points: 600, perMs: 10 * SECOND, inMemory: true };
+const PASSING: RefusalKind[] = ['TOO_MANY_REQUESTS', 'SERVICE_UNAVAILABLE'];
 
 /** Answers one frame from a client. A bad frame gets an error, and the socket stays open. */
 export function createFrameHandler(context: ServiceContext, writer: MessageWriter) {
@@ -31,12 +33,11 @@ export function createFrameHandler(context: ServiceContext, writer: MessageWrite
   }
 
   function explain(error: unknown, json: unknown): ServerEvent {
-    const refusal = error instanceof Refusal ? error : undefined;
-    if (!refusal) context.log.error({ err: error }, 'A socket frame failed');
+    const refusal = refusalFor(context, error);
     const reason = refusal?.reason ?? 'server_error';
     const send = sendHeaderSchema.safeParse(json);
     if (!send.success) return { type: 'error', error: reason };
-    const final = refusal !== undefined && refusal.kind !== 'TOO_MANY_REQUESTS';
+    const final = refusal !== undefined && !PASSING.includes(refusal.kind);
     return { type: 'message.refused', clientId: send.data.clientId, reason, final };
   }
 

@@ -3,7 +3,7 @@ import type { Duplex } from 'node:stream';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { describeFailure } from '@/backend/http/failures';
 import { requireOwnOrigin } from '@/backend/http/origin';
-import { authenticate } from '@/backend/services/account/signIns';
+import { authenticate, findEndedSignIns } from '@/backend/services/account/signIns';
 import { MessageWriter } from '@/backend/services/chat/MessageWriter';
 import type { Actor, ServiceContext } from '@/backend/services/context';
 import { rateLimited } from '@/backend/services/refusal';
@@ -39,6 +39,7 @@ export function startSockets(context: ServiceContext, hub: Hub) {
     socket.on('close', () => hub.remove(connection));
     // ws closes the socket itself, with a code that tells the client why.
     socket.on('error', ignore);
+    socket.on('ping', () => connection.dropIfBehind());
     socket.on('pong', () => (connection.answeredLastPing = true));
     socket.on('message', (data) => {
       // A closing socket still delivers frames, and it may be closing because its sign-in was revoked.
@@ -46,7 +47,15 @@ export function startSockets(context: ServiceContext, hub: Hub) {
     });
   }
 
+  /** The process that ended a sign-in may have died before it could tell the others. */
+  async function closeEndedSignIns() {
+    const signInIds = [...hub.connections()].map(({ actor }) => actor.signInId);
+    const ended = await findEndedSignIns(context, signInIds);
+    if (ended.length > 0) hub.disconnect(ended);
+  }
+
   const heartbeat = setInterval(() => {
+    closeEndedSignIns().catch((error: unknown) => context.log.warn({ err: error }, 'Could not check open sockets'));
     for (const connection of hub.connections()) {
       if (connection.answeredLastPing) connection.socket.ping();
       else connection.socket.terminate();

@@ -3,6 +3,7 @@ import superjson from 'superjson';
 import * as z from 'zod';
 import { authenticate } from '@/backend/services/account/signIns';
 import type { Caller, ServiceContext } from '@/backend/services/context';
+import { refusalFor } from '@/backend/services/faults';
 import { Refusal } from '@/backend/services/refusal';
 import { describeInEnglish, type ErrorCode } from '@/constants/translations/errors';
 import { errorCodeOf } from '@/types/fields';
@@ -33,10 +34,11 @@ const trpc = initTRPC.context<CallContext>().create({
 
 export const router = trpc.router;
 
-export const publicProcedure = trpc.procedure.use(async ({ next }) => {
+export const publicProcedure = trpc.procedure.use(async ({ ctx, next }) => {
   const result = await next();
-  const cause = result.ok ? undefined : result.error.cause;
-  if (cause instanceof Refusal) throw new TRPCError({ code: cause.kind, cause });
+  if (result.ok || result.error.code !== 'INTERNAL_SERVER_ERROR') return result;
+  const cause = refusalFor(ctx.services, result.error.cause);
+  if (cause) throw new TRPCError({ code: cause.kind, cause });
   return result;
 });
 

@@ -10,7 +10,7 @@ import type { Account } from './Account';
 
 export type QrOffer = { code: string; secondsLeft: number } | { failure: ErrorCode };
 
-const PASSING_FAILURES: ErrorCode[] = ['unreachable', 'server_error'];
+const PASSING_FAILURES: ErrorCode[] = ['unreachable', 'server_error', 'server_unavailable'];
 
 /** The browser's side: gets a code, then asks each second whether a phone has approved it, and signs in if so. */
 export function offerQrCode(account: Account, clock: Clock, show: (offer: QrOffer) => void): Unsubscribe {

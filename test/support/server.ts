@@ -5,13 +5,13 @@ import { readSettings } from '@/backend/settings';
 import { freePort } from '@/dev/ports';
 import { createInstallation } from './installation';
 
-/** The real backend in this process, on a database of its own, with a clock that a test can move. */
-export async function startTestServer(settings = {}) {
+/** The real backend in this process, on a database of its own, with a clock that a test can move. `parts` replace its own. */
+export async function startTestServer(settings = {}, parts = {}) {
   const installation = await createInstallation();
   const instances = new Set();
   let aheadMs = 0;
 
-  async function addInstance(extraSettings = {}) {
+  async function addInstance(extraSettings = {}, extraParts = {}) {
     const port = await freePort();
     const instance = await startServer({
       settings: readSettings({ ...installation.settingsFor(port), ...settings, ...extraSettings }),
@@ -19,6 +19,8 @@ export async function startTestServer(settings = {}) {
       migrationsFolder: 'backend/db/migrations',
       site: { routes: new Hono() },
       now: () => new Date(Date.now() + aheadMs),
+      ...parts,
+      ...extraParts,
     });
     instances.add(instance);
     return { url: `http://127.0.0.1:${port}`, context: instance.context, mail: installation.mail };

@@ -229,6 +229,8 @@ CREATE TABLE "attachments" (
 --> statement-breakpoint
 CREATE TABLE "stored_files" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid,
+	"size_bytes" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -372,5 +374,6 @@ CREATE INDEX "grouped_contacts_contact_id_index" ON "grouped_contacts" USING btr
 CREATE INDEX "attachments_file_id_index" ON "attachments" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "attachments_use_id_index" ON "attachments" USING btree ("use_id");--> statement-breakpoint
 CREATE INDEX "attachments_created_at_index" ON "attachments" USING btree ("created_at") WHERE "attachments"."use" is null;--> statement-breakpoint
+CREATE INDEX "stored_files_company_id_size_bytes_index" ON "stored_files" USING btree ("company_id","size_bytes");--> statement-breakpoint
 CREATE INDEX "qr_sessions_approving_sign_in_id_index" ON "qr_sessions" USING btree ("approving_sign_in_id");--> statement-breakpoint
 CREATE INDEX "search_segments_room_id_last_seq_index" ON "search_segments" USING btree ("room_id","last_seq");

@@ -4,7 +4,17 @@ import type { Attachment, AttachmentUse } from '@/types/files';
 import { instant, randomId } from '../columns';
 
 /** A row is written before its bytes and deleted after them, so the file store holds nothing that is not listed here. */
-export const storedFiles = pgTable('stored_files', { id: randomId(), createdAt: instant().notNull() });
+export const storedFiles = pgTable(
+  'stored_files',
+  {
+    id: randomId(),
+    // Whose storage it counts against. No foreign key: a shared file outlives its company.
+    companyId: uuid(),
+    sizeBytes: integer().notNull().default(0),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.companyId, table.sizeBytes)],
+);
 
 /** One use of a stored file. */
 export const attachments = pgTable(

@@ -1,16 +1,18 @@
 import { and, eq, gt, isNull, lt, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Database } from '@/backend/db/database';
-import { onlyRow } from '@/backend/db/queries';
+import { isAnyId, onlyRow } from '@/backend/db/queries';
 import { signIns, users } from '@/backend/db/schema/account';
-import { DAY } from '@/constants/time';
+import { DAY, MINUTE } from '@/constants/time';
 import type { LoginReply, SignInMethod, Tokens } from '@/types/account';
 import type { Actor, Caller, ServiceContext } from '../context';
+import type { Allowance } from '../limiter';
 import { unauthorized } from '../refusal';
 import { readUser } from './profile';
 import { isSameSecret, keyedHash, readToken, signToken } from './tokens';
 
 const IDLE_LIFE_MS = 60 * DAY;
+const CALLS_PER_USER: Allowance = { name: 'calls', points: 6000, perMs: MINUTE, inMemory: true };
 
 type SignIn = typeof signIns.$inferSelect;
 
@@ -80,7 +82,14 @@ export async function authenticate(context: ServiceContext, accessToken: string 
     .innerJoin(users, eq(users.id, signIns.userId))
     .where(and(eq(signIns.id, claims.grant), isNull(users.deactivatedAt)));
   if (!member?.companyId) throw unauthorized();
+  await context.limiter.spend(CALLS_PER_USER, member.id);
   return { ...member, companyId: member.companyId, signInId: claims.grant };
+}
+
+export async function findEndedSignIns({ db }: ServiceContext, ids: string[]) {
+  const found = await db.select({ id: signIns.id }).from(signIns).where(isAnyId(signIns.id, ids));
+  const standing = new Set(found.map(({ id }) => id));
+  return ids.filter((id) => !standing.has(id));
 }
 
 /** Either token will do: a sign-out made offline arrives after its access token has expired. */

@@ -3,10 +3,14 @@ import { and, eq } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
 import { isAnyId } from '@/backend/db/queries';
 import { attachments } from '@/backend/db/schema/files';
+import { MINUTE } from '@/constants/time';
 import { attachmentPath, type Attachment, type AttachmentUse, type Rendition } from '@/types/files';
 import type { Actor, ServiceContext } from '../context';
+import type { Allowance } from '../limiter';
 import { notFound } from '../refusal';
 import { readChecks } from './readChecks';
+
+const MB_READ_PER_USER: Allowance = { name: 'megabytes-read', points: 1000, perMs: 10 * MINUTE, inMemory: true };
 
 export type AttachmentRow = typeof attachments.$inferSelect;
 
@@ -52,7 +56,8 @@ export async function openAttachment({ db, files }: ServiceContext, actor: Actor
 }
 
 /** A whole file in memory, for an importer. */
-export async function readAttachment({ db, files }: ServiceContext, actor: Actor, id: string) {
+export async function readAttachment({ db, files, limiter }: ServiceContext, actor: Actor, id: string) {
   const row = await requireAttachment(db, actor, id);
+  await limiter.spend(MB_READ_PER_USER, actor.id, Math.ceil(row.sizeBytes / 2 ** 20));
   return { attachment: toAttachment(row), bytes: await readFile(files.pathOf(row.fileId)) };
 }

@@ -3,6 +3,7 @@ import { bilingual } from '../bilingual';
 export const files = bilingual({
   en: {
     file_too_large: 'File exceeds 50 MB',
+    company_storage_full: 'Your company’s storage is full. Delete some files, or ask for more room',
     file_missing: 'The upload holds no file',
     upload_broken: 'The upload was cut short. Try again',
     attachment_not_found: 'That file no longer exists, or is not yours to see',
@@ -11,6 +12,7 @@ export const files = bilingual({
   },
   ko: {
     file_too_large: '파일이 50MB를 초과합니다',
+    company_storage_full: '회사의 저장 공간이 가득 찼습니다. 파일을 삭제하거나 용량을 늘려 달라고 요청하세요',
     file_missing: '업로드할 파일이 없습니다',
     upload_broken: '업로드가 중단되었습니다. 다시 시도하세요',
     attachment_not_found: '삭제되었거나 볼 수 없는 파일입니다',
