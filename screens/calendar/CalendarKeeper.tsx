@@ -20,5 +20,13 @@ export function CalendarKeeper() {
   useOccurrences(shiftDay(today, -DAYS_HELD.past), shiftDay(today, DAYS_HELD.coming));
   useScheduledReminders();
   useEffect(() => followCalendarChanges(services, socket), [socket, services]);
+  // The role decides who may edit the company calendar.
+  useEffect(
+    () =>
+      services.account.store.subscribe(
+        ({ user }, before) => user && user.role !== before.user?.role && refreshCalendar(services),
+      ),
+    [services],
+  );
   return null;
 }

@@ -85,3 +85,23 @@ test('a calendar is renamed, shared and exported', async () => {
   await press(/^Export/);
   await eventually(() => expect(phone.files.saved[0]?.name).toBe('Clients.ics'));
 });
+
+test('a cancellation that could not be mailed is shown, and sent again', async () => {
+  const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina Kim', 'Jun Park']);
+  const { id } = await addEvent(mina, { title: 'Audit', inviteeIds: [jun.id] });
+  const withoutMail = await server.addInstance({ SMTP_URL: `${server.mail.url}?requireTLS=true` });
+  const fetch = (url, { method, headers, body }) =>
+    globalThis.backend.network.fetch(url.includes('events.delete') ? url.replace(server.url, withoutMail.url) : url, {
+      method,
+      headers,
+      body,
+    });
+  await openPhoneApp(`/calendar/event/${id}`, mina, { fetch });
+
+  await press('Delete');
+  await expectShown('Delete this event?');
+  await press('Delete');
+  await expectShown('The email to Jun Park could not be sent.');
+  await press('Resend');
+  await eventually(() => expect(server.mail.mailTo(jun.email).at(-1).subject).toBe('Cancelled: Audit'));
+});

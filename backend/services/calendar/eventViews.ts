@@ -18,7 +18,7 @@ import { wallOfStart } from './time/repetition';
 export async function describeEvent(
   db: Database,
   actor: Actor,
-  { series: { event, exceptions }, calendar }: Omit<OpenedEvent, 'maySee'>,
+  { series: { event, exceptions }, calendar, maySee }: OpenedEvent,
   row: EventRow,
 ): Promise<CalendarEvent> {
   const attachments = await readEventFiles(db, exceptions.includes(row) ? row : event);
@@ -28,7 +28,7 @@ export async function describeEvent(
     timeZone: event.timeZone,
     patternDay: isoDate(wallOfStart(event, originalStartOf(row))),
     notes: row.notes,
-    recurrence: event.repetition && toRecurrence(event.repetition),
+    recurrence: event.repetition && maySee(event) ? toRecurrence(event.repetition) : null,
     attachments,
     attachmentIds: attachments.map(({ id }) => id),
     inviteeIds: row.inviteeIds,

@@ -88,7 +88,7 @@ async function applyEdit(tx: Database, actor: Actor, { series, calendar, isNew, 
   const row = edited && (occurrenceAt(edited, edit.originalStart) ?? nextOccurrence(edited));
   if (!row) throw badRequest('repeats_never');
   if (edit.head) await copyReminders(tx, series.event.id, edited.event.id);
-  return { ...stored, event: await describeEvent(tx, actor, { series: edited, calendar }, row) };
+  return { ...stored, event: await describeEvent(tx, actor, { series: edited, calendar, maySee: () => true }, row) };
 }
 
 async function save(context: ServiceContext, actor: Actor, open: (tx: Database) => Promise<Edit>) {

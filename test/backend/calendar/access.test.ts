@@ -95,6 +95,7 @@ test('an invitation to one occurrence shows that occurrence and its files, and n
   expect(await listEvents(jun)).toMatchObject([{ id, originalStart }]);
   expect(await jun.api.events.get.query({ id })).toMatchObject({
     originalStart,
+    recurrence: null,
     attachments: [{ name: 'agenda.txt' }],
   });
   const another = jun.api.events.get.query({ id, originalStart: '2041-03-07T00:00:00Z' });

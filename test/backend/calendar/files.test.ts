@@ -183,3 +183,15 @@ test('only editors import, only readers export, and another kind of file is name
   );
   expect(await refusalOf(importText(mina, 'PK\x03\x04\x14\0\0\0'))).toBe('BAD_REQUEST calendar_file_zipped');
 });
+
+test('two files’ own zones stay apart in an export, although they have one name', async () => {
+  const [mina, jun] = await createTeam(server, ['Mina', 'Jun']);
+  const chicago = readFileSync(`${CASES}/outlook-custom-zone.ics`, 'utf8');
+  await importText(mina, chicago);
+  await importText(mina, chicago.replace('o3@', 'o4@').replaceAll('-0500', '-0700').replaceAll('-0600', '-0800'));
+  await importText(jun, await exportText(mina));
+  expect(await startsOf(jun, '2027-11-08', '2027-11-15')).toEqual([
+    'Plant call 2027-11-10T21:00:00.000Z',
+    'Plant call 2027-11-10T23:00:00.000Z',
+  ]);
+});

@@ -121,7 +121,7 @@ test('someone who has blocked an organiser gets no more invitations or mail from
   const [mina] = await createTeam(server, ['Mina']);
   const [sora] = await createTeam(server, ['Sora'], 'Daon');
   const { id, version } = await addEvent(mina, { inviteeIds: [sora.id] });
-  await sora.api.people.block.mutate({ userId: mina.id });
+  await sora.api.blocks.set.mutate({ userId: mina.id, blocked: true });
 
   await mina.api.events.update.mutate({ id, version, title: 'Answer me' });
   expect(await refusalOf(addEvent(mina, { inviteeIds: [sora.id] }))).toBe('NOT_FOUND person_not_found');

@@ -131,3 +131,10 @@ test('a monthly series moved to another weekday keeps its first month and its ex
   await edit(mina, { id, originalStart: '2041-06-11', scope: 'all' }, day('2041-06-12'));
   expect(await startsOf(mina, '2041-01-01', '2042-01-01')).toEqual(['2041-05-08', '2041-06-12']);
 });
+
+test('moving one of a week’s several days moves that day, and leaves the others', async () => {
+  const mina = await newMember();
+  const { id } = await addEvent(mina, { recurrence: { frequency: 'weekly', weekdays: [1, 3], count: 4 } });
+  await edit(mina, { id, originalStart: march(13), scope: 'all' }, hourOn(14, 0));
+  expect(await startsOf(mina)).toEqual([march(4), march(7), march(11), march(14)]);
+});

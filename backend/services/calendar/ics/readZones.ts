@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
 import type { FileZone } from '@/backend/db/schema/calendar';
@@ -40,7 +41,13 @@ function readDefinition({ kind, lines }: Block, name: string): FileZone | undefi
     if (component.getFirstPropertyValue('tzid') !== name) return undefined;
     const offsets = component.getAllSubcomponents().flatMap(offsetsOf);
     if (offsets.length === 0 || offsets.length > MAX_OFFSETS) return undefined;
-    return { name, definition: component.toString(), offsets: offsets.sort(([one], [other]) => one - other) };
+    offsets.sort(([one], [other]) => one - other);
+
+    // Outlook gives different zones one name, and an export must keep them apart.
+    const mark = ` ${hash('md5', String(offsets)).slice(0, 8)}`;
+    const ownName = name.endsWith(mark) ? name : name + mark;
+    component.updatePropertyWithValue('tzid', ownName);
+    return { name: ownName, definition: component.toString(), offsets };
   } catch {
     return undefined;
   }

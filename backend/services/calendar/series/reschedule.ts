@@ -1,12 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import moment from 'moment';
 import type { Repetition } from '@/backend/db/schema/calendar';
-import { SECOND } from '@/constants/time';
 import type { Recurrence } from '@/types/calendar';
-import { midnightOf } from '../time/clocks';
 import { toRecurrence, toRule } from '../time/patterns';
 import { isSamePeriod, lengthOf, periodOf, type Period } from '../time/periods';
-import { clockOf, settleRepetition, wallOfStart, wallsBetween } from '../time/repetition';
+import { clockOf, settleRepetition } from '../time/repetition';
+import { counterpart, earliestWall, moveBetween, movedWall, moveWithinWeek, type Move } from './moves';
 import {
   hasSameWords,
   NO_ANSWERS,
@@ -17,33 +15,8 @@ import {
   type Series,
 } from './series';
 
-/** How every occurrence moves when one is given a new time: by as many days, and to that time of day. */
-type Move = { byDaysMs: number; timeOfDay: number };
-
-function moveBetween(event: EventRow, from: Period, to: Period): Move {
-  const wallOf = ({ allDay, start }: Period) => clockOf({ ...event, allDay }).toWall(start);
-  // Patterns count in whole seconds.
-  const wall = Math.floor(wallOf(to) / SECOND) * SECOND;
-  return { byDaysMs: midnightOf(wall) - midnightOf(wallOf(from)), timeOfDay: wall - midnightOf(wall) };
-}
-
-const movedWall = (event: EventRow, start: number, { byDaysMs, timeOfDay }: Move) =>
-  midnightOf(wallOfStart(event, start)) + byDaysMs + timeOfDay;
-
 /** Where a count ends is worked out anew for a new start. */
 const uncounted = (rule: Repetition) => (rule.count ? { ...rule, lastWall: null } : rule);
-
-const isMonthly = (rule: Pick<Repetition, 'pattern'> | null) => rule?.pattern.includes('FREQ=MONTHLY') ?? false;
-const monthAround = (wall: number) => [+moment.utc(wall).startOf('month'), +moment.utc(wall).endOf('month')] as const;
-
-/** The wall time under the new pattern that stands for an old start, if one does. */
-function counterpart(event: EventRow, next: Repetition, move: Move, start: number) {
-  const moved = movedWall(event, start, move);
-  // Its own day comes first: a holiday stays cancelled when a daily event begins a day later.
-  const exact = [moved - move.byDaysMs, moved].find((wall) => wallsBetween(next, wall, wall).length > 0);
-  if (exact !== undefined || !isMonthly(next) || !isMonthly(event.repetition)) return exact;
-  return wallsBetween(next, ...monthAround(moved))[0];
-}
 
 const holdsOnlyAnswers = (exception: EventRow, event: EventRow) =>
   !wasMoved(exception, event) &&
@@ -101,20 +74,22 @@ export function reschedule(series: Series, target: EventRow, period: Period, rec
   const model = keepsItsTime ? periodOf(usual) : period;
   const move = moveBetween(event, keepsItsTime ? usual : target, model);
   const anchorWall = movedWall(event, originalStartOf(target), move);
+  const week =
+    wanted === current && current && current !== 'custom'
+      ? moveWithinWeek(event, current, originalStartOf(target), move)
+      : undefined;
   const rule =
-    wanted === 'custom' ? event.repetition && uncounted(event.repetition) : wanted && toRule(wanted, anchorWall);
+    wanted === 'custom'
+      ? event.repetition && uncounted(event.repetition)
+      : wanted && toRule(week?.recurrence ?? wanted, anchorWall);
   if (!rule) {
     const single = { ...withPeriod(target, period), id: event.id, seriesId: null, originalStart: null };
     return { series: { event: { ...single, repetition: null }, exceptions: [] }, originalStart: period.start };
   }
 
-  const movedFirst = movedWall(event, event.start, move);
-  const staysMonthly = isMonthly(rule) && isMonthly(event.repetition);
-  const firstWall = staysMonthly && move.byDaysMs !== 0 ? monthAround(movedFirst)[0] + move.timeOfDay : movedFirst;
-  const repetition = settleRepetition(
-    { added: [], removed: [], ...event.repetition, ...rule, firstWall: wanted === 'custom' ? movedFirst : firstWall },
-    model,
-  );
+  const firstMove = week?.keepsFirstDay ? { ...move, byDaysMs: 0 } : move;
+  const firstWall = wanted === 'custom' ? movedWall(event, event.start, move) : earliestWall(event, rule, firstMove);
+  const repetition = settleRepetition({ added: [], removed: [], ...event.repetition, ...rule, firstWall }, model);
 
   const { toInstant } = clockOf({ ...event, allDay: model.allDay });
   const start = toInstant(repetition.firstWall);
