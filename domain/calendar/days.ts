@@ -38,6 +38,12 @@ export function daysTouched({ allDay, start, end }: EventTimes) {
 export const instantsOf = ({ allDay, start, end }: EventTimes) =>
   allDay ? { from: +moment(start), to: +moment(shiftDay(end, 1)) } : { from: Date.parse(start), to: Date.parse(end) };
 
+/** A quick first cut by text alone, which spares the date maths for events that are far from these days. */
+export function keepNear<Event extends EventTimes>(events: Event[], first: Day, last: Day) {
+  const [from, to] = [shiftDay(first, -1), shiftDay(last, 2)];
+  return events.filter(({ start, end }) => end >= from && start < to);
+}
+
 /** Each of the days, with every event that touches it. */
 export function groupByDay<Event extends EventTimes>(events: Event[], days: Day[]) {
   const byDay = new Map(days.map((day): [Day, Event[]] => [day, []]));

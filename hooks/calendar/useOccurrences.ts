@@ -1,7 +1,8 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import moment from 'moment';
+import { useMemo } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { dayOf, shiftDay, type Day } from '@/domain/calendar/days';
+import { dayOf, keepNear, shiftDay, type Day } from '@/domain/calendar/days';
 import { keyOf } from '@/domain/calendar/paths';
 import { deviceTimeZone } from '@/lib/dates';
 import type { Occurrence } from '@/types/calendar';
@@ -17,7 +18,7 @@ function joinMonths(months: UseQueryResult<Occurrence[], unknown>[]) {
   };
 }
 
-/** The occurrences of the months that these days lie in. All views share whole months, in memory and on disk. */
+/** The occurrences on and just around these days. All views share whole months, in memory and on disk. */
 export function useOccurrences(first: Day, last: Day) {
   const { trpc } = useServices();
   const timeZone = deviceTimeZone();
@@ -25,8 +26,9 @@ export function useOccurrences(first: Day, last: Day) {
   for (let month = dayOf(moment(first).startOf('month')); month <= last; month = shiftDay(month, 1, 'months')) {
     months.push(month);
   }
-  return useQueries({
+  const { occurrences, ...state } = useQueries({
     queries: months.map((from) => trpc.events.list.queryOptions({ from, to: shiftDay(from, 1, 'months'), timeZone })),
     combine: joinMonths,
   });
+  return { ...state, occurrences: useMemo(() => keepNear(occurrences, first, last), [occurrences, first, last]) };
 }

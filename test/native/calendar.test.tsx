@@ -89,6 +89,7 @@ test('a calendar is renamed, shared and exported', async () => {
 test('a cancellation that could not be mailed is shown, and sent again', async () => {
   const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina Kim', 'Jun Park']);
   const { id } = await addEvent(mina, { title: 'Audit', inviteeIds: [jun.id] });
+  // The tests' mail server has no TLS.
   const withoutMail = await server.addInstance({ SMTP_URL: `${server.mail.url}?requireTLS=true` });
   const fetch = (url, { method, headers, body }) =>
     globalThis.backend.network.fetch(url.includes('events.delete') ? url.replace(server.url, withoutMail.url) : url, {

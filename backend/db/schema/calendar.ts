@@ -74,7 +74,6 @@ const ids = () => uuid().array().notNull();
 
 /** Longer spans have an index of their own, so that a search for short ones can stop this far past its range. */
 export const SHORT_SPAN_MS = 7 * DAY;
-export const hasLongSpan = sql.raw(`span_end - span_start > ${SHORT_SPAN_MS}`);
 
 /** An event, or an exception: a whole copy of one occurrence, which stands in for it. */
 export const events = pgTable(
@@ -98,6 +97,8 @@ export const events = pgTable(
     // Every occurrence lies between these two.
     spanStart: epochMs().notNull(),
     spanEnd: epochMs().notNull(),
+    // A column rather than an expression, so that the planner knows how few are long.
+    hasLongSpan: boolean().notNull(),
     // Stored files. The row has an attachment of its own for each.
     fileIds: ids(),
     inviteeIds: ids(),
@@ -111,7 +112,9 @@ export const events = pgTable(
   },
   (table) => [
     index().on(table.calendarId, table.spanEnd),
-    index('events_long_index').on(table.calendarId, table.spanEnd).where(hasLongSpan),
+    index('events_long_index')
+      .on(table.calendarId, table.spanEnd)
+      .where(sql`has_long_span`),
     uniqueIndex()
       .on(table.calendarId, table.uid)
       .where(sql`series_id is null`),
@@ -120,6 +123,7 @@ export const events = pgTable(
       .where(sql`series_id is not null`),
     index()
       .using('gin', table.inviteeIds)
+      .with({ fastupdate: false })
       .where(sql`invitee_ids <> '{}'`),
     index('events_with_invitees_index')
       .on(table.spanEnd)

@@ -68,9 +68,10 @@ export async function requireCalendar(db: Database, actor: Actor, id: string, ne
 export const invites = (userId: string) =>
   sql`(${events.inviteeIds} <> '{}' and ${events.inviteeIds} @> array[${userId}::uuid])`;
 
-export function isInCalendarsOrInvites(some: Calendar[], actor: Actor) {
+/** A row that meets either condition is the actor's to see. */
+export function waysToSee(some: Calendar[], actor: Actor) {
   const ids = some.map(({ id }) => id);
-  return or(isAnyId(events.calendarId, ids), invites(actor.id));
+  return [isAnyId(events.calendarId, ids), invites(actor.id)];
 }
 
 export type OpenedEvent = {
@@ -114,6 +115,6 @@ export async function keepReadableEvents(db: Database, actor: Actor, rowIds: str
   const rows = await db
     .select({ id: events.id })
     .from(events)
-    .where(and(isAnyId(events.id, rowIds), isInCalendarsOrInvites(readable, actor)));
+    .where(and(isAnyId(events.id, rowIds), or(...waysToSee(readable, actor))));
   return rows.map(({ id }) => id);
 }

@@ -1,13 +1,13 @@
 import { hash } from 'node:crypto';
-import { and, getTableColumns, gte, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, gte, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
-import { events, hasLongSpan, SHORT_SPAN_MS } from '@/backend/db/schema/calendar';
+import { events, SHORT_SPAN_MS } from '@/backend/db/schema/calendar';
 import { CALENDAR_LIMITS } from '@/constants/calendar';
 import { DAY } from '@/constants/time';
 import type { Answer, EventRange, Occurrence } from '@/types/calendar';
 import type { Actor, ServiceContext } from '../context';
 import { badRequest } from '../refusal';
-import { isInCalendarsOrInvites, visibleCalendars } from './gate';
+import { waysToSee, visibleCalendars } from './gate';
 import { BLANK_EVENT, eventIdOf, originalStartOf, plainOccurrence, type EventRow } from './series/series';
 import { ianaClock, isoDate, isoInstant, midnightOf } from './time/clocks';
 import { isDateOnly, lengthOf, overlaps, toEventTimes } from './time/periods';
@@ -47,12 +47,17 @@ function toBusyTime(row: EventRow, viewerId: string): Occurrence {
 
 type Window = { from: number; to: number; timeZone: string };
 
-/** The occurrences of the chosen rows that touch a window, in order. No access check: `which` must hold it. */
-export async function readOccurrences(db: Database, which: SQL | undefined, { from, to, timeZone }: Window) {
+/** The occurrences that touch a window, in order, of rows that meet any of `ways`. Those must hold the access check. */
+export async function readOccurrences(db: Database, ways: (SQL | undefined)[], { from, to, timeZone }: Window) {
   // All-day events are in no zone: they meet the window by the viewer's own clock.
   const clock = ianaClock(timeZone);
   const [fromWall, toWall] = [clock.toWall(from), clock.toWall(to - 1) + 1];
   const [earliest, latest] = [Math.min(from, fromWall), Math.max(to, toWall)];
+  // Each way is paired with each of these, as the planner finds no index for one OR inside another.
+  const spans = [
+    between(events.spanEnd, earliest, latest + SHORT_SPAN_MS),
+    and(eq(events.hasLongSpan, true), gte(events.spanEnd, earliest)),
+  ];
   const rows = await db
     .select({
       ...getTableColumns(events),
@@ -63,14 +68,7 @@ export async function readOccurrences(db: Database, which: SQL | undefined, { fr
           and exception.original_start between ${earliest} - (events."end" - events.start) and ${latest}) end`,
     })
     .from(events)
-    .where(
-      and(
-        which,
-        gte(events.spanEnd, earliest),
-        lt(events.spanStart, latest),
-        or(lt(events.spanEnd, latest + SHORT_SPAN_MS), hasLongSpan),
-      ),
-    )
+    .where(and(lt(events.spanStart, latest), or(...ways.flatMap((way) => spans.map((span) => and(way, span))))))
     .limit(CALENDAR_LIMITS.occurrencesPerCall + 1);
   if (rows.length > CALENDAR_LIMITS.occurrencesPerCall) throw badRequest('too_many_occurrences');
 
@@ -102,7 +100,7 @@ export async function listOccurrences({ db }: ServiceContext, actor: Actor, rang
 
   const calendars = await visibleCalendars(db, actor);
   const access = new Map(calendars.map((calendar) => [calendar.id, calendar.access]));
-  return (await readOccurrences(db, isInCalendarsOrInvites(calendars, actor), { from, to, timeZone })).map((row) => {
+  return (await readOccurrences(db, waysToSee(calendars, actor), { from, to, timeZone })).map((row) => {
     const isHidden = access.get(row.calendarId) === 'busy' && !row.inviteeIds.includes(actor.id);
     return (isHidden ? toBusyTime : toOccurrence)(row, actor.id);
   });

@@ -8,7 +8,7 @@ import { mayReadEvents } from '@/domain/calendar/access';
 import type { Calendar, DueReminder } from '@/types/calendar';
 import type { Actor, ServiceContext } from '../context';
 import { announceTo } from './announce';
-import { isInCalendarsOrInvites, requireCalendar, requireEvent, visibleCalendars } from './gate';
+import { waysToSee, requireCalendar, requireEvent, visibleCalendars } from './gate';
 import { originalStartText, readOccurrences } from './occurrences';
 import { eventIdOf, type EventRow } from './series/series';
 import { ianaClock, isoInstant } from './time/clocks';
@@ -95,18 +95,16 @@ export async function listDueReminders({ db, now }: ServiceContext, actor: Actor
   }
 
   const eventIds = [...byEvent.keys()];
-  const which = and(
-    isInCalendarsOrInvites(readable, actor),
-    or(
-      isAnyId(events.calendarId, [...byCalendar.keys()]),
-      isAnyId(events.id, eventIds),
-      isAnyId(events.seriesId, eventIds),
-    ),
+  const hasReminder = or(
+    isAnyId(events.calendarId, [...byCalendar.keys()]),
+    isAnyId(events.id, eventIds),
+    isAnyId(events.seriesId, eventIds),
   );
+  const ways = waysToSee(readable, actor).map((way) => and(way, hasReminder));
   let nearest: DueReminder[] = [];
   for (const days of LOOK_AHEAD_DAYS) {
     const to = from + days * DAY;
-    nearest = (await readOccurrences(db, which, { from, to, timeZone }))
+    nearest = (await readOccurrences(db, ways, { from, to, timeZone }))
       .flatMap(reminderFor)
       .sort((one, other) => one.remindAt.localeCompare(other.remindAt))
       .slice(0, CALENDAR_LIMITS.scheduledReminders);

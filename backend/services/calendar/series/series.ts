@@ -5,7 +5,7 @@ import { badRequest, notFound } from '../../refusal';
 import { EARLIEST, isSamePeriod, lengthOf } from '../time/periods';
 import { nextStart, startsBetween } from '../time/repetition';
 
-export type EventRow = Omit<typeof events.$inferSelect, 'spanStart' | 'spanEnd'>;
+export type EventRow = Omit<typeof events.$inferSelect, 'spanStart' | 'spanEnd' | 'hasLongSpan'>;
 
 /** An event with its exceptions. One that does not repeat has none. */
 export type Series = { event: EventRow; exceptions: EventRow[] };

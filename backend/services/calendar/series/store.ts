@@ -3,11 +3,14 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Database } from '@/backend/db/database';
 import { isAnyId } from '@/backend/db/queries';
-import { events } from '@/backend/db/schema/calendar';
+import { events, SHORT_SPAN_MS } from '@/backend/db/schema/calendar';
 import { spanOf } from '../time/repetition';
 import type { EventRow, Series } from './series';
 
-const toStored = (row: EventRow) => ({ ...row, ...spanOf(row) });
+function toStored(row: EventRow) {
+  const { spanStart, spanEnd } = spanOf(row);
+  return { ...row, spanStart, spanEnd, hasLongSpan: spanEnd - spanStart > SHORT_SPAN_MS };
+}
 
 /** No access check: for events that a gate has let through. */
 export async function withExceptions(db: Database, rows: EventRow[]): Promise<Series[]> {

@@ -19,20 +19,38 @@ function clockWith(offsetAt: (instant: number) => number): WallClock {
 
 export const UTC_CLOCK = clockWith(() => 0);
 
+const DAYS_REMEMBERED = 2000;
+
+/** Asking Intl is most of the cost of an occurrence, and on most days the offset is the same from end to end. */
+function rememberingDays(offsetAt: (instant: number) => number) {
+  const atMidnights = new Map<number, number>();
+  function atMidnight(midnight: number) {
+    if (atMidnights.size > DAYS_REMEMBERED) atMidnights.clear();
+    const offset = atMidnights.get(midnight) ?? offsetAt(midnight);
+    atMidnights.set(midnight, offset);
+    return offset;
+  }
+  return (instant: number) => {
+    const offset = atMidnight(midnightOf(instant));
+    return offset === atMidnight(midnightOf(instant) + DAY) ? offset : offsetAt(instant);
+  };
+}
+
+function offsetsIn(timeZone: string) {
+  const { format } = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset', hour: 'numeric' });
+  return (instant: number) => {
+    const [, sign, hours = 0, minutes = 0, seconds = 0] = /GMT(.)(\d+):(\d+)(?::(\d+))?/.exec(format(instant)) ?? [];
+    const size = Number(hours) * HOUR + Number(minutes) * MINUTE + Number(seconds) * SECOND;
+    return sign === '+' ? size : -size;
+  };
+}
+
 const ianaClocks = new Map<string, WallClock>();
 
 export function ianaClock(timeZone: string) {
   const key = timeZone.toLowerCase();
-  let clock = ianaClocks.get(key);
-  if (!clock) {
-    const { format } = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset', hour: 'numeric' });
-    clock = clockWith((instant) => {
-      const [, sign, hours = 0, minutes = 0, seconds = 0] = /GMT(.)(\d+):(\d+)(?::(\d+))?/.exec(format(instant)) ?? [];
-      const size = Number(hours) * HOUR + Number(minutes) * MINUTE + Number(seconds) * SECOND;
-      return sign === '+' ? size : -size;
-    });
-    ianaClocks.set(key, clock);
-  }
+  const clock = ianaClocks.get(key) ?? clockWith(rememberingDays(offsetsIn(timeZone)));
+  ianaClocks.set(key, clock);
   return clock;
 }
 
