@@ -1,7 +1,7 @@
 import { DAY } from '@/constants/time';
 import { AGENDA_DAYS, type Agenda, type AgendaRequest } from '@/types/home';
 import { listOpenInvitations } from './calendar/answers';
-import { isInCalendarsOrInvites, visibleCalendars } from './calendar/gate';
+import { visibleCalendars, waysToSee } from './calendar/gate';
 import { readOccurrences, toOccurrence } from './calendar/occurrences';
 import { ianaClock } from './calendar/time/clocks';
 import type { Actor, ServiceContext } from './context';
@@ -12,7 +12,7 @@ async function readOwnDays({ db }: ServiceContext, actor: Actor, { firstDay, tim
   const own = calendars.filter(({ scope, ownerId }) => scope === 'company' || ownerId === actor.id);
   const midnightAfter = (days: number) => ianaClock(timeZone).toInstant(Date.parse(firstDay) + days * DAY);
   const window = { from: midnightAfter(0), to: midnightAfter(AGENDA_DAYS), timeZone };
-  const rows = await readOccurrences(db, isInCalendarsOrInvites(own, actor), window);
+  const rows = await readOccurrences(db, waysToSee(own, actor), window);
   return rows.map((row) => toOccurrence(row, actor.id)).filter(({ answer }) => answer !== 'declined');
 }
 

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Calendar } from '@/types/calendar';
 
@@ -10,5 +11,6 @@ export const useCalendarsQuery = () => useQuery(useServices().trpc.calendars.lis
 export function useCalendars() {
   const { trpc } = useServices();
   // Every event on screen asks, and none of them should start a fetch.
-  return useQuery(trpc.calendars.list.queryOptions(undefined, { enabled: false })).data ?? NONE;
+  const options = useMemo(() => trpc.calendars.list.queryOptions(undefined, { enabled: false }), [trpc]);
+  return useQuery(options).data ?? NONE;
 }

@@ -6,7 +6,7 @@ import { useCalendarsQuery } from '@/hooks/calendar/useCalendars';
 import { useOccurrences } from '@/hooks/calendar/useOccurrences';
 import { useScheduledReminders } from '@/hooks/calendar/useScheduledReminders';
 import { useNow } from '@/hooks/useNow';
-import { followCalendarChanges } from '@/services/calendar/refresh';
+import { followCalendarChanges, refreshCalendar } from '@/services/calendar/refresh';
 
 const DAYS_HELD = { past: 7, coming: 42 };
 

@@ -91,6 +91,7 @@ CREATE TABLE "events" (
 	"repetition" jsonb,
 	"span_start" bigint NOT NULL,
 	"span_end" bigint NOT NULL,
+	"has_long_span" boolean NOT NULL,
 	"file_ids" uuid[] NOT NULL,
 	"invitee_ids" uuid[] NOT NULL,
 	"accepted_ids" uuid[] NOT NULL,
@@ -352,10 +353,10 @@ CREATE INDEX "calendar_shares_user_id_index" ON "calendar_shares" USING btree ("
 CREATE INDEX "calendars_company_id_owner_id_index" ON "calendars" USING btree ("company_id","owner_id");--> statement-breakpoint
 CREATE INDEX "event_reminders_user_id_index" ON "event_reminders" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_calendar_id_span_end_index" ON "events" USING btree ("calendar_id","span_end");--> statement-breakpoint
-CREATE INDEX "events_long_index" ON "events" USING btree ("calendar_id","span_end") WHERE span_end - span_start > 604800000;--> statement-breakpoint
+CREATE INDEX "events_long_index" ON "events" USING btree ("calendar_id","span_end") WHERE has_long_span;--> statement-breakpoint
 CREATE UNIQUE INDEX "events_calendar_id_uid_index" ON "events" USING btree ("calendar_id","uid") WHERE series_id is null;--> statement-breakpoint
 CREATE INDEX "events_series_id_original_start_index" ON "events" USING btree ("series_id","original_start") WHERE series_id is not null;--> statement-breakpoint
-CREATE INDEX "events_invitee_ids_index" ON "events" USING gin ("invitee_ids") WHERE invitee_ids <> '{}';--> statement-breakpoint
+CREATE INDEX "events_invitee_ids_index" ON "events" USING gin ("invitee_ids") WITH (fastupdate=false) WHERE invitee_ids <> '{}';--> statement-breakpoint
 CREATE INDEX "events_with_invitees_index" ON "events" USING btree ("span_end") WHERE invitee_ids <> '{}';--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_room_id_seq_index" ON "messages" USING btree ("room_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_sender_id_client_id_index" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint

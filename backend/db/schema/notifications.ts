@@ -37,7 +37,7 @@ export const eventMarks = pgTable(
     // The series that this event was cut from.
     earlierEventId: uuid(),
     // Empty if they were not invited yet.
-    knownRows: jsonb().$type<Omit<typeof events.$inferSelect, 'spanStart' | 'spanEnd'>[]>().notNull(),
+    knownRows: jsonb().$type<Omit<typeof events.$inferSelect, 'spanStart' | 'spanEnd' | 'hasLongSpan'>[]>().notNull(),
     // Of the latest change.
     changedBy: userReference(),
     version: integer().notNull(),

@@ -12,6 +12,7 @@ import { suiteServer } from '../../support/suiteServer';
 process.env.TZ = 'Pacific/Chatham';
 const server = await suiteServer({ RATE_LIMIT_SCALE: '10' });
 const CASES = 'test/cases/calendars';
+const CASE_NAMES = readdirSync(CASES).filter((name) => name.endsWith('.ics'));
 
 async function occurrencesIn(member, { from, to, viewerZone }) {
   const found = new Map();
@@ -26,26 +27,32 @@ const inOrder = (occurrences) => occurrences.map((each) => JSON.stringify(each))
 const withoutStamps = (ics) => ics.replace(/^(DTSTAMP|SEQUENCE|X-WR-CALNAME)[;:].*\r\n/gm, '');
 const startsOf = async (...asked) => (await listEvents(...asked)).map(({ title, start }) => `${title} ${start}`);
 
-test.each(readdirSync(CASES).filter((name) => name.endsWith('.ics')))(
-  '%s gives its expected occurrences, once, and again after an export',
-  async (name) => {
-    const [mina, jun] = await createTeam(server, ['Mina', 'Jun']);
-    const bytes = readFileSync(`${CASES}/${name}`);
-    const expected = JSON.parse(readFileSync(`${CASES}/${name}.expected.json`, 'utf8'));
-    const timeZone = expected.viewerZone;
+test.each(CASE_NAMES)('%s gives its expected occurrences, and again after an export', async (name) => {
+  const [mina, jun] = await createTeam(server, ['Mina', 'Jun']);
+  const bytes = readFileSync(`${CASES}/${name}`);
+  const expected = JSON.parse(readFileSync(`${CASES}/${name}.expected.json`, 'utf8'));
+  const timeZone = expected.viewerZone;
 
-    const { imported, problems } = await importText(mina, bytes, { timeZone });
-    expect(problems).toEqual([]);
-    expect(await importText(mina, bytes, { timeZone })).toMatchObject({ imported: 0, alreadyThere: imported });
-    expect(inOrder(await occurrencesIn(mina, expected))).toEqual(inOrder(expected.occurrences));
-    expect(server.mail.mailTo('maren@example.com')).toEqual([]);
+  const { problems } = await importText(mina, bytes, { timeZone });
+  expect(problems).toEqual([]);
+  expect(inOrder(await occurrencesIn(mina, expected))).toEqual(inOrder(expected.occurrences));
 
-    const exported = await exportText(mina);
-    await importText(jun, exported, { timeZone: 'America/Sao_Paulo' });
-    expect(inOrder(await occurrencesIn(jun, expected))).toEqual(inOrder(expected.occurrences));
-    expect(withoutStamps(await exportText(jun))).toBe(withoutStamps(exported));
-  },
-);
+  const exported = await exportText(mina);
+  await importText(jun, exported, { timeZone: 'America/Sao_Paulo' });
+  expect(inOrder(await occurrencesIn(jun, expected))).toEqual(inOrder(expected.occurrences));
+  expect(withoutStamps(await exportText(jun))).toBe(withoutStamps(exported));
+});
+
+test('importing twice adds nothing, and no import mails anybody', async () => {
+  const [mina, jun] = await createTeam(server, ['Mina', 'Jun']);
+  const mailsBefore = server.mail.mailTo(jun.email).length;
+  const withoutUid = icsOf(['SUMMARY:Lunch', 'DTSTART:20410304T090000Z', `ATTENDEE:mailto:${jun.email}`]);
+  const bytes = Buffer.concat([...CASE_NAMES.map((name) => readFileSync(`${CASES}/${name}`)), Buffer.from(withoutUid)]);
+
+  const reports = await Promise.all([importText(mina, bytes), importText(mina, bytes)]);
+  expect(inOrder(reports.map(({ imported, alreadyThere }) => [imported, alreadyThere]))).toEqual(['[0,25]', '[25,0]']);
+  expect([server.mail.mailTo(jun.email).length, await listEvents(jun)]).toEqual([mailsBefore, []]);
+});
 
 test('Outlook’s zone names are not taken for local time, even when the file does not define them', async () => {
   const [mina] = await createTeam(server, ['Mina']);
