@@ -23,10 +23,12 @@ export function eventsOn(day: Day, { firstDay, occurrences }: Agenda, now: numbe
   ];
 }
 
-/** What awaits an answer most: the help requests, or else the invitations. */
+/** What awaits an answer most: the help requests, those with no helper first, or else the invitations. */
 export function openRequests({ invitations }: Agenda, now: number) {
   const open = invitations.filter((invitation) => !isOver(invitation, now));
-  const callsForHelp = open.filter(({ supportRequested }) => supportRequested);
+  const callsForHelp = open
+    .filter(({ supportRequested }) => supportRequested)
+    .sort((one, other) => Math.sign(one.helperIds.length) - Math.sign(other.helperIds.length));
   return callsForHelp.length > 0 ? callsForHelp : open;
 }
 

@@ -8,13 +8,13 @@ import { readUser } from '../account/profile';
 import type { Actor, ServiceContext } from '../context';
 import type { Allowance } from '../limiter';
 import { composeMail, sendMail } from '../mail';
+import { sendInRounds } from '../notifications/rounds';
 import { notFound } from '../refusal';
 import { asAdmin, requireAdmin } from './gate';
 import { recordAct } from './log';
 
 const INVITATION_LIFE_MS = 7 * DAY;
 const INVITATIONS_PER_COMPANY: Allowance = { name: 'invitations', points: 1000, perMs: DAY };
-const MAILS_AT_ONCE = 10;
 
 function invitationMail({ settings }: ServiceContext, inviter: User, email: string) {
   return composeMail(email, inviter.language, 'company.invitation', {
@@ -27,18 +27,9 @@ function invitationMail({ settings }: ServiceContext, inviter: User, email: stri
 
 /** Returns the addresses whose mail went out. */
 async function mailInvitations(context: ServiceContext, inviter: User, emails: string[]) {
-  const mailed: string[] = [];
-  for (let start = 0; start < emails.length; start += MAILS_AT_ONCE) {
-    const round = emails.slice(start, start + MAILS_AT_ONCE);
-    const results = await Promise.allSettled(
-      round.map((email) => sendMail(context, invitationMail(context, inviter, email))),
-    );
-    const taken = round.filter((_email, index) => results[index]?.status === 'fulfilled');
-    // A whole round failing means the mail server is down; the admin should not wait for every time-out.
-    if (taken.length === 0) break;
-    mailed.push(...taken);
-  }
-  return mailed;
+  const send = (email: string) => sendMail(context, invitationMail(context, inviter, email));
+  const unsent = await sendInRounds(context, emails, send);
+  return emails.filter((email) => !unsent.includes(email));
 }
 
 /** Inviting an address again renews its invitation and mails it again. */

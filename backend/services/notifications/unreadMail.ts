@@ -20,9 +20,12 @@ async function mailPerson(context: ServiceContext, recipient: Recipient) {
   }
 
   const unread = await findUnreadRooms(context, recipient.id);
+  const wanted = unread.filter(({ kind }) => recipient.settings[`${kind}Mail`]);
+  if (!wanted.some(({ isDue }) => isDue)) return;
+
   const claimed: UnreadRoom[] = [];
   try {
-    for (const room of unread.filter(({ kind }) => recipient.settings[`${kind}Mail`])) {
+    for (const room of wanted) {
       if (await moveMark(room.roomId, room.mailedSeq, room.lastSeq)) claimed.push(room);
     }
     if (claimed.length > 0) await sendMail(context, await composeUnreadMail(context, recipient, claimed));

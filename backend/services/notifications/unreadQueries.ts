@@ -70,6 +70,7 @@ export type UnreadRoom = {
   kind: 'direct' | 'mention';
   title: string | null;
   mailedSeq: number;
+  isDue: boolean;
   /** Of the messages that call for a mail: the last, how many they are, and the first few. */
   lastSeq: number;
   count: number;
@@ -85,7 +86,7 @@ export async function findUnreadRooms(context: ServiceContext, userId: string) {
     join ${rooms} room on room.id = member.room_id
     left join ${unreadChecks} checks on checks.room_id = room.id
     cross join lateral (
-      select max(seq) as "lastSeq", count(*)::int,
+      select max(seq) as "lastSeq", count(*)::int, min(sent_at) <= ${ago(context, UNREAD_FOR_MS)} as "isDue",
         (array_agg(message.id order by seq))[1:${QUOTED_IN_EACH_ROOM}] as "quotedIds"
       from ${messages} message
       where message.room_id = room.id and message.seq > coalesce(checks.checked_seq, 0) and ${callsForMail(context)}

@@ -79,6 +79,18 @@ test.each([
   expect(scene.newMail()).toEqual([]);
 });
 
+test('a kind that is switched off does not hurry the mail about another', async () => {
+  const { mina, say, mention, newMail } = await office();
+  await choose(mina, { mentionMail: false });
+  await mention('Old');
+  server.advanceClock(8 * MINUTE);
+  await say('Young');
+  await runJobsAfter(3 * MINUTE);
+  expect(newMail()).toEqual([]);
+  await runJobsAfter(19 * MINUTE);
+  expect(newMail().flatMap(({ text }) => text.match(/^> .*/gm))).toEqual(['> Jun: Young']);
+});
+
 test('what was said before someone joined is not mailed to them', async () => {
   const { jun, mina, group, mention, newMail } = await office();
   await mina.api.rooms.leave.mutate({ roomId: group.id });

@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { localPush } from '@/dev/standIns/localPush';
+import { useOverlays } from '@/stores/overlays';
+import { testPhone } from '../support/device';
+import { createCompany, createRoom, eventually, expectShown, openPhoneApp, press, server } from './support/phoneApp';
+
+const withPush = () => localPush(testPhone(server, globalThis.backend.network));
+
+async function askForHelp(asker, helper) {
+  const [{ id: calendarId }] = await asker.api.calendars.list.query();
+  const day = { allDay: true, start: '2041-03-04', end: '2041-03-04', timeZone: 'UTC' };
+  const request = { title: 'Stock count', inviteeIds: [helper.id], supportRequested: true };
+  return asker.api.events.create.mutate({ calendarId, ...day, ...request });
+}
+
+test('a help request leads Home, and its push opens the event', async () => {
+  const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina', 'Jun']);
+  const { services } = await openPhoneApp('/', mina, withPush());
+  await expectShown('No events today — add one');
+  await eventually(() => expect(services.current.getState().workspace.socket.isOpen).toBe(true));
+
+  await askForHelp(jun, mina);
+  await press('Open');
+  await expectShown('Jun is asking for help');
+  await press(/Home/, 'tab');
+  await expectShown('One colleague is asking for help.');
+});
+
+test('pushes follow the settings, and open their room', async () => {
+  const [mina, jun, hana] = await createCompany(server, 'Hanul Tax', ['Mina', 'Jun', 'Hana']);
+  const [muted, group] = [await createRoom(jun, [mina]), await createRoom(jun, [mina, hana], 'Audit')];
+  await mina.api.rooms.setPreferences.mutate({ roomId: muted.id, muted: true });
+  const { services } = await openPhoneApp('/more/notifications', mina, withPush());
+  await press('Other group messages', 'switch');
+  await press(/^Show text/, 'switch');
+  const held = () => services.queryClient.getQueryData(services.trpc.notifications.settings.queryKey());
+  await eventually(() => expect(held()).toMatchObject({ groupPush: false, showText: false }));
+
+  const alerts = [];
+  const stopWatching = useOverlays.subscribe(({ toast }) => toast && alerts.push(toast.message));
+  const line = await jun.connect();
+  await line.say(muted.id, 'Muted');
+  await line.say(group.id, 'For everyone');
+  await line.say(group.id, 'For Mina', { mentionIds: [mina.id] });
+  await eventually(() => expect(alerts).toEqual(['New message from Jun']));
+  stopWatching();
+  await press('Open');
+  await expectShown('For everyone');
+});
+
+test('a notification tapped outside the app opens its event at once', async () => {
+  const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina', 'Jun']);
+  const { id } = await askForHelp(jun, mina);
+  const push = { register: jest.fn(), unregister: jest.fn(), onNotification: jest.fn(() => () => {}) };
+  await openPhoneApp('/more', mina, { push });
+
+  const handler = await eventually(() => push.onNotification.mock.lastCall[0]);
+  handler({ wasTapped: true, news: { kind: 'helpRequest', id } });
+  await expectShown('Jun is asking for help');
+  expect(screen.queryByText('Open')).toBeNull();
+});
