@@ -14,6 +14,7 @@ import { ScreenBody } from '@/components/design-system/Screen';
 import { SectionLabel } from '@/components/design-system/SectionLabel';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDate } from '@/lib/dates';
 import type { Translate } from '@/lib/i18n';
@@ -29,6 +30,7 @@ const summarize = (t: Translate, outcome: InvitationOutcome) =>
 
 export function Invitations() {
   const t = useTranslate();
+  const isWide = useIsWide();
   const { api, trpc } = useServices();
   const invitations = useQuery(trpc.company.invitations.queryOptions());
   const [unmailed, setUnmailed] = useState<string[]>([]);
@@ -74,7 +76,7 @@ export function Invitations() {
                   ? t('errors.mail_failed')
                   : t('company.invite.expires', { date: formatDate(t, expiresAt, 'shortDay') })
               }
-              leading={hasFailed ? <IconDisc icon={MailX} tone="bad" /> : <IconDisc icon={Mail} />}
+              leading={hasFailed ? <IconDisc icon={MailX} tone="bad" /> : isWide && <IconDisc icon={Mail} />}
               trailing={
                 <View className="flex-row">
                   <Button kind="link" label={t('common.resend')} busy={isSending} onPress={() => resend(email)} />
