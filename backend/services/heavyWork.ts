@@ -22,7 +22,7 @@ export async function serveTasks(tasks: Tasks) {
   }
 }
 
-/** Calls the tasks of `backend/workers/<name>.ts` off the event loop. A task refuses as any service does. */
+/** Calls the tasks of `backend/workers/<name>.ts` off the event loop. A task may throw a `Refusal`. */
 export function heavyWork<Served extends Tasks>(name: string, limits = USUAL_LIMITS) {
   return async <Task extends keyof Served>(task: Task, input: Parameters<Served[Task]>[0]) => {
     const reply = (await runInThread(name, { task, input }, limits).catch((error: unknown) => {

@@ -15,7 +15,7 @@ const fold = (text: string) =>
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 
 /** What a search looks through. Make it once for each contact, not at each key. */
-export type Searchable = { words: string; digits: string };
+type Searchable = { words: string; digits: string };
 
 /** A number of the company's own region is found with its country code and without. */
 function spellingsOf(phone: string, callingCode: string) {

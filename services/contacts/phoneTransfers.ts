@@ -13,10 +13,10 @@ import type { Entry, PreviewRow } from '@/types/contacts/files';
 
 const PAGE_SIZE = 500;
 
-export type TransferParts = { api: ApiClient['api']; addressBook: AddressBook; book: ContactBook; runId: string };
+type TransferParts = { api: ApiClient['api']; addressBook: AddressBook; book: ContactBook; runId: string };
 
 /** The rows to choose from, and how to move the chosen. After a failure, running again doubles nothing. */
-export type TransferPlan = {
+type TransferPlan = {
   rows: PreviewRow[];
   run(ticked: Set<number>, onProgress: (done: number) => void): Promise<void>;
 };

@@ -5,8 +5,8 @@ import { createCompany, eventually, expectShown, openPhoneApp, press, server, ty
 
 const withBook = (book) => standInAddressBook({ permissions: testPermissions() }, book);
 
-test('from an empty list to a saved contact in a new group, and on to the groups and the colleagues', async () => {
-  const [mina] = await createCompany(server, 'Hanul Tax', ['Mina Kim', 'Jun Park']);
+test('from an empty list to a saved contact in a new group', async () => {
+  const [mina] = await createCompany(server, 'Hanul Tax', ['Mina Kim']);
   await openPhoneApp('/contacts', mina);
   await expectShown('No contacts yet — add one');
 
@@ -15,12 +15,17 @@ test('from an empty list to a saved contact in a new group, and on to the groups
   await press('New group');
   await type('Group name', 'Banks');
   await press('Create');
-  await eventually(() => expect(screen.queryByLabelText('Group name')).toBeNull());
+  await eventually(() => expect(screen.queryAllByLabelText('Group name').length).toBe(0));
   await press('Save');
   await expectShown('Only you see this contact.');
+  expect((await mina.api.contacts.list.query({})).items[0].groupIds).toHaveLength(1);
+});
 
-  await press('Back');
-  await press('Groups…');
+test('groups count their contacts, and the directory lists colleagues', async () => {
+  const [mina] = await createCompany(server, 'Hanul Tax', ['Mina Kim', 'Jun Park']);
+  const { id } = await mina.api.contactGroups.create.mutate({ name: 'Banks' });
+  await mina.api.contacts.create.mutate({ type: 'person', name: 'Bora Han', groupIds: [id] });
+  await openPhoneApp('/contacts/groups', mina);
   await expectShown('1 contact');
   await press('Back');
   await press(/^Colleagues/);

@@ -1,6 +1,6 @@
 import type { Entry } from '@/types/contacts/files';
 
-export type PhoneContact = { name: string; phones: string[]; emails: string[]; orgName: string | null };
+type PhoneContact = { name: string; phones: string[]; emails: string[]; orgName: string | null };
 
 /** The phone's own contacts. Ask for the `contacts` permission first. */
 export type AddressBook = {

@@ -2,24 +2,12 @@ import type { Language } from '@/constants/translations/bilingual';
 import { contactFields } from '@/constants/translations/screens/contactFields';
 import { emailsOf, formatBusinessNumber, phonesOf } from '@/domain/contacts/details';
 import type { ContactDetails } from '@/types/contacts/details';
+import { COLUMN_ROLES } from '@/types/contacts/files';
 import { VALUE_SEPARATOR } from './cells';
 
 export type ExportedContact = ContactDetails & { groups: string[] };
 
-const COLUMNS = [
-  'name',
-  'type',
-  'phone',
-  'email',
-  'orgName',
-  'title',
-  'representative',
-  'businessNumber',
-  'industry',
-  'address',
-  'memo',
-  'groups',
-] as const;
+const COLUMNS = COLUMN_ROLES.filter((role) => role !== 'familyName' && role !== 'givenName' && role !== 'middleName');
 
 /** Headings and rows that an import reads back as they were. */
 export function exportTable(contacts: ExportedContact[], language: Language): string[][] {

@@ -1,6 +1,4 @@
 import { unzipSync, zipSync } from 'fflate';
-import readWorkbook from 'read-excel-file/node';
-import writeWorkbook from 'write-excel-file/node';
 import { CONTACT_LIMITS } from '@/constants/contacts';
 import { badRequest, Refusal } from '../../refusal';
 import { isBlankRow, type Cell, type TableRow } from './cells';
@@ -42,6 +40,8 @@ function cellOf(value: unknown): Cell {
 
 /** The sheets that hold anything, without their blank rows. */
 export async function readXlsx(bytes: Uint8Array): Promise<{ name: string; rows: TableRow[] }[]> {
+  // Each task starts a thread of its own, and the two workbook libraries would double the time that takes.
+  const { default: readWorkbook } = await import('read-excel-file/node');
   try {
     const sheets = await readWorkbook(unpackWithinLimits(bytes));
     return sheets.flatMap(({ sheet: name, data }) => {
@@ -55,7 +55,8 @@ export async function readXlsx(bytes: Uint8Array): Promise<{ name: string; rows:
 }
 
 /** Every cell is text, so none becomes a formula or loses a zero. */
-export function writeXlsx([headings = [], ...rows]: string[][], sheet: string) {
+export async function writeXlsx([headings = [], ...rows]: string[][], sheet: string) {
+  const { default: writeWorkbook } = await import('write-excel-file/node');
   const cells = [
     headings.map((value) => ({ value, fontWeight: 'bold' as const })),
     ...rows.map((row) => row.map((value) => (value ? { value, type: String, format: '@' } : null))),
