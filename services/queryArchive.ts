@@ -38,5 +38,6 @@ export function queryArchive({ storage, clock }: Device, queryClient: QueryClien
     });
   }
 
-  return { read: records.all, start };
+  // A cache that cannot be read is fetched again.
+  return { read: () => records.all().catch(() => []), start };
 }

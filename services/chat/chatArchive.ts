@@ -46,7 +46,9 @@ export function chatArchive({ storage, clock }: Device, userId: string) {
 
   return {
     async read(): Promise<ChatState> {
-      const [head, records] = await Promise.all([heads.get('chat'), roomRecords.all()]);
+      const saved = await Promise.all([heads.get('chat'), roomRecords.all()]).catch(() => null);
+      if (!saved) return emptyChat(userId);
+      const [head, records] = saved;
       const rooms = records.filter(({ epoch }) => epoch === head?.epoch).map(({ room }) => [room.id, room] as const);
       return { ...emptyChat(userId), ...head, rooms: Object.fromEntries(rooms) };
     },
