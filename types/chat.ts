@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '@/constants/limits';
 import type { Person } from './account';
+import { cardSchema } from './cards';
 import { failsWith, idSchema, typedText, type Page } from './fields';
 import { attachmentSchema } from './files';
 
@@ -9,6 +10,7 @@ export const sentExtrasSchema = z.object({
   /** Only the id: each reader looks the quoted message up by their own access. */
   replyToId: idSchema.optional(),
   mentionIds: z.array(idSchema).max(LIMITS.groupMaxMembers).optional(),
+  card: cardSchema.optional(),
 });
 export type SentExtras = z.infer<typeof sentExtrasSchema>;
 
@@ -24,7 +26,7 @@ export type MessageExtras = z.infer<typeof extrasSchema>;
 
 /** What the sender did to the room, and to whom. */
 const noticeSchema = z.object({
-  kind: z.enum(['added', 'removed', 'left', 'renamed', 'newOwner']),
+  kind: z.enum(['added', 'removed', 'left', 'renamed', 'newOwner', 'handedOver']),
   userIds: z.array(z.string()).optional(),
   title: z.string().optional(),
 });

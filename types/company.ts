@@ -52,6 +52,7 @@ export type ActKind =
   | 'madeMember'
   | 'deactivated'
   | 'reactivated'
+  | 'handedOver'
   | 'accountDeleted'
   | 'contactsExported'
   | 'calendarExported';

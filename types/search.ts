@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Person } from './account';
+import { viewerZoneSchema, type Occurrence } from './calendar';
 import type { Message } from './chat';
 import { failsWith, idSchema, typedText, type Page } from './fields';
 
@@ -18,3 +19,9 @@ export const searchRequestSchema = z.object({
 export type SearchRequest = z.infer<typeof searchRequestSchema>;
 
 export type SearchPage = Page<Message> & { people: Person[] };
+
+export const findingsRequestSchema = viewerZoneSchema.extend({ query: searchRequestSchema.shape.query });
+export type FindingsRequest = z.infer<typeof findingsRequestSchema>;
+
+/** `people` are the senders of the messages and files. */
+export type Findings = { messages: Message[]; files: Message[]; events: Occurrence[]; people: Person[] };

@@ -9,12 +9,14 @@ export const namesOf = (t: Translate, ids: string[], people: Record<string, Pers
 
 /** Any message in one line. */
 export function summaryOf(t: Translate, message: Message, people: Record<string, Person>) {
-  const { status, notice, text, attachment, senderId } = message;
+  const { status, notice, text, attachment, card, senderId } = message;
   if (status === 'deleted') return t('chat.message.deleted');
   if (notice) {
     const { kind, userIds = [], title = '' } = notice;
     return t(`chat.notices.${kind}`, { name: nameOf(t, people[senderId]), names: namesOf(t, userIds, people), title });
   }
   if (text) return text.replace(/\s+/g, ' ');
+  if (card?.kind === 'event') return t('cards.event.summary');
+  if (card) return t('cards.contact.summary', { name: card.contact.name });
   return attachment?.kind === 'file' ? attachment.name : t('chat.message.photo');
 }

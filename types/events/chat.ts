@@ -12,7 +12,7 @@ const sendFrameSchema = sendHeaderSchema
     attachmentId: idSchema.nullish(),
     ...sentExtrasSchema.shape,
   })
-  .refine(({ text, attachmentId }) => text || attachmentId, failsWith('empty_message'));
+  .refine(({ text, attachmentId, card }) => text || attachmentId || card, failsWith('empty_message'));
 export type SendFrame = z.infer<typeof sendFrameSchema>;
 
 export const chatFrames = [

@@ -148,6 +148,26 @@ CREATE TABLE "rooms" (
 	CONSTRAINT "rooms_pair_key_unique" UNIQUE("pair_key")
 );
 --> statement-breakpoint
+CREATE TABLE "cancelled_events" (
+	"event_id" uuid PRIMARY KEY NOT NULL,
+	"calendar_id" uuid NOT NULL,
+	"invitee_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "client_keepers" (
+	"client_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "client_ties" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"client_id" uuid NOT NULL,
+	"room_id" uuid,
+	"event_id" uuid,
+	"person_id" uuid,
+	CONSTRAINT "client_ties_one_subject" CHECK (num_nonnulls(room_id, event_id, person_id) = 1)
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -326,6 +346,13 @@ ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOR
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cancelled_events" ADD CONSTRAINT "cancelled_events_calendar_id_calendars_id_fk" FOREIGN KEY ("calendar_id") REFERENCES "public"."calendars"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_keepers" ADD CONSTRAINT "client_keepers_client_id_contacts_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."contacts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_keepers" ADD CONSTRAINT "client_keepers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_ties" ADD CONSTRAINT "client_ties_client_id_contacts_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."contacts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_ties" ADD CONSTRAINT "client_ties_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_ties" ADD CONSTRAINT "client_ties_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_ties" ADD CONSTRAINT "client_ties_person_id_contacts_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."contacts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -364,6 +391,12 @@ CREATE INDEX "messages_room_id_rev_index" ON "messages" USING btree ("room_id","
 CREATE INDEX "messages_with_files_index" ON "messages" USING btree ("room_id","seq") WHERE "messages"."attachment" is not null;--> statement-breakpoint
 CREATE INDEX "messages_never_unread_index" ON "messages" USING btree ("room_id","seq") WHERE "messages"."deleted_at" is not null or "messages"."notice" is not null;--> statement-breakpoint
 CREATE INDEX "room_members_user_id_index" ON "room_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "cancelled_events_calendar_id_index" ON "cancelled_events" USING btree ("calendar_id");--> statement-breakpoint
+CREATE INDEX "client_keepers_user_id_index" ON "client_keepers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "client_ties_client_id_index" ON "client_ties" USING btree ("client_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "client_ties_room_id_client_id_index" ON "client_ties" USING btree ("room_id","client_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "client_ties_event_id_client_id_index" ON "client_ties" USING btree ("event_id","client_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "client_ties_person_id_client_id_index" ON "client_ties" USING btree ("person_id","client_id");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "logged_acts_company_id_id_index" ON "logged_acts" USING btree ("company_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "contact_groups_name_index" ON "contact_groups" USING btree (coalesce("company_id", "owner_id"),lower("name"));--> statement-breakpoint

@@ -6,18 +6,23 @@ import { announceRows } from './announce';
 import { eraseCalendars } from './calendars';
 import { invites } from './gate';
 
+/** The columns that take someone off an event. */
+export function withoutInvitee(userId: string) {
+  const without = (ids: AnyPgColumn) => sql`array_remove(${ids}, ${userId}::uuid)`;
+  return {
+    inviteeIds: without(events.inviteeIds),
+    acceptedIds: without(events.acceptedIds),
+    declinedIds: without(events.declinedIds),
+    helperIds: without(events.helperIds),
+    supportRequested: sql`${events.supportRequested} and cardinality(${events.inviteeIds}) > 1`,
+  };
+}
+
 /** For a member who is deactivated or deleted: takes them off events still to come, and ends shares with them. */
 export async function removeMemberFromCalendars(context: ServiceContext, userId: string) {
-  const without = (ids: AnyPgColumn) => sql`array_remove(${ids}, ${userId}::uuid)`;
   const left = await context.db
     .update(events)
-    .set({
-      inviteeIds: without(events.inviteeIds),
-      acceptedIds: without(events.acceptedIds),
-      declinedIds: without(events.declinedIds),
-      helperIds: without(events.helperIds),
-      supportRequested: sql`${events.supportRequested} and cardinality(${events.inviteeIds}) > 1`,
-    })
+    .set(withoutInvitee(userId))
     .where(and(invites(userId), gte(events.spanEnd, context.now().getTime())))
     .returning({ calendarId: events.calendarId, inviteeIds: events.inviteeIds });
   await context.db.delete(calendarShares).where(eq(calendarShares.userId, userId));

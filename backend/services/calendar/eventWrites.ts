@@ -5,6 +5,8 @@ import { events } from '@/backend/db/schema/calendar';
 import { MINUTE } from '@/constants/time';
 import type { Calendar, EventChanges, EventFields, EventRemoval, EventTarget, NewEvent } from '@/types/calendar';
 import { readPeople, requireReachable } from '../account/people';
+import { recordCancellation } from '../cards/cancellations';
+import { copyEventTies } from '../clients/ties';
 import type { Actor, ServiceContext } from '../context';
 import { eraseUnusedFiles } from '../files/erasing';
 import { requireAttachment, type AttachmentRow } from '../files/gate';
@@ -51,6 +53,7 @@ async function store(
   const [before, after] = [rowsOf(series), remaining.flatMap(rowsOf)];
   const released = await syncEventFiles(tx, actor, { before, after, offered });
   await replaceRows(tx, before, after);
+  if (series && after.length === 0) await recordCancellation(tx, series);
   return { outcome: { ...outcome, remaining }, version, released };
 }
 
@@ -87,7 +90,10 @@ async function applyEdit(tx: Database, actor: Actor, { series, calendar, isNew, 
   const edited = stored.outcome.remaining.at(-1);
   const row = edited && (occurrenceAt(edited, edit.originalStart) ?? nextOccurrence(edited));
   if (!row) throw badRequest('repeats_never');
-  if (edit.head) await copyReminders(tx, series.event.id, edited.event.id);
+  if (edit.head) {
+    await copyReminders(tx, series.event.id, edited.event.id);
+    await copyEventTies(tx, series.event.id, edited.event.id);
+  }
   return { ...stored, event: await describeEvent(tx, actor, { series: edited, calendar, maySee: () => true }, row) };
 }
 

@@ -62,6 +62,21 @@ export async function passOwnershipFrom(room: LockedRoom, ownerId: string) {
 const dropMember = ({ tx, row }: LockedRoom, userId: string) =>
   tx.delete(roomMembers).where(and(eq(roomMembers.roomId, row.id), eq(roomMembers.userId, userId)));
 
+/** The successor takes the member's place: what they could see, what they had not read, and the group if it is theirs. */
+export async function passPlaceTo(room: LockedRoom, successorId: string) {
+  const { roomId, userId, sinceSeq, readSeq } = room.access.member;
+  await room.tx
+    .insert(roomMembers)
+    .values({ roomId, userId: successorId, joinedAt: room.now, joinedSeq: room.row.lastSeq, sinceSeq, readSeq })
+    .onConflictDoUpdate({
+      target: [roomMembers.roomId, roomMembers.userId],
+      set: { sinceSeq: sql`least(${roomMembers.sinceSeq}, ${sinceSeq})` },
+    });
+  await dropMember(room, userId);
+  const ownerId = room.row.ownerId === userId ? successorId : room.row.ownerId;
+  await room.record({ kind: 'handedOver', userIds: [successorId] }, { ownerId });
+}
+
 async function deleteGroup(room: LockedRoom) {
   const { tx, row, access } = room;
   await room.advance();

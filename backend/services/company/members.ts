@@ -8,6 +8,7 @@ import { announceProfile } from '../account/profile';
 import { deleteSignIns } from '../account/signIns';
 import { removeMemberFromCalendars } from '../calendar/departures';
 import { departFromChats } from '../chat/departure';
+import { countHandover, handOver } from '../clients/handover';
 import { endForbiddenLinks } from '../contacts/links';
 import type { Actor, ServiceContext } from '../context';
 import { badRequest, notFound } from '../refusal';
@@ -48,7 +49,10 @@ export async function setRole(context: ServiceContext, actor: Actor, { userId, r
   await announceProfile(context, userId);
 }
 
-/** Their access ends at once, and their messages stay. They lose their role, and so come back as a plain member. */
+/**
+ * Their access ends at once, and their messages stay. They lose their role, and so come back as a plain member.
+ * A successor can be named now, or in a later call.
+ */
 export async function deactivate(context: ServiceContext, actor: Actor, { userId, successorId }: Deactivation) {
   await asAdmin(context, actor, async (inside) => {
     const { db } = inside;
@@ -56,6 +60,7 @@ export async function deactivate(context: ServiceContext, actor: Actor, { userId
     if (successorId && (await countOtherMembers(db, member, eq(users.id, successorId))) === 0) {
       throw badRequest('invalid_successor');
     }
+    if (successorId) await handOver(inside, actor, member, successorId);
     if (!member.active) return;
     await requireAnotherAdmin(db, member);
 
@@ -67,6 +72,13 @@ export async function deactivate(context: ServiceContext, actor: Actor, { userId
   });
   await departFromChats(context, userId, 'deactivated');
   await announceProfile(context, userId);
+}
+
+export async function previewHandover(context: ServiceContext, actor: Actor, userId: string) {
+  requireAdmin(actor);
+  const member = await requireMember(context.db, actor, userId);
+  if (member.active) throw badRequest('member_still_active');
+  return countHandover(context, member);
 }
 
 export async function reactivate(context: ServiceContext, actor: Actor, userId: string) {

@@ -2,6 +2,7 @@ import type { Language } from '../bilingual';
 import { account } from './account';
 import { calendar } from './calendar';
 import { chat } from './chat';
+import { clients } from './clients';
 import { common } from './common';
 import { company } from './company';
 import { contacts } from './contacts';
@@ -15,6 +16,7 @@ export const errorTexts = <L extends Language>(language: L) => ({
   ...chat[language],
   ...calendar[language],
   ...contacts[language],
+  ...clients[language],
   ...files[language],
   ...search[language],
 });

@@ -8,6 +8,7 @@ export const notifications = bilingual({
     },
     direct: { one: 'A message from %{senders}', other: '%{count} messages from %{senders}' },
     mention: { one: 'A mention by %{senders}', other: '%{count} mentions by %{senders}' },
+    cards: { event: 'Shared an event', contact: 'Shared a contact' },
     hiddenTitle: 'Event in Madang',
   },
   ko: {
@@ -17,6 +18,7 @@ export const notifications = bilingual({
     },
     direct: '%{senders} 님의 메시지 %{count}개',
     mention: '%{senders} 님의 멘션 %{count}개',
+    cards: { event: '일정을 공유했습니다', contact: '연락처를 공유했습니다' },
     hiddenTitle: '마당 일정',
   },
 });

@@ -67,6 +67,7 @@ export const chat = bilingual({
       left: '%{name} left',
       renamed: '%{name} renamed the group to “%{title}”',
       newOwner: '%{names} is now the owner',
+      handedOver: '%{names} takes over from %{name}',
     },
     readers: { title: 'Who has read this', notYet: 'Not read yet' },
     menu: {
@@ -190,6 +191,7 @@ export const chat = bilingual({
       left: '%{name} 님이 나갔습니다',
       renamed: '%{name} 님이 그룹 이름을 바꿨습니다: “%{title}”',
       newOwner: '%{names} 님이 방장이 되었습니다',
+      handedOver: '%{names} 님이 %{name} 님의 업무를 이어받았습니다',
     },
     readers: { title: '읽은 사람', notYet: '안 읽음' },
     menu: {

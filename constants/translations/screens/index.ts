@@ -2,7 +2,9 @@ import type { Language } from '../bilingual';
 import { account } from './account';
 import { admin } from './admin';
 import { calendar } from './calendar';
+import { cards } from './cards';
 import { chat } from './chat';
+import { clients } from './clients';
 import { common } from './common';
 import { company } from './company';
 import { contactFields } from './contactFields';
@@ -21,7 +23,9 @@ export const screenTexts = <L extends Language>(language: L) => ({
   account: account[language],
   admin: admin[language],
   calendar: calendar[language],
+  cards: cards[language],
   chat: chat[language],
+  clients: clients[language],
   common: common[language],
   company: company[language],
   contactFields: contactFields[language],
