@@ -1,10 +1,16 @@
 import * as z from 'zod';
 import type { ErrorCode } from '@/constants/translations/errors';
 
-export const fileDetailsSchema = z.object({ name: z.string(), mime: z.string(), sizeBytes: z.number() });
+export const fileDetailsSchema = z.object({
+  name: z.string(),
+  mime: z.string(),
+  sizeBytes: z.number(),
+  /** It was picked as a photo, so it must lose its location or else not be sent. */
+  isPhoto: z.boolean().optional(),
+});
 export type FileDetails = z.infer<typeof fileDetailsSchema>;
 
-export const attachmentSchema = fileDetailsSchema.extend({
+export const attachmentSchema = fileDetailsSchema.omit({ isPhoto: true }).extend({
   id: z.string(),
   ownerId: z.string(),
   /** `image` only for what the server has re-encoded, which alone is ever displayed. */

@@ -35,8 +35,9 @@ export const attachmentRoutes = (context: ServiceContext) =>
         await context.limiter.spend(UPLOADS, actor.id);
         const file = await receiveFile(c.env.incoming);
         // A phone's uploader names the part after its own copy of the file, so the app gives the name apart.
-        const name = new URLSearchParams(c.req.header('x-file')).get('name') ?? file.name;
-        return c.json(await storeUpload(context, actor, { ...file, name }));
+        const details = new URLSearchParams(c.req.header('x-file'));
+        const name = details.get('name') ?? file.name;
+        return c.json(await storeUpload(context, actor, { ...file, name, isPhoto: details.get('as') === 'photo' }));
       } catch (error) {
         await hearOut(c.env.incoming);
         throw error;

@@ -6,6 +6,7 @@ import type { AddressBook } from './addressBook/AddressBook';
 import type { DeviceFiles } from './files/DeviceFiles';
 import type { DevicePermissions } from './permissions/DevicePermissions';
 import type { DeviceReminders } from './reminders/DeviceReminders';
+import type { SiblingTabs } from './tabs/SiblingTabs';
 
 export type SecretStore = {
   get(key: string): Promise<string | null>;
@@ -17,14 +18,6 @@ export type KeyValueStore = SecretStore & {
   /** The values of all keys that start with the prefix. */
   values(prefix: string): Promise<string[]>;
   clear(prefix: string): Promise<void>;
-};
-
-/** The other tabs of a browser, which share its storage and its cookie. A phone has none. */
-export type SiblingTabs = {
-  /** Runs the task while no other tab runs one of this name. */
-  exclusive<Result>(name: string, task: () => Promise<Result>): Promise<Result>;
-  tell(topic: string, detail?: string): void;
-  listen(topic: string, listener: (detail?: string) => void): Unsubscribe;
 };
 
 export type SocketHandlers = { onOpen(): void; onFrame(text: string): void; onClose(code: number): void };

@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
 import { Platform } from 'react-native';
 import type { Device } from './Device';
+import { noSiblings } from './tabs/SiblingTabs';
 
 export type PlatformParts = Pick<
   Device,
@@ -30,5 +31,5 @@ export const platform: PlatformParts = {
     values: async (prefix) => (await Storage.multiGet(await keysUnder(prefix))).flatMap(([, value]) => value ?? []),
     clear: async (prefix) => Storage.multiRemove(await keysUnder(prefix)),
   },
-  tabs: { exclusive: (_name, task) => task(), tell() {}, listen: () => () => {} },
+  tabs: noSiblings,
 };

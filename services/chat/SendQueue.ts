@@ -1,9 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import { SECOND } from '@/constants/time';
+import type { ErrorCode } from '@/constants/translations/errors';
 import { Failure, reasonOf } from '@/lib/api/failures';
 import type { CancelTimer } from '@/lib/clock';
 import type { Device } from '@/lib/device/Device';
 import type { LocalFile } from '@/lib/device/files/DeviceFiles';
+import type { Rota } from '@/lib/device/tabs/SiblingTabs';
 import { recordsIn } from '@/lib/records';
 import { Signal, unsubscribeAll } from '@/lib/Signal';
 import { unsentSchema, type Unsent, type UnsentState } from '@/stores/chat/unsent';
@@ -16,6 +18,8 @@ import type { QueuedFiles } from './queuedFiles';
 const MAX_TRIES = 3;
 const ACK_WITHIN_MS = 10 * SECOND;
 const PAUSE_AFTER_REFUSAL_MS = 2 * SECOND;
+const REMIND_SENDER_EVERY_MS = 5 * SECOND;
+const FINAL_UPLOAD_FAILURES: ErrorCode[] = ['file_too_large', 'file_unreadable', 'photo_unreadable'];
 
 /** What a room's next message waits for. A pause belongs to no message. */
 type Hold = { until: 'upload' | 'ack' | 'pause'; clientId?: string; cancel: CancelTimer };
@@ -32,7 +36,9 @@ export class SendQueue {
   private readonly topic;
   private readonly holds = new Map<string, Hold>();
   private lastChange: Promise<unknown> = Promise.resolve();
+  private rota: Rota | null = null;
   private isSender = false;
+  private cancelReminder: CancelTimer = () => {};
 
   constructor(
     private readonly device: Pick<Device, 'storage' | 'tabs' | 'clock' | 'randomId'>,
@@ -59,13 +65,17 @@ export class SendQueue {
   }
 
   start() {
-    const stopped = new AbortController();
-    // One tab sends for all. The lock passes to another when that tab closes.
-    void this.device.tabs.exclusive(this.topic, async () => {
-      if (stopped.signal.aborted) return;
-      this.isSender = true;
-      void this.load();
-      await new Promise((release) => stopped.signal.addEventListener('abort', release));
+    // One tab sends for all.
+    this.rota = this.device.tabs.joinRota(this.topic, {
+      isAble: () => this.socket.isOpen,
+      begin: () => {
+        this.isSender = true;
+        void this.load();
+      },
+      end: () => {
+        this.isSender = false;
+        for (const roomId of this.holds.keys()) this.release(roomId);
+      },
     });
     return unsubscribeAll(
       this.device.tabs.listen(this.topic, () => void this.load()),
@@ -79,9 +89,9 @@ export class SendQueue {
         }
       }),
       () => {
-        this.isSender = false;
-        stopped.abort();
-        for (const roomId of this.holds.keys()) this.release(roomId);
+        this.rota?.leave();
+        this.rota = null;
+        this.cancelReminder();
       },
     );
   }
@@ -120,7 +130,8 @@ export class SendQueue {
   }
 
   private sendNext() {
-    if (!this.isSender || !this.socket.isOpen) return;
+    if (!this.socket.isOpen) return;
+    if (!this.isSender) return this.remindSender();
     for (const { clientId, roomId, text, extras, file, attachmentId, failure } of this.messages) {
       if (failure || this.holds.has(roomId)) continue;
       if (file && !attachmentId) {
@@ -131,6 +142,14 @@ export class SendQueue {
       this.holds.set(roomId, { until: 'ack', clientId, cancel });
       this.socket.send({ type: 'message.send', clientId, roomId, text, attachmentId, ...extras });
     }
+  }
+
+  /** For as long as messages wait, since the sending tab can freeze or lose its socket at any point. */
+  private remindSender() {
+    this.cancelReminder();
+    if (!this.rota || this.messages.every(({ failure }) => failure)) return;
+    this.rota.urge();
+    this.cancelReminder = this.device.clock.after(REMIND_SENDER_EVERY_MS, () => this.sendNext());
   }
 
   private async upload(clientId: string, roomId: string, file: FileDetails) {
@@ -144,7 +163,9 @@ export class SendQueue {
         return { ...message, attachmentId };
       });
     } catch (error) {
-      if (!abort.signal.aborted) this.countFailedTry(clientId, reasonOf(error), { final: false });
+      if (abort.signal.aborted) return;
+      const reason = reasonOf(error);
+      this.countFailedTry(clientId, reason, { final: FINAL_UPLOAD_FAILURES.includes(reason) });
     }
   }
 
@@ -183,11 +204,16 @@ export class SendQueue {
       if (!message) return;
       const revised = revise(message);
       if (revised === message) return;
-      await (revised ? this.records.put(clientId, revised) : this.erase(message)).catch(() => {
+      await (revised ? this.rewrite(revised) : this.erase(message)).catch(() => {
         // An outdated record costs one repeated send after a restart, which the server recognises.
       });
       this.show(this.messages.flatMap((queued) => (queued === message ? (revised ?? []) : queued)));
     });
+  }
+
+  /** A tab that wakes late must not bring back what another has discarded meanwhile. */
+  private async rewrite(message: Unsent) {
+    if (await this.records.get(message.clientId)) await this.records.put(message.clientId, message);
   }
 
   private async erase({ clientId, file }: Unsent) {

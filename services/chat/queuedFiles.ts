@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { parseJsonAs } from '@/domain/json';
-import type { SiblingTabs } from '@/lib/device/Device';
+import type { SiblingTabs } from '@/lib/device/tabs/SiblingTabs';
 import type { FileDetails } from '@/types/files';
 import type { Files } from '../files/openFiles';
 

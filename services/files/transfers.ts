@@ -50,7 +50,7 @@ export function createTransfers({ files, clock }: Device, account: Account) {
 
   async function upload(file: LocalFile, options: TransferOptions = {}): Promise<Attachment> {
     if (file.sizeBytes > MAX_FILE_BYTES) throw new Failure('file_too_large');
-    const naming = { 'x-file': String(new URLSearchParams({ name: file.name })) };
+    const naming = { 'x-file': String(new URLSearchParams({ name: file.name, ...(file.isPhoto && { as: 'photo' }) })) };
     const reply = await run('/attachments', options, (request) =>
       files.upload(file, { ...request, headers: { ...request.headers, ...naming } }),
     );

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { systemClock } from '@/lib/clock';
+import { noSiblings } from '@/lib/device/tabs/SiblingTabs';
 import { Signal } from '@/lib/Signal';
 import { testFiles, testPermissions } from './deviceFiles';
 
@@ -43,7 +44,7 @@ export function testPhone(server, network) {
         return () => {};
       },
     },
-    tabs: { exclusive: (_name, task) => task(), tell() {}, listen: () => () => {} },
+    tabs: noSiblings,
     clock: systemClock,
     randomId: randomUUID,
     locate: async () => ({ lat: 37.56651, lng: 126.97801 }),

@@ -6,10 +6,10 @@ import { onlyRow } from '@/backend/db/queries';
 import { users } from '@/backend/db/schema/account';
 import { attachments, storedFiles } from '@/backend/db/schema/files';
 import { UNKNOWN_MIME } from '@/constants/files';
-import { cleanFileName } from '@/domain/files/fileNames';
+import { cleanFileName, withPictureExtension } from '@/domain/files/fileNames';
 import type { Attachment } from '@/types/files';
 import type { Actor, ServiceContext } from '../context';
-import { Refusal } from '../refusal';
+import { badRequest, Refusal } from '../refusal';
 import { eraseUnusedFiles } from './erasing';
 import { toAttachment } from './gate';
 import { releaseAttachments } from './uses';
@@ -17,13 +17,15 @@ import { releaseAttachments } from './uses';
 const GB = 1024 ** 3;
 const MIME = /^[\w.+-]{1,100}\/[\w.+-]{1,100}$/;
 
-export type NewFile = { name: string; mime: string; content: Content };
+export type NewFile = { name: string; mime: string; content: Content; isPhoto?: boolean };
 
-async function writeRenditions(files: FileStore, fileId: string, { mime, content }: NewFile) {
+async function writeRenditions(files: FileStore, fileId: string, { name, mime, content, isPhoto }: NewFile) {
   const sizeBytes = await files.write(fileId, 'full', content);
   const image = await redrawImage(files.pathOf(fileId), (...output) => files.rewrite(fileId, ...output));
-  if (image) return { kind: 'image', ...image } as const;
-  return { kind: 'file', sizeBytes, mime: MIME.test(mime) ? mime : UNKNOWN_MIME } as const;
+  if (image) return { kind: 'image', ...image, name: withPictureExtension(name, image.mime) } as const;
+  // Stored as it came, it would still tell where it was taken.
+  if (isPhoto) throw badRequest('photo_unreadable');
+  return { kind: 'file', name, sizeBytes, mime: MIME.test(mime) ? mime : UNKNOWN_MIME } as const;
 }
 
 /** Stores a file. Until something uses it, only its owner can read it, for seven days. */
@@ -35,7 +37,7 @@ export async function storeFile(context: ServiceContext, ownerId: string, file: 
   try {
     const details = await writeRenditions(files, fileId, file);
     await db.update(storedFiles).set({ sizeBytes: details.sizeBytes }).where(eq(storedFiles.id, fileId));
-    const row = { ...details, fileId, ownerId, name: cleanFileName(file.name), createdAt: now() };
+    const row = { ...details, fileId, ownerId, name: cleanFileName(details.name), createdAt: now() };
     return toAttachment(onlyRow(await db.insert(attachments).values(row).returning()));
   } catch (error) {
     await eraseUnusedFiles(context, [fileId]);

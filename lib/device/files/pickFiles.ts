@@ -28,5 +28,5 @@ export const pickFiles: DeviceFiles['pick'] = async (source, { multiple }) => {
   const { assets } = await (source === 'camera'
     ? ImagePicker.launchCameraAsync(PHOTOS)
     : ImagePicker.launchImageLibraryAsync({ ...PHOTOS, allowsMultipleSelection: multiple, orderedSelection: true }));
-  return (assets ?? []).map(({ uri, fileName, mimeType }) => describe(uri, fileName, mimeType));
+  return (assets ?? []).map(({ uri, fileName, mimeType }) => ({ ...describe(uri, fileName, mimeType), isPhoto: true }));
 };

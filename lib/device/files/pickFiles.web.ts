@@ -11,7 +11,7 @@ export const pickFiles: DeviceFiles['pick'] = (source, { multiple }) =>
     if (source === 'camera') input.setAttribute('capture', 'environment');
 
     function finish() {
-      resolve(Array.from(input.files ?? [], toLocalFile));
+      resolve(Array.from(input.files ?? [], (file) => ({ ...toLocalFile(file), isPhoto: source !== 'file' })));
       input.remove();
     }
 

@@ -82,9 +82,10 @@ export const realFiles: DeviceFiles = {
   },
 
   async share({ uri, name, mime }) {
-    // The receiving app shows the name on disk.
     const original = new File(uri);
-    const named = withFolder(new File(original.parentDirectory, 'shared', name));
+    const folder = Paths.join(original.parentDirectory, 'shared');
+    // The receiving app shows the name on disk. `Paths.join` leaves brackets bare, which Android refuses in an address.
+    const named = withFolder(new File(`${folder}/${encodeURIComponent(name)}`));
     await original.copy(named, { overwrite: true });
     await shareAsync(named.uri, { mimeType: mime });
   },

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Contacts from 'expo-contacts';
 import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
@@ -19,11 +20,22 @@ function statusOf({ status, granted, accessPrivileges }: Answer): PermissionStat
   return status === 'denied' ? 'denied' : 'notAsked';
 }
 
+const lastAnswerKey = (name: PermissionName) => `permissions/${name}`;
+
 export const realPermissions: DevicePermissions = {
   async status(name) {
     const answer = await SYSTEM[name].read();
-    // Android calls notifications denied before anyone has been asked.
-    return name === 'notifications' && !answer.granted && answer.canAskAgain ? 'notAsked' : statusOf(answer);
+    if (answer.granted || !answer.canAskAgain) return statusOf(answer);
+
+    // Android also says "denied" once an "Only this time" has run out, and of notifications before anyone was asked.
+    const lastAnswer = await AsyncStorage.getItem(lastAnswerKey(name));
+    const isUndecided = lastAnswer === 'granted' || (lastAnswer === null && name === 'notifications');
+    return isUndecided ? 'notAsked' : statusOf(answer);
   },
-  request: async (name) => statusOf(await SYSTEM[name].ask()),
+
+  async request(name) {
+    const status = statusOf(await SYSTEM[name].ask());
+    await AsyncStorage.setItem(lastAnswerKey(name), status);
+    return status;
+  },
 };
