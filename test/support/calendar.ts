@@ -1,7 +1,7 @@
 import { createCompany } from './accounts';
 import { download, upload } from './files';
 
-export const ownCalendar = async (member) => (await member.api.calendars.list.query())[0];
+const ownCalendar = async (member) => (await member.api.calendars.list.query())[0];
 
 /** A company whose members each know their own `calendarId`. The first is its admin. */
 export async function createTeam(server, names = ['Mina', 'Jun', 'Hana'], company = 'Hanul') {

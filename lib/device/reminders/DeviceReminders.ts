@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../Signal';
 /** `path` is the screen that it opens. */
 export type Reminder = { at: number; title: string; body: string; path: string };
 
-export type ReminderListeners = {
+type ReminderListeners = {
   onOpen(path: string): void;
   /** Reminders that are due and that the system does not show, as in a browser. */
   onDue(reminders: Reminder[]): void;

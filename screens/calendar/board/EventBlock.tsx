@@ -33,8 +33,9 @@ export function EventBlock({ occurrence, frame, withTime, titleShift, onOpen }: 
   const lines = Math.max(Math.floor((frame.height - 6) / LINE_HEIGHT), 1);
   const isTall = lines > 2;
 
+  // In a narrow block the words are clipped, rather than broken after every letter.
   const words = (
-    <View className={classes('items-start gap-0.5 py-0.5 pl-1 pr-0.5', !isTall && 'flex-row')}>
+    <View className={classes('min-w-10 items-start gap-0.5 py-0.5 pl-1 pr-0.5', !isTall && 'flex-row')}>
       {supportRequested && <Glyph icon={Hand} tone="help" size={13} />}
       <AppText
         variant="tag"

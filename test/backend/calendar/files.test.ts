@@ -177,6 +177,7 @@ test('a file reads the same in the encodings and line ends in which it gets save
     iconv.encode(text, 'utf16le', { addBOM: true }),
   ];
   for (const bytes of variants) expect(titlesIn(bytes)).toEqual(['월말 정산', 'Rent due', '팀 회식']);
+  expect(() => titlesIn(iconv.encode(text, 'cp949'))).toThrow('not in UTF-8');
 });
 
 test('only editors import, only readers export, and another kind of file is named as such', async () => {

@@ -1,3 +1,4 @@
+import { isAscii } from 'node:buffer';
 import chardet from 'chardet';
 import ICAL from 'ical.js';
 import iconv from 'iconv-lite';
@@ -13,11 +14,14 @@ const RULE = /^(RRULE|EXRULE)[;:]/i;
 function toLines(file: Uint8Array) {
   // A fold can fall inside a character, so bytes are unfolded before they are decoded. UTF-16 shows its folds after.
   const bytes = Buffer.from(Buffer.from(file).toString('latin1').replace(FOLD, ''), 'latin1');
-  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(FOLD, '');
+  const encoding = chardet.detect(bytes) ?? 'UTF-8';
+  const text = iconv.decode(bytes, encoding).replace(FOLD, '');
   if (text.startsWith('PK\x03\x04')) throw badRequest('calendar_file_zipped');
   // Version 1.0 is vCalendar, whose rules and texts are written another way.
   if (!/^\s*BEGIN:\s*V(CALENDAR|EVENT)/im.test(text) || /^VERSION:1\./im.test(text))
     throw badRequest('not_a_calendar_file');
+  // The format is Unicode. Among so many English keywords, a guess at any other encoding would garble the titles.
+  if (!encoding.startsWith('UTF') && !isAscii(bytes)) throw badRequest('calendar_file_not_unicode');
   return text.split(/[\r\n]+/).map((line) => line.trim());
 }
 

@@ -11,7 +11,7 @@ import { parseComponent, type Block } from './blocks';
 import { readRule } from './readRule';
 import { readTimes } from './readTimes';
 
-export type Zone = { timeZone: string; clock: WallClock; fileZone?: FileZone };
+type Zone = { timeZone: string; clock: WallClock; fileZone?: FileZone };
 
 /** With no name, the zone of the person who imports. */
 export type FindZone = (name: string | undefined) => Zone;
