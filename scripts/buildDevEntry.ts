@@ -10,5 +10,6 @@ runCommand(async () => {
     'exit',
   );
   if (code !== 0) throw new Error('The export failed');
+  await cp('public/fonts', 'dev/dist/site/fonts', { recursive: true });
   await cp('dist/server', 'dev/dist/server', { recursive: true });
 });
