@@ -1,6 +1,7 @@
 import { createRoom } from '../support/accounts';
 import { airplaneMode, button, expect, shown, tab, test } from '../support/browser';
 import { addEvent, createTeam, share } from '../support/calendar';
+import { agendaStored } from '../support/home';
 
 const inSeoul = (time, day = '04') => `2041-03-${day}T${time}:00+09:00`;
 const hourAt = (hour, day) => ({ start: inSeoul(`${hour}:00`, day), end: inSeoul(`${hour}:50`, day) });
@@ -47,6 +48,7 @@ test('Home turns to the new day with no network, and is drawn from the device', 
   const page = await visit('/', mina, at('23:50', airplane));
   await expect(today(page)).toContainText('No events today');
 
+  await agendaStored(page);
   await airplane.set(true);
   await page.clock.fastForward('15:00');
   await expect(today(page)).toContainText('Early train');

@@ -13,17 +13,17 @@ async function askForHelp(asker, helper) {
   return asker.api.events.create.mutate({ calendarId, ...day, ...request });
 }
 
-test('a help request leads Home, and its push opens the event', async () => {
-  const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina', 'Jun']);
+test('a help request leads Home, and the push of another opens its event', async () => {
+  const [mina, jun, hana] = await createCompany(server, 'Hanul Tax', ['Mina', 'Jun', 'Hana']);
+  await askForHelp(hana, mina);
   const { services } = await openPhoneApp('/', mina, withPush());
+  await expectShown('One colleague is asking for help.');
   await expectShown('No events today — add one');
   await eventually(() => expect(services.current.getState().workspace.socket.isOpen).toBe(true));
 
   await askForHelp(jun, mina);
   await press('Open');
   await expectShown('Jun is asking for help');
-  await press(/Home/, 'tab');
-  await expectShown('One colleague is asking for help.');
 });
 
 test('pushes follow the settings, and open their room', async () => {
