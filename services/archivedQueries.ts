@@ -8,6 +8,7 @@ import {
   occurrenceSchema,
   openInvitationSchema,
 } from '@/types/calendar';
+import { eventCardSchema } from '@/types/cards';
 import { agendaSchema } from '@/types/home';
 import { notificationSettingsSchema } from '@/types/notifications';
 
@@ -20,6 +21,7 @@ export const ARCHIVED_QUERIES: Record<string, z.ZodType> = {
   'events.get': eventSchema,
   'events.invitations': z.array(openInvitationSchema),
   'events.reminders': z.array(dueReminderSchema),
+  'cards.event': eventCardSchema,
   'home.agenda': agendaSchema,
   'notifications.settings': notificationSettingsSchema,
 };

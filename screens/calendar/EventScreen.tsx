@@ -9,6 +9,8 @@ import { EmptyState } from '@/components/design-system/EmptyState';
 import { ScreenBody, ScreenFooter } from '@/components/design-system/Screen';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { useTranslate } from '@/hooks/useTranslate';
+import { EventSharing } from '../cards/EventSharing';
+import { TiedClient } from '../clients/TiedClient';
 import { EventActions } from './event/EventActions';
 import { EventFacts } from './event/EventFacts';
 import { EventPeople } from './event/EventPeople';
@@ -48,6 +50,7 @@ export function EventScreen() {
     <InnerScreen title={title} actions={event?.canEdit && <EventActions event={event} />}>
       <ScreenBody>
         <EventFacts outline={outline} event={event} />
+        {event?.canEdit && <EventSharing event={event} />}
         {event?.supportRequested && <HelpCard event={event} />}
         {!!event?.notes && (
           <Card>
@@ -55,6 +58,7 @@ export function EventScreen() {
           </Card>
         )}
         {event ? <EventPeople event={event} /> : awaitedRest}
+        {event && <TiedClient subject={{ kind: 'event', id: event.id }} readOnly={!event.canEdit} />}
       </ScreenBody>
       {event?.answer && (
         <ScreenFooter>

@@ -7,3 +7,5 @@ export { EditEventScreen } from './EditEventScreen';
 export { EventScreen } from './EventScreen';
 export { InvitationsScreen } from './InvitationsScreen';
 export { NewEventScreen } from './NewEventScreen';
+export { MessageEventScreen } from '../clients/MessageEventScreen';
+export { ScheduleScreen } from '../clients/ScheduleScreen';

@@ -13,3 +13,5 @@ export const EditEventScreen = onDemand('EditEventScreen');
 export const EventScreen = onDemand('EventScreen');
 export const InvitationsScreen = onDemand('InvitationsScreen');
 export const NewEventScreen = onDemand('NewEventScreen');
+export const MessageEventScreen = onDemand('MessageEventScreen');
+export const ScheduleScreen = onDemand('ScheduleScreen');

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Shield from 'lucide-react-native/icons/shield';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -13,9 +14,9 @@ import type { Member } from '@/types/company';
 
 type MemberAct = 'makeAdmin' | 'makeMember' | 'deactivate' | 'reactivate';
 
-type MemberMenuProps = { member: Member; onClose(): void };
+type MemberMenuProps = { member: Member; onHandOver(): void; onClose(): void };
 
-export function MemberMenu({ member, onClose }: MemberMenuProps) {
+export function MemberMenu({ member, onHandOver, onClose }: MemberMenuProps) {
   const t = useTranslate();
   const user = useUser();
   const router = useRouter();
@@ -45,7 +46,8 @@ export function MemberMenu({ member, onClose }: MemberMenuProps) {
       role === 'member' &&
       offer('makeAdmin', Shield, () => api.company.setRole.mutate({ userId, role: 'admin' })),
     active && role === 'admin' && offer('makeMember', ShieldOff, removeRole),
-    active && offer('deactivate', UserX, () => api.company.deactivate.mutate({ userId })),
+    active && offer('deactivate', UserX, () => api.company.deactivate.mutate({ userId }).then(onHandOver)),
+    !active && { icon: ArrowRightLeft, label: t('clients.handover.action'), onPress: onHandOver },
     !active && offer('reactivate', UserCheck, () => api.company.reactivate.mutate({ userId })),
   ];
   return <MenuSheet title={name} items={items} onClose={onClose} />;

@@ -14,6 +14,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { containing } from '@/domain/textMatch';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Member } from '@/types/company';
+import { HandoverSheet } from '../clients/HandoverSheet';
 import { MemberMenu } from './MemberMenu';
 
 function StandingTag({ member }: { member: Member }) {
@@ -27,6 +28,7 @@ export function Members() {
   const { trpc } = useServices();
   const members = useQuery(trpc.company.members.queryOptions());
   const [query, setQuery] = useState('');
+  const [leaver, setLeaver] = useState<Member | null>(null);
   const [chosen, setChosen] = useState<Member | null>(null);
 
   if (members.isLoadingError) return <ErrorState error={members.error} onRetry={members.refetch} />;
@@ -60,7 +62,8 @@ export function Members() {
           </GroupedItem>
         )}
       />
-      {chosen && <MemberMenu member={chosen} onClose={() => setChosen(null)} />}
+      {chosen && <MemberMenu member={chosen} onHandOver={() => setLeaver(chosen)} onClose={() => setChosen(null)} />}
+      {leaver && <HandoverSheet leaver={leaver} members={members.data ?? []} onClose={() => setLeaver(null)} />}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
 import { CompactBar } from '@/components/design-system/CompactBar';
@@ -15,6 +14,7 @@ import { useNow } from '@/hooks/useNow';
 import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
 import { formatDate } from '@/lib/dates';
+import { openSearch } from '@/stores/oneSearch';
 import { ScanButton } from '../account/qr/ScanButton';
 import { DayCard } from './DayCard';
 import { Greeting } from './Greeting';
@@ -25,14 +25,9 @@ import { WeatherCard } from './WeatherCard';
 
 function BarActions() {
   const t = useTranslate();
-  const router = useRouter();
   return (
     <>
-      <IconButton
-        icon={Search}
-        label={t('search.title')}
-        onPress={() => router.navigate('/chats/search', { withAnchor: true })}
-      />
+      <IconButton icon={Search} label={t('search.one.title')} onPress={openSearch} />
       <ScanButton />
     </>
   );

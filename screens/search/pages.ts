@@ -1,1 +1,1 @@
-export { SearchScreen } from './SearchScreen';
+export * from './searchScreens';

@@ -1,3 +1,4 @@
 import { lazy } from 'react';
 
-export const SearchScreen = lazy(async () => ({ default: (await import('./SearchScreen')).SearchScreen }));
+export const OneSearch = lazy(async () => ({ default: (await import('./searchScreens')).OneSearch }));
+export const SearchScreen = lazy(async () => ({ default: (await import('./searchScreens')).SearchScreen }));

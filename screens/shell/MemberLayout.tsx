@@ -7,6 +7,7 @@ import { LowerTrustNotice } from '../account/qr/LowerTrustNotice';
 import { SignInScreen } from '../account/SignInScreen';
 import { CalendarKeeper } from '../calendar/CalendarKeeper';
 import { NotificationKeeper } from '../notifications/NotificationKeeper';
+import { OneSearchHost } from '../search/OneSearchHost';
 import { TabNavigation } from './TabNavigation';
 import { TABS } from './tabs';
 import { UpdateRequiredScreen } from './UpdateRequiredScreen';
@@ -24,6 +25,7 @@ export function MemberLayout() {
     <>
       <CalendarKeeper key={`calendar-${user.id}`} />
       <NotificationKeeper key={`notifications-${user.id}`} />
+      <OneSearchHost key={`search-${user.id}`} />
       <LowerTrustNotice />
       <Tabs
         key={user.id}

@@ -6,7 +6,8 @@ type Queries = Pick<ApiClient, 'queryClient' | 'trpc'>;
 /** Fetches anew whatever of calendars and events is in use, and marks the rest as stale. */
 export async function refreshCalendar({ queryClient, trpc }: Queries) {
   await Promise.all(
-    [trpc.calendars.pathFilter(), trpc.events.pathFilter(), trpc.home.pathFilter()].map(async (filter) => {
+    [trpc.calendars, trpc.events, trpc.home, trpc.cards.event, trpc.clients.page].map(async (queries) => {
+      const filter = queries.pathFilter();
       // A first fetch that is under way could bring what was true before the change.
       await queryClient.cancelQueries(filter);
       await queryClient.invalidateQueries(filter);

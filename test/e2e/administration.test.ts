@@ -22,6 +22,8 @@ test('an admin runs the company, and the log tells of it', async ({ server, visi
   await expect(tab(colleague, 'Admin')).toBeVisible();
   await actOn(page, /^Jun Park/, 'Deactivate');
   await expect(shown(colleague, 'You were signed out')).toBeVisible();
+  await expect(shown(page, 'Hand over from Jun Park')).toBeVisible();
+  await button(page, 'Cancel').click();
   await expect(shown(page, 'Deactivated')).toBeVisible();
   await actOn(page, /^Jun Park/, 'Reactivate');
 

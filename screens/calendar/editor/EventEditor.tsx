@@ -1,7 +1,7 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Sun from 'lucide-react-native/icons/sun';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ActionPair } from '@/components/design-system/ActionPair';
 import { SwitchRow } from '@/components/design-system/ChoiceRows';
 import { CompactBar } from '@/components/design-system/CompactBar';
@@ -30,12 +30,17 @@ import { InterferenceNote } from './InterferenceNote';
 import { InviteeRows } from './InviteeRows';
 import { RepeatRow } from './RepeatRow';
 import { TimeFields } from './TimeFields';
-import { useEventForm, type EventFormOptions } from './useEventForm';
+import { useEventForm, type EventForm, type EventFormOptions } from './useEventForm';
 
-export type EventEditorProps = EventFormOptions & { onClose(): void };
+export type EventEditorProps = EventFormOptions & {
+  aboveTimes?: ReactNode;
+  /** Further rows, below the invitees. */
+  renderMore?(form: EventForm): ReactNode;
+  onClose(): void;
+};
 
 /** A whole screen, for any route to render. */
-export function EventEditor({ onClose, ...options }: EventEditorProps) {
+export function EventEditor({ aboveTimes, renderMore, onClose, ...options }: EventEditorProps) {
   const t = useTranslate();
   const user = useUser();
   const calendars = useCalendars().filter(({ access }) => mayEditEvents(access));
@@ -75,6 +80,7 @@ export function EventEditor({ onClose, ...options }: EventEditorProps) {
             autoFocus={!options.draft.title}
             onSubmitEditing={uploads.length > 0 ? undefined : form.submitForm}
           />
+          {aboveTimes}
           <TimeFields form={form} base={base} />
           <RowGroup>
             <SwitchRow
@@ -103,6 +109,7 @@ export function EventEditor({ onClose, ...options }: EventEditorProps) {
             onSubmitEditing={undefined}
           />
           <InviteeRows form={form} eventId={base?.id} withOutsiders={calendar?.scope !== 'company'} />
+          {renderMore?.(form)}
           <TextField form={form} name="notes" label={t('calendar.editor.fields.notes')} multiline />
           <RowGroup label={t('calendar.editor.fields.attachments')}>
             {attachments.map(renderFile)}

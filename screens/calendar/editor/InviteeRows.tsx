@@ -1,7 +1,7 @@
 import Hand from 'lucide-react-native/icons/hand';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/design-system/Button';
 import { SwitchRow } from '@/components/design-system/ChoiceRows';
@@ -13,34 +13,12 @@ import { Sheet } from '@/components/design-system/Sheet';
 import { Tag } from '@/components/design-system/Tag';
 import { FormFailure } from '@/components/form/FormFailure';
 import { PeoplePicker } from '@/components/pickers/PeoplePicker';
-import { useUser } from '@/contexts/WorkspaceContext';
-import { clashes, occurrencesByPerson } from '@/domain/calendar/availability';
-import { daysTouched, shiftDay } from '@/domain/calendar/days';
 import { timesOf } from '@/domain/calendar/draft';
-import { useCalendars } from '@/hooks/calendar/useCalendars';
-import { useOccurrences } from '@/hooks/calendar/useOccurrences';
+import { useWhoIsBusy } from '@/hooks/calendar/useWhoIsBusy';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Person } from '@/types/account';
-import type { EventTimes } from '@/types/calendar';
 import { PersonRow } from '../PersonRow';
 import type { EventForm } from './useEventForm';
-
-const LONGEST_CHECKED_DAYS = 62;
-
-/** For each person whose time the user can see, whether anything but the event itself takes up these times. */
-function useWhoIsBusy({ allDay, start, end }: EventTimes, eventId: string | undefined) {
-  const user = useUser();
-  const calendars = useCalendars();
-  const { first, last } = daysTouched({ allDay, start, end });
-  const isCheckable = start <= end && last <= shiftDay(first, LONGEST_CHECKED_DAYS);
-  const { occurrences, isComplete } = useOccurrences(first, isCheckable ? last : first);
-
-  return useMemo(() => {
-    const clashing = occurrences.filter((each) => each.id !== eventId && clashes(each, { allDay, start, end }));
-    const known = isCheckable && isComplete ? occurrencesByPerson(calendars, clashing, user.id) : [];
-    return new Map([...known].map(([id, own]) => [id, own.length > 0]));
-  }, [allDay, start, end, eventId, calendars, occurrences, isCheckable, isComplete, user.id]);
-}
 
 type InviteeRowsProps = { form: EventForm; eventId: string | undefined; withOutsiders: boolean };
 

@@ -7,10 +7,10 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { WaitingScreen } from '../InnerScreen';
 import { EventEditor, type EventEditorProps } from './EventEditor';
 
-type NewEventEditorProps = Pick<EventEditorProps, 'onSaved' | 'onClose'> & { prefill: Partial<EventDraft> };
+type NewEventEditorProps = Omit<EventEditorProps, 'draft' | 'event'> & { prefill: Partial<EventDraft> };
 
 /** The editor for a new event. What `prefill` leaves open is the next hour, in the user's own calendar. */
-export function NewEventEditor({ prefill, ...exits }: NewEventEditorProps) {
+export function NewEventEditor({ prefill, ...editor }: NewEventEditorProps) {
   const t = useTranslate();
   const now = useNow();
   const calendars = useCalendarsQuery();
@@ -19,5 +19,5 @@ export function NewEventEditor({ prefill, ...exits }: NewEventEditorProps) {
   if (!calendar) return <WaitingScreen title={t('calendar.newEvent')} query={calendars} />;
 
   const blank = blankDraft(calendar.id, prefill.start ?? usualStartOn(dayOf(now), now));
-  return <EventEditor draft={{ ...blank, ...prefill, calendarId: calendar.id }} {...exits} />;
+  return <EventEditor draft={{ ...blank, ...prefill, calendarId: calendar.id }} {...editor} />;
 }

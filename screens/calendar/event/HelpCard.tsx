@@ -4,11 +4,11 @@ import { AppText } from '@/components/design-system/AppText';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { CalendarEvent } from '@/types/calendar';
+import type { CalendarEvent, ReplyTarget } from '@/types/calendar';
 
-type HelpCardProps = { event: CalendarEvent };
+type HelpCardProps = { event: CalendarEvent; scope?: ReplyTarget['scope'] };
 
-export function HelpCard({ event }: HelpCardProps) {
+export function HelpCard({ event, scope }: HelpCardProps) {
   const t = useTranslate();
   const user = useUser();
   const asker = event.people.find(({ id }) => id === event.createdBy);
@@ -33,7 +33,7 @@ export function HelpCard({ event }: HelpCardProps) {
           </View>
         ))}
       </View>
-      {event.answer && <HelpButton occurrence={event} isHelping={event.helperIds.includes(user.id)} />}
+      {event.answer && <HelpButton occurrence={event} scope={scope} isHelping={event.helperIds.includes(user.id)} />}
     </View>
   );
 }

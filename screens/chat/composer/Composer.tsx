@@ -1,3 +1,4 @@
+import BookUser from 'lucide-react-native/icons/book-user';
 import Check from 'lucide-react-native/icons/check';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -9,6 +10,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph, type Icon } from '@/components/design-system/Glyph';
 import { IconButton } from '@/components/design-system/IconButton';
+import { IconDisc } from '@/components/design-system/IconDisc';
+import { Row } from '@/components/design-system/Row';
 import { AttachMenu } from '@/components/files/AttachMenu';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useDraft } from '@/hooks/chat/useChat';
@@ -17,6 +20,7 @@ import { useSendFiles } from '@/hooks/chat/useSendFiles';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Message, Room } from '@/types/chat';
+import { SendContactSheet } from '../../cards/SendContactSheet';
 import { Quote } from '../message/Quote';
 import { ReadOnlyNote } from './ReadOnlyNote';
 import { TextBox } from './TextBox';
@@ -44,7 +48,8 @@ function NewMessage({ roomId }: Pick<Message, 'roomId'>) {
   const composition = useNewMessage(roomId);
   const replyToId = useDraft(roomId)?.replyToId;
   const { send: sendFiles } = useSendFiles(roomId);
-  const [isAttaching, setIsAttaching] = useState(false);
+  const [sheet, setSheet] = useState<'attach' | 'contact' | null>(null);
+  const closeSheet = () => setSheet(null);
   return (
     <>
       {!!replyToId && (
@@ -62,10 +67,20 @@ function NewMessage({ roomId }: Pick<Message, 'roomId'>) {
         subjectId={replyToId}
         action={{ icon: Send, label: t('chat.composer.send') }}
         leading={
-          <IconButton kind="inset" icon={Paperclip} label={t('files.attach')} onPress={() => setIsAttaching(true)} />
+          <IconButton kind="inset" icon={Paperclip} label={t('files.attach')} onPress={() => setSheet('attach')} />
         }
       />
-      {isAttaching && <AttachMenu onPick={sendFiles} onClose={() => setIsAttaching(false)} />}
+      {sheet === 'attach' && (
+        <AttachMenu onPick={sendFiles} onClose={closeSheet}>
+          <Row
+            label={t('cards.contact.attach')}
+            leading={<IconDisc icon={BookUser} />}
+            trailing={null}
+            onPress={() => setSheet('contact')}
+          />
+        </AttachMenu>
+      )}
+      {sheet === 'contact' && <SendContactSheet roomId={roomId} onClose={closeSheet} />}
     </>
   );
 }

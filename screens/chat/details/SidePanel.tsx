@@ -5,6 +5,7 @@ import { RowGroup } from '@/components/design-system/RowGroup';
 import { useRoomFiles } from '@/hooks/chat/useRoomFiles';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Person } from '@/types/account';
+import { RoomClient } from '../../clients/RoomClient';
 import { FilesSheet } from './FilesSheet';
 import { MemberMenu } from './MemberMenu';
 import { Members } from './Members';
@@ -23,6 +24,7 @@ export const SidePanel = memo(function SidePanel({ roomId }: SidePanelProps) {
   return (
     <View role="complementary" className="w-80 border-l border-outline bg-page">
       <ScrollView contentContainerClassName="gap-3 p-4">
+        <RoomClient roomId={roomId} />
         <Members roomId={roomId} label={t('chat.members.title')} onChoose={setMember} />
         <RowGroup label={t('chat.files.title')}>
           {messages.slice(0, FILES_SHOWN).map((message) => (

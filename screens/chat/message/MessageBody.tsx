@@ -6,6 +6,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
 import { menuTriggers } from '@/lib/menuTriggers';
 import type { Message } from '@/types/chat';
+import { CardInMessage } from '../../cards/CardInMessage';
 import { useThreadActions } from '../room/ThreadActions';
 import { Bubble } from './Bubble';
 import { FileCard } from './FileCard';
@@ -18,7 +19,7 @@ type MessageBodyProps = { message: Message; isOwn: boolean };
 export function MessageBody({ message, isOwn }: MessageBodyProps) {
   const t = useTranslate();
   const { openMenu, jumpTo } = useThreadActions();
-  const { attachment, reactions = [] } = message;
+  const { attachment, card, reactions = [] } = message;
   const triggers = menuTriggers(() => openMenu(message.id));
 
   if (message.status === 'deleted') {
@@ -41,6 +42,15 @@ export function MessageBody({ message, isOwn }: MessageBodyProps) {
           )}
         >
           <Bubble content={message} isOwn={isOwn} onOpenQuote={jumpTo} />
+          {card && (
+            <CardInMessage
+              key={message.id}
+              card={card}
+              roomId={message.roomId}
+              isOwn={isOwn}
+              onLongPress={triggers.onLongPress}
+            />
+          )}
           {attachment?.kind === 'image' && <Thumbnail attachment={attachment} onLongPress={triggers.onLongPress} />}
           {attachment?.kind === 'file' && (
             <FileCard>

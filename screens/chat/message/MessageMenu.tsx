@@ -1,4 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
+import { useRouter } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -22,11 +24,14 @@ type MessageMenuProps = { message: Message; canWrite: boolean; onEdit(): void; o
 export function MessageMenu({ message, canWrite, onEdit, onClose }: MessageMenuProps) {
   const t = useTranslate();
   const { reply, openReaders } = useThreadActions();
+  const router = useRouter();
   const attempt = useAttempt();
   const change = useChatChange();
   const { id, text, senderId, sentAt } = message;
   const sender = usePerson(senderId);
   const isOwn = senderId === useUser().id;
+
+  const makeEvent = () => router.push(`/chats/${message.roomId}/event?message=${id}`);
 
   async function copy() {
     if (await attempt(setStringAsync(text ?? ''))) showToast({ message: t('chat.message.copied') });
@@ -50,8 +55,9 @@ export function MessageMenu({ message, canWrite, onEdit, onClose }: MessageMenuP
       items={[
         canWrite && { icon: Reply, label: t('chat.message.reply'), onPress: () => reply(id) },
         !!text && { icon: Copy, label: t('chat.message.copy'), onPress: copy },
+        !message.card && { icon: CalendarPlus, label: t('clients.fromMessage.action'), onPress: makeEvent },
         { icon: CheckCheck, label: t('chat.readers.title'), onPress: () => openReaders(id) },
-        isOwn && canWrite && { icon: Pencil, label: t('common.edit'), onPress: onEdit },
+        isOwn && canWrite && !message.card && { icon: Pencil, label: t('common.edit'), onPress: onEdit },
         isOwn && { icon: Trash, label: t('common.delete'), destructive: true, onPress: remove },
       ]}
     />

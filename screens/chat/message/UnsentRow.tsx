@@ -10,6 +10,7 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { askToConfirm } from '@/stores/overlays';
 import type { Unsent } from '@/stores/chat/unsent';
+import { CardInMessage } from '../../cards/CardInMessage';
 import { Bubble } from './Bubble';
 import { DeliveryNote } from './DeliveryNote';
 import { FileCard } from './FileCard';
@@ -35,6 +36,7 @@ export const UnsentRow = memo(function UnsentRow({ unsent }: UnsentRowProps) {
   return (
     <View testID="message" className="items-end gap-1 py-0.5 pl-14 pr-4">
       <Bubble isOwn content={{ roomId, text, ...extras }} />
+      {extras?.card && <CardInMessage isOwn card={extras.card} roomId={roomId} />}
       {file && (
         <FileCard>
           <FileRow file={file} transfer={failure ? undefined : { progress }} onCancel={() => queue.remove(clientId)} />

@@ -1,3 +1,5 @@
+import { useRouter } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
@@ -16,6 +18,7 @@ type ContactHeadingProps = { contact: Contact };
 /** Who this is, and the ways to reach them. */
 export function ContactHeading({ contact }: ContactHeadingProps) {
   const t = useTranslate();
+  const router = useRouter();
   const { chat, mail } = useReach();
   const { type, name, title, orgName, businessNumber, linkedUserId } = contact;
   const [[phone = ''], [email = '']] = [phonesOf(contact), emailsOf(contact)];
@@ -23,6 +26,11 @@ export function ContactHeading({ contact }: ContactHeadingProps) {
     type === 'person'
       ? dotted(title, orgName)
       : dotted(t(`contactFields.types.${type}`), formatBusinessNumber(businessNumber ?? ''));
+  const schedule = {
+    icon: CalendarPlus,
+    label: t('clients.schedule'),
+    onPress: () => router.push(`/contacts/${contact.id}/schedule`),
+  };
 
   return (
     <>
@@ -45,6 +53,7 @@ export function ContactHeading({ contact }: ContactHeadingProps) {
           },
           { icon: Phone, label: t('contacts.reach.call'), disabled: !phone, onPress: () => dial(t, phone) },
           { icon: Mail, label: t('common.email'), disabled: !email, onPress: () => mail(email) },
+          ...(type === 'person' ? [] : [schedule]),
         ]}
       />
     </>

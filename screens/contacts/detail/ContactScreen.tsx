@@ -1,5 +1,7 @@
 import { Screen, ScreenBody } from '@/components/design-system/Screen';
 import { OfflineBanner } from '@/components/OfflineBanner';
+import { ClientOverview } from '../../clients/ClientOverview';
+import { TiedClient } from '../../clients/TiedClient';
 import { RoutedContact } from '../RoutedContact';
 import { ContactBar } from './ContactBar';
 import { ContactFacts } from './ContactFacts';
@@ -15,7 +17,9 @@ export function ContactScreen() {
           <OfflineBanner />
           <ScreenBody>
             <ContactHeading contact={contact} />
+            {contact.type !== 'person' && <ClientOverview client={contact} />}
             <ContactFacts contact={contact} />
+            {contact.type === 'person' && <TiedClient subject={{ kind: 'person', id: contact.id }} />}
             <ContactStanding contact={contact} />
           </ScreenBody>
         </Screen>

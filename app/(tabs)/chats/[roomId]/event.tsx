@@ -1,0 +1,1 @@
+export { MessageEventScreen as default } from '@/screens/calendar/pages';

@@ -1,0 +1,3 @@
+import { timeNamedIn } from './namedTime';
+
+export const loadTimeReader = async () => timeNamedIn;

@@ -1,0 +1,1 @@
+export const loadTimeReader = async () => (await import('./namedTime')).timeNamedIn;

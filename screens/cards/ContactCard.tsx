@@ -1,0 +1,85 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import BookUser from 'lucide-react-native/icons/book-user';
+import { View } from 'react-native';
+import { AppText } from '@/components/design-system/AppText';
+import { Button } from '@/components/design-system/Button';
+import { IconDisc } from '@/components/design-system/IconDisc';
+import { Row } from '@/components/design-system/Row';
+import { Tag } from '@/components/design-system/Tag';
+import { useServices } from '@/contexts/ServicesContext';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { cardFieldsOf, cardOf } from '@/domain/cards';
+import { useOpenInTab } from '@/hooks/useOpenInTab';
+import { useRefetchOn } from '@/hooks/useRefetchOn';
+import { useTranslate } from '@/hooks/useTranslate';
+import { showToast } from '@/stores/overlays';
+import type { CardContact } from '@/types/cards';
+import { labelOf } from '../contacts/wording';
+import { fieldText } from './fieldText';
+
+function Saving({ contact }: { contact: CardContact }) {
+  const t = useTranslate();
+  const open = useOpenInTab();
+  const { api, trpc } = useServices();
+  const { put } = useWorkspace().contacts;
+  const check = trpc.cards.duplicateOf.queryOptions(contact, { staleTime: 0 });
+  const { data: duplicate, isLoading } = useQuery(check);
+  useRefetchOn(check.queryKey, ({ type }) => type === 'contacts.changed');
+  const saving = useMutation({
+    mutationFn: () => api.contacts.create.mutate(contact),
+    onSuccess: (saved) => put(saved),
+    onError: (error) => showToast({ tone: 'bad', message: t.failure(error) }),
+  });
+
+  if (saving.data)
+    return (
+      <Button kind="outlined" label={t('cards.contact.open')} onPress={() => open(`/contacts/${saving.data.id}`)} />
+    );
+  return (
+    <>
+      {duplicate && (
+        <View className="flex-row items-center gap-2">
+          <Tag tone="external" label={t('cards.contact.duplicate')} />
+          <AppText variant="detail" tone="secondary" className="flex-1">
+            {t(`cards.contact.same.${duplicate.by}`, { name: duplicate.name })}
+          </AppText>
+        </View>
+      )}
+      <Button
+        kind={duplicate ? 'outlined' : 'filled'}
+        label={t(duplicate ? 'cards.contact.saveAnyway' : 'cards.contact.save')}
+        disabled={isLoading}
+        busy={saving.isPending}
+        onPress={() => saving.mutate()}
+      />
+    </>
+  );
+}
+
+type ContactCardProps = { contact: CardContact; isOwn: boolean };
+
+export function ContactCard({ contact, isOwn }: ContactCardProps) {
+  const t = useTranslate();
+  return (
+    <>
+      <Row
+        label={contact.name}
+        detail={t(`contactFields.types.${contact.type}`)}
+        leading={<IconDisc icon={BookUser} />}
+      />
+      {cardFieldsOf(contact).map((field) => (
+        <View key={field} className="px-4 pb-3">
+          <AppText variant="caption" tone="quiet">
+            {labelOf(t, field, contact.type)}
+          </AppText>
+          <AppText selectable>{fieldText(contact, field)}</AppText>
+        </View>
+      ))}
+      {!isOwn && (
+        <View className="gap-2 px-3 pb-3">
+          <Saving contact={cardOf(contact)} />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Banner } from '@/components/design-system/Banner';
+import { Button } from '@/components/design-system/Button';
+import { IconButton } from '@/components/design-system/IconButton';
+import { IconDisc } from '@/components/design-system/IconDisc';
+import { Row } from '@/components/design-system/Row';
+import { RowGroup } from '@/components/design-system/RowGroup';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Contact } from '@/types/contacts/contact';
+import { ContactChooser } from './ContactChooser';
+import { ContactLink } from './ContactLink';
+
+type ClientChoiceProps = {
+  client: Contact | undefined;
+  /** What a tie leads to. It is said wherever a client is picked. */
+  effect: string;
+  suggestion?: ReactNode;
+  /** Without it, pressing the client changes it. */
+  onOpen?(client: Contact): void;
+  /** Without it, the choice is only shown. */
+  onChange?(client: Contact | undefined): void;
+};
+
+export function ClientChoice({ client, effect, suggestion, onOpen, onChange }: ClientChoiceProps) {
+  const t = useTranslate();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const startChoosing = () => setIsChoosing(true);
+
+  function choose(chosen: Contact | undefined) {
+    setIsChoosing(false);
+    onChange?.(chosen);
+  }
+
+  return (
+    <>
+      <RowGroup label={t('clients.client')}>
+        {suggestion}
+        {client && (
+          <View className="flex-row items-center">
+            <View className="flex-1">
+              <ContactLink contact={client} onPress={() => (onOpen ? onOpen(client) : startChoosing())} />
+            </View>
+            {onOpen && onChange && (
+              <IconButton
+                icon={Pencil}
+                tone="secondary"
+                label={t('clients.tie.change')}
+                className="mr-1"
+                onPress={startChoosing}
+              />
+            )}
+          </View>
+        )}
+        {!client && onChange && (
+          <Row label={t('clients.tie.action')} leading={<IconDisc icon={Building2} />} onPress={startChoosing} />
+        )}
+      </RowGroup>
+      {isChoosing && (
+        <ContactChooser
+          title={t('clients.tie.action')}
+          whenNone={t('clients.tie.noBusinesses')}
+          offers={({ type }) => type !== 'person'}
+          note={<Banner tone="link" icon={Lock} message={effect} />}
+          footer={
+            client && <Button kind="outlined" label={t('clients.tie.remove')} onPress={() => choose(undefined)} />
+          }
+          onChoose={choose}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

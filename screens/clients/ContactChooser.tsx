@@ -1,0 +1,43 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Row } from '@/components/design-system/Row';
+import { SearchBox } from '@/components/design-system/SearchBox';
+import { Sheet } from '@/components/design-system/Sheet';
+import { useContactSearch } from '@/hooks/contacts/useContactSearch';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Contact } from '@/types/contacts/contact';
+import { ContactLink } from './ContactLink';
+
+type ContactChooserProps = {
+  title: string;
+  whenNone: string;
+  offers?(contact: Contact): boolean;
+  note?: ReactNode;
+  footer?: ReactNode;
+  onChoose(contact: Contact): void;
+  onClose(): void;
+};
+
+export function ContactChooser({ whenNone, offers = () => true, note, onChoose, ...sheet }: ContactChooserProps) {
+  const t = useTranslate();
+  const [query, setQuery] = useState('');
+  const found = useContactSearch(query).filter(offers);
+
+  return (
+    <Sheet holdsList {...sheet}>
+      <View className="gap-2 px-4 pb-2">
+        {note}
+        <SearchBox label={t('common.search')} value={query} onChangeText={setQuery} />
+      </View>
+      <FlashList
+        data={found}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ContactLink contact={item} onPress={() => onChoose(item)} />}
+        ListEmptyComponent={<Row label={query ? t('common.noMatches') : whenNone} tone="secondary" />}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { OneSearch } from './OneSearch';
+export { SearchScreen } from './SearchScreen';
