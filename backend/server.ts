@@ -42,9 +42,9 @@ export type ServerParts = {
 export async function startServer({ settings, log, migrationsFolder, site, ...optional }: ServerParts) {
   const { now = () => new Date(), files = createFileStore(settings.FILES_DIR), timedJobs = jobs } = optional;
   await migrateDatabase(settings.DATABASE_URL, migrationsFolder);
-  const { db, pool } = openDatabase(settings.DATABASE_URL, log);
+  const { db, pool, dropConnections } = openDatabase(settings.DATABASE_URL, log);
   const hub = new Hub();
-  const { publisher, stop: stopPublisher } = await startPublisher({ db, log, settings }, hub);
+  const { publisher, stop: stopPublisher } = await startPublisher({ db, log, settings }, hub, dropConnections);
   const context: ServiceContext = {
     db,
     settings,

@@ -47,7 +47,16 @@ export function openDatabase(url: string, log: Logger) {
   const pool = new pg.Pool({ ...connectionOptions(url), max: 12 });
   pool.on('error', (error) => log.warn({ err: error }, 'Lost an idle database connection'));
   reclaimBrokenConnections(pool);
-  return { pool, db: drizzle(pool, { casing: 'snake_case' }) };
+
+  const connections = new Set<pg.PoolClient>();
+  pool.on('connect', (connection) => connections.add(connection));
+  pool.on('remove', (connection) => connections.delete(connection));
+  /** Left to itself, the system takes a quarter of an hour to give up on a peer that has fallen silent. */
+  function dropConnections() {
+    for (const connection of connections) connection.emit('error', new Error('Connection terminated for silence'));
+  }
+
+  return { pool, dropConnections, db: drizzle(pool, { casing: 'snake_case' }) };
 }
 
 async function refuseNewerDatabase(connection: pg.Client, migrationsFolder: string) {

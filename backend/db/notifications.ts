@@ -14,6 +14,8 @@ type Listener = {
   /** The connection is back after a break, during which notifications were lost. */
   onResume(): void;
   onError(error: unknown): void;
+  /** The database has stopped answering, without closing the connection. */
+  onSilence(): void;
 };
 
 /** Listens until the returned function is called, reconnecting as needed. */
@@ -50,7 +52,10 @@ export async function listenForNotifications(url: string, listener: Listener) {
   // A listener never writes, so it would not notice a connection that died in silence.
   function probe() {
     const connection = current;
-    connection.query('select 1').catch(() => connection.end());
+    connection.query('select 1').catch((error: Error) => {
+      if (error.message === 'Query read timeout') listener.onSilence();
+      return connection.end();
+    });
   }
 
   await connect();

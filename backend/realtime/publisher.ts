@@ -14,7 +14,11 @@ type Subject = { kind: 'messages' } | { kind: 'signIns' } | { kind: 'users'; eve
 type Notice = Subject & { from: string; ids: string[] };
 
 /** Joins this process's sockets to those of every other process on the database. */
-export async function startPublisher({ db, log, settings }: Pick<ServiceContext, 'db' | 'log' | 'settings'>, hub: Hub) {
+export async function startPublisher(
+  { db, log, settings }: Pick<ServiceContext, 'db' | 'log' | 'settings'>,
+  hub: Hub,
+  onSilence: () => void,
+) {
   const processId = randomUUID();
 
   async function tellOthers(subject: Subject, ids: readonly string[]) {
@@ -50,6 +54,7 @@ export async function startPublisher({ db, log, settings }: Pick<ServiceContext,
     onPayload(payload) {
       hearing = hearing.then(() => hear(payload)).catch(recover);
     },
+    onSilence,
     onResume: () => hub.disconnectAll(),
     onError: (error) => log.warn({ err: error }, 'Lost the connection that hears other server processes'),
   });

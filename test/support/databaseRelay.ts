@@ -31,6 +31,8 @@ export async function startDatabaseRelay(databaseUrl) {
   return {
     url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${relay.address().port}` }).href,
     goAway,
+    /** Open connections stay open and carry nothing more, as after a move to another machine. New ones work. */
+    fallSilent: () => sockets.forEach((socket) => socket.unpipe().removeAllListeners('data').resume()),
     /** Cuts each connection as it sends this text. */
     cutAt: (text) => void (fatalText = text),
     comeBack() {

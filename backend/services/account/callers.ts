@@ -1,6 +1,7 @@
 import { BlockList, isIP } from 'node:net';
 import Bowser from 'bowser';
 import type { DeviceName } from '@/types/account';
+import type { Caller } from '../context';
 
 // The phone app calls through its system's HTTP library, which names itself.
 const APP_SYSTEMS = [
@@ -32,4 +33,13 @@ export function isSameNetwork(firstIp: string, secondIp: string) {
   const network = new BlockList();
   network.addSubnet(first, family === 'ipv6' ? 64 : ipv4Prefix, family);
   return network.check(second, family);
+}
+
+/** What a network's limits are counted by: an IPv4 address, or the IPv6 /64 in which one machine can take any address. */
+export function networkOf({ ip }: Caller) {
+  const address = withoutIpv6Prefix(ip);
+  if (isIP(address) !== 6) return address;
+  const [head = [], tail = []] = address.split('::').map((half) => half.split(':').filter(Boolean));
+  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
+  return groups.slice(0, 4).join(':');
 }

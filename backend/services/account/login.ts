@@ -5,6 +5,7 @@ import type { Credentials } from '@/types/account';
 import type { Caller, ServiceContext } from '../context';
 import type { Allowance } from '../limiter';
 import { forbidden, Refusal, unauthorized } from '../refusal';
+import { networkOf } from './callers';
 import { isRightPassword } from './passwords';
 import { startSignIn } from './signIns';
 import { signToken } from './tokens';
@@ -16,8 +17,8 @@ const MISSES_PER_ACCOUNT: Allowance = { name: 'login-account', points: 100, perM
 
 export async function checkCredentials(context: ServiceContext, caller: Caller, { email, password }: Credentials) {
   const counters = [
-    [MISSES_PER_NETWORK, caller.ip],
-    [MISSES_PER_ACCOUNT_AND_NETWORK, `${email} ${caller.ip}`],
+    [MISSES_PER_NETWORK, networkOf(caller)],
+    [MISSES_PER_ACCOUNT_AND_NETWORK, `${email} ${networkOf(caller)}`],
     [MISSES_PER_ACCOUNT, email],
   ] as const;
   // Spent first and refunded on success, so attempts sent together cannot outrun the count.

@@ -10,7 +10,7 @@ import type { Actor, Caller, ServiceContext } from '../context';
 import type { Allowance } from '../limiter';
 import { mailText } from '../mail';
 import { forbidden, notFound } from '../refusal';
-import { isSameNetwork, nameDevice } from './callers';
+import { isSameNetwork, nameDevice, networkOf } from './callers';
 import { mailNotice } from './notices';
 import { startSignIn } from './signIns';
 import { isSameSecret, keyedHash } from './tokens';
@@ -26,7 +26,7 @@ const expired = () => notFound('qr_expired');
 const ago = ({ now }: ServiceContext, milliseconds: number) => new Date(now().getTime() - milliseconds);
 
 export async function createQrSession(context: ServiceContext, caller: Caller): Promise<NewQrSession> {
-  await context.limiter.spend(SESSIONS_PER_NETWORK, caller.ip);
+  await context.limiter.spend(SESSIONS_PER_NETWORK, networkOf(caller));
   const webNonce = randomBytes(32).toString('base64url');
   const expiresAt = new Date(context.now().getTime() + QR_LIFE_MS);
   const values = { ...caller, nonceHash: keyedHash(context, 'qr', webNonce), expiresAt };

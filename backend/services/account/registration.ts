@@ -8,6 +8,7 @@ import type { Caller, ServiceContext } from '../context';
 import type { Allowance } from '../limiter';
 import { composeMail, sendMail } from '../mail';
 import { badRequest, forbidden } from '../refusal';
+import { networkOf } from './callers';
 import { issueCode, redeemCode } from './codes';
 import { hashPassword } from './passwords';
 import { deleteSignIns } from './signIns';
@@ -29,7 +30,7 @@ async function findObstacle(context: ServiceContext, { email, purpose }: AnyCode
 /** Mails something whether or not the address has an account or an invitation, so the reply never tells. */
 export async function requestCode(context: ServiceContext, caller: Caller, request: AnyCodeRequest) {
   const { email, purpose, language } = request;
-  await context.limiter.spend(CODES_PER_NETWORK, caller.ip);
+  await context.limiter.spend(CODES_PER_NETWORK, networkOf(caller));
   await context.limiter.spend(CODES_PER_ADDRESS, email);
 
   const obstacle = await findObstacle(context, request);

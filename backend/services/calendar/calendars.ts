@@ -7,6 +7,7 @@ import { readPeople } from '../account/people';
 import type { Actor, ServiceContext } from '../context';
 import { eraseUnusedFiles } from '../files/erasing';
 import { releaseUses } from '../files/uses';
+import { publishEventNews } from '../notifications/eventNews';
 import { badRequest, forbidden, notFound } from '../refusal';
 import { announceCalendar, announceTo, audienceOf } from './announce';
 import { requireCalendar } from './gate';
@@ -67,6 +68,7 @@ export async function deleteCalendar(context: ServiceContext, actor: Actor, id: 
   const notices = [...coming.values()].flatMap((was) =>
     noticesFor({ was, now: [] }, Math.max(...was.map((row) => row.version)) + 1),
   );
+  await publishEventNews(context, actor, notices);
   return { unmailed: await mailNotices(context, actor, notices) };
 }
 

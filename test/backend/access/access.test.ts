@@ -6,8 +6,10 @@ import { afterAll, expect, test } from 'vitest';
 import { createHonoApp } from '@/backend/hono';
 import { startWeatherServer } from '@/dev/standIns/weatherServer';
 import { clientFrameSchema, serverEventSchema } from '@/types/events';
+import { mutateJson, several } from '../../support/generators';
 import { suiteServer } from '../../support/suiteServer';
 import { readRows, tablesOf, writeRows } from '../../support/tables';
+import { randomFor } from '../properties/seed';
 import { makeCall, PROCEDURES, REPLIES } from './calls';
 import { Listeners } from './Listeners';
 import { ANYONE, MEMBERS } from './roles';
@@ -97,6 +99,21 @@ test.for(ROWS.map((row) => [[row.name, row.of].filter(Boolean).join(' of '), row
     }
   }
 });
+
+test('no procedure fails on a damaged input', async () => {
+  const faults = [];
+  for (const { name, input, allowed: [role] = ['owner'] } of ROWS.filter(
+    (row) => row.name in PROCEDURES && row.input,
+  )) {
+    const [random, whole] = [randomFor(name), await input(world, world[role])];
+    for (const damaged of several(6, () => mutateJson(random, whole))) {
+      const { outcome } = await makeCall({ name, input: () => damaged }, world, world[role]);
+      if (outcome === 'INTERNAL_SERVER_ERROR') faults.push([name, damaged]);
+    }
+    await restoreWorld();
+  }
+  expect(faults).toEqual([]);
+}, 180_000);
 
 test('every route, procedure, frame and event has a row', () => {
   const typesOf = (schema) => schema.options.map((option) => option.shape.type.value);

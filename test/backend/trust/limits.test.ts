@@ -28,6 +28,15 @@ test('an office of 200 behind one address signs in and connects at once, a quart
   expect(new Set(ids).size).toBe(200);
 }, 180_000);
 
+test('wrong passwords from one IPv6 network count together, whichever of its addresses they come from', async () => {
+  const proxy = new Client(await server.addInstance({ TRUSTED_PROXIES: '127.0.0.1' }));
+  const logIn = async (password, from) =>
+    (await proxy.post('/auth/login', { email: jun.email, password }, { 'x-forwarded-for': from })).status;
+  await times(10, (count) => logIn('wrong', `2001:db8::${count}`));
+  expect(await logIn(jun.password, '2001:db8:0:0:1:2:3:4')).toBe(429);
+  expect(await logIn(jun.password, '2001:db8:0:1::1')).toBe(200);
+});
+
 test('a company’s files are held to its storage, which deleting frees; it can still export, and others upload', async () => {
   const [yuna] = await createCompany(server, 'Daon', ['Yuna']);
   const post = (member) => postFile(member, 'scan.pdf', Buffer.alloc(50 * KB));

@@ -79,6 +79,21 @@ test('with the database away, every way in says so and nobody is signed out; the
   await expect.poll(() => timesStored('back')).toBe(1);
 });
 
+test('connections that fall silent are given up, so that calls get an answer and then work again', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  const quiet = await direct.addInstance({ DATABASE_URL: relay.url }, { timedJobs: [] });
+  const call = () => refusalOf(new Client(quiet, mina.accessToken).api.account.me.query());
+  expect(await Promise.all([call(), call()])).toEqual(['accepted', 'accepted']);
+
+  relay.fallSilent();
+  const hanging = call();
+  vi.advanceTimersByTime(MINUTE / 4);
+  expect(await hanging).toBe('SERVICE_UNAVAILABLE server_unavailable');
+  expect(await call()).toBe('accepted');
+  relay.goAway();
+});
+
 test('a socket closes though the process that ended its sign-in could tell nobody', async () => {
   const [hana] = await createCompany(direct, 'Daon', ['Hana']);
   vi.useFakeTimers({ toFake: ['setInterval'] });
