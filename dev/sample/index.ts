@@ -3,6 +3,7 @@ import type { ServiceContext } from '@/backend/services/context';
 import type { MailServer } from '../standIns/mailServer';
 import { addCalendars } from './calendars';
 import { addChats } from './chats';
+import { addClients } from './clients';
 import { addCompanies } from './companies';
 import { addInvitations } from './invitations';
 import { addPhotos } from './photos';
@@ -15,6 +16,7 @@ const PARTS: Record<string, (context: ServiceContext, mailServer: MailServer) =>
   photos: addPhotos,
   contacts: addContacts,
   calendars: addCalendars,
+  clients: addClients,
 };
 
 /** Adds each part that the database does not have yet, whole or not at all, through the real services. */

@@ -53,14 +53,20 @@ function readDay(phrase: string, sentAt: Date): Components {
   return partsOf(thisWeeks.add(whichWeek ? PERIODS_AHEAD[whichWeek] : Number(thisWeeks.isBefore(sentAt)), 'weeks'));
 }
 
-function readTime([, ownPart, hours, minutes, half, afterColon]: RegExpMatchArray, partOfStart?: string): Components {
+function readTime([, part, hours, minutes, half, afterColon]: RegExpMatchArray): Components {
   const [hour, minute] = [Number(hours), half ? 30 : Number(minutes ?? afterColon ?? 0)];
-  const part = ownPart ?? partOfStart;
   // Whether "밤 12시" ends the day that is named or begins it, nobody can say.
   if (part === '밤' && hour % 12 < 6) return {};
   if (!part || hour > 12) return { hour, minute };
   const isLate = part === '낮' ? hour % 12 < 6 : ['오후', '저녁', '밤'].includes(part);
   return { hour: (hour % 12) + (isLate ? 12 : 0), minute, meridiem: Number(isLate) };
+}
+
+/** An end that names no part of the day is the first such hour after the start. */
+function readEnd(match: RegExpMatchArray, startHour = 0): Components {
+  const end = readTime(match);
+  const { hour = startHour, meridiem } = end;
+  return meridiem === undefined && hour < startHour ? { ...end, hour: hour + 12 } : end;
 }
 
 /** A day, a time or both: "내일 오후 3시", "1월 25일", "다음 주 금요일 10시부터 11시 반". */
@@ -70,7 +76,7 @@ export const koreanParser: Parser = {
     const day = readDay(phrase, context.refDate);
     const [from, to] = phrase.matchAll(new RegExp(TIME, 'g'));
     const start = { ...day, ...(from && readTime(from)) };
-    const end = to && { ...day, ...readTime(to, from?.[1]) };
+    const end = to && { ...day, ...readEnd(to, start.hour) };
     const result = context.createParsingResult(index, phrase, start, end);
     return result.start.isValidDate() ? result : null;
   },

@@ -4,10 +4,10 @@ import { isAnyId, SNAPSHOT } from '@/backend/db/queries';
 import { users } from '@/backend/db/schema/account';
 import type { EventCardRequest, EventCardView, RoomInvitation } from '@/types/cards';
 import { hasNotBlocked } from '../account/people';
-import { describeEvent, readEvent } from '../calendar/eventViews';
+import { describeEvent } from '../calendar/eventViews';
 import { updateEvent } from '../calendar/eventWrites';
 import { requireEditableEvent, requireEvent } from '../calendar/gate';
-import { nextOccurrence, type EventRow } from '../calendar/series/series';
+import { nextOccurrence, resolveTarget, type EventRow } from '../calendar/series/series';
 import { requireRoom } from '../chat/gate';
 import { isActiveIn } from '../company/gate';
 import type { Actor, ServiceContext } from '../context';
@@ -41,11 +41,14 @@ export const readEventCard = ({ db, now }: ServiceContext, actor: Actor, { event
 /** Invites the colleagues now in a room, and the chosen outsiders. The card itself is then sent as any message is. */
 export async function inviteRoom(context: ServiceContext, actor: Actor, invitation: RoomInvitation) {
   const { db } = context;
-  const { id, roomId, outsiderIds, askForHelp, scope = invitation.originalStart ? 'this' : 'all' } = invitation;
+  const { id, roomId, outsiderIds, askForHelp, originalStart, scope } = invitation;
   const { memberIds, bar } = await requireRoom(db, actor, roomId);
   if (bar) throw forbidden(bar);
   if (!outsiderIds.every((outsiderId) => memberIds.includes(outsiderId))) throw notFound('person_not_found');
-  await requireEditableEvent(db, actor, id);
+  const { series } = await requireEditableEvent(db, actor, id);
+  // A whole series is changed from its own row, since an exception may have invitees that the rest lack.
+  const target = { id, version: series.event.version, originalStart: scope === 'all' ? undefined : originalStart };
+  const { row: event } = resolveTarget(series, target);
 
   const colleagues = await db
     .select({ id: users.id })
@@ -53,7 +56,6 @@ export async function inviteRoom(context: ServiceContext, actor: Actor, invitati
     .where(
       and(isAnyId(users.id, memberIds), ne(users.id, actor.id), isActiveIn(actor.companyId), hasNotBlocked(actor)),
     );
-  const event = await readEvent(context, actor, invitation);
   const inviteeIds = [
     ...new Set([...event.inviteeIds, ...colleagues.map((colleague) => colleague.id), ...outsiderIds]),
   ];
@@ -61,7 +63,6 @@ export async function inviteRoom(context: ServiceContext, actor: Actor, invitati
 
   const isSame = inviteeIds.length === event.inviteeIds.length && supportRequested === event.supportRequested;
   if (isSame) return { unmailed: null };
-  const target = { id, version: event.version, originalStart: event.originalStart, scope };
   const { unmailed } = await updateEvent(context, actor, {
     ...target,
     inviteeIds,

@@ -1,0 +1,69 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  createCompany,
+  createRoom,
+  eventually,
+  expectShown,
+  openPhoneApp,
+  press,
+  server,
+  type,
+} from './support/phoneApp';
+
+async function openOffice() {
+  const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina Kim', 'Jun Park']);
+  const client = await mina.api.contacts.create.mutate({ type: 'corporation', name: 'Daon Foods', shared: true });
+  return { mina, jun, client, room: await createRoom(jun, [mina]) };
+}
+
+test('a message becomes an event, which goes back into the chat as a card', async () => {
+  const { mina, jun, room } = await openOffice();
+  await (await jun.connect()).say(room.id, '내일 오후 3시 결산');
+  await openPhoneApp(`/chats/${room.id}`, mina);
+
+  fireEvent(await eventually(() => screen.getByText('내일 오후 3시 결산')), 'longPress');
+  await press('Make an event');
+  await expectShown('15:00');
+  await press('Save');
+  await press('Ask for help');
+  await press(/^Jun Park/);
+  await press('Ask');
+  await press('Open');
+  await eventually(() => expect(screen.getByTestId('card')).toHaveTextContent(/결산/));
+});
+
+test('a chat is tied to a client, which is then sent as a card', async () => {
+  const { mina, room } = await openOffice();
+  await openPhoneApp(`/chats/${room.id}`, mina);
+
+  await press('Chat menu');
+  await press('Client');
+  await press('Tie to a client');
+  await press('Daon Foods');
+  await eventually(() => screen.getByLabelText('Change the client'));
+  await press('Close');
+
+  await press(/^Attach/);
+  await press('Contact');
+  await press('Daon Foods');
+  await press('Send');
+  await eventually(() => expect(screen.getByTestId('card')).toHaveTextContent(/Daon Foods/));
+});
+
+test('the search leads from Home to a client’s page, where an event is scheduled', async () => {
+  const { mina, client } = await openOffice();
+  await openPhoneApp('/', mina);
+
+  await press('Search everything');
+  await type('A name, words or a number', 'daon');
+  await press('Daon Foods');
+  await expectShown('Looks after this client');
+  await press('Schedule');
+  await type('Title', 'Year-end review');
+  await press('Save');
+
+  await eventually(async () => {
+    const { coming, past } = await mina.api.clients.page.query({ clientId: client.id, timeZone: 'UTC' });
+    expect([...coming, ...past]).toMatchObject([{ title: 'Year-end review' }]);
+  });
+});
