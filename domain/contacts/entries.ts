@@ -3,7 +3,7 @@ import type { ColumnRole, Entry } from '@/types/contacts/files';
 
 export const FAX = /fax|팩스/i;
 
-const HANGUL = /[가-힣]/;
+export const HANGUL = /[가-힣]/;
 const HANGUL_OR_HANJA = /^[가-힣\u4E00-\u9FFF\s]+$/;
 
 const TYPE_WORDS: [RegExp, ContactType][] = [
@@ -19,6 +19,8 @@ const SOLE_TRADERS_NUMBER = /^\d{3}[\s-]?(?!8[1-8])\d{2}[\s-]?\d{5}$/;
 const cleaned = (values: string[] = []) => values.map((value) => value.trim().normalize('NFC')).filter(Boolean);
 
 function nameFromParts(family: string | null, given: string | null, middle: string | null) {
+  // A column headed "Name" beside "Last name" may hold either the given name or the whole one.
+  if (family && !middle && given?.endsWith(` ${family}`)) return given;
   const familyFirst = [family, middle, given].join('');
   return HANGUL_OR_HANJA.test(familyFirst) ? familyFirst : [given, middle, family].filter(Boolean).join(' ');
 }

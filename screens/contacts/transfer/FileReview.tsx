@@ -45,7 +45,7 @@ export function FileReview({ file, onChooseAnother }: FileReviewProps) {
   function importTicked(rows: PreviewRow[], ticked: Set<number>) {
     const skipRows = rows.filter(({ row, duplicate }) => !duplicate && !ticked.has(row)).map(({ row }) => row);
     const forceRows = rows.filter(({ row, duplicate }) => duplicate && ticked.has(row)).map(({ row }) => row);
-    return api.contacts.importFile.mutate({ ...reading, skipRows, forceRows });
+    return api.contacts.importFile.mutate({ ...reading, encoding: layout?.encoding ?? undefined, skipRows, forceRows });
   }
 
   if (layout && isMapping)

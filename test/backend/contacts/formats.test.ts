@@ -6,13 +6,9 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
-import { fileTasks } from '@/backend/services/contacts/fileTasks';
 import { CASES, casePath, expectedRows } from './cases';
+import { preview } from './reading';
 
-const preview = async (content, options = {}) =>
-  JSON.parse(
-    await fileTasks.preview({ bytes: Buffer.from(content), saved: '[]', options: { region: 'KR', ...options } }),
-  );
 const rowsOf = async (content, options) => (await preview(content, { encoding: 'utf8', ...options })).rows;
 const reasonFor = (content) => preview(content).catch((refusal) => refusal.reason);
 

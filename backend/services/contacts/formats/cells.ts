@@ -13,8 +13,8 @@ const SHORTEST_WHOLE_NUMBER = 7;
 
 export const textOf = (cell: Cell | undefined) => String(cell ?? '').trim();
 
-/** Also a row that only draws a line, such as "-----". */
-export const isBlankRow = (cells: Cell[]) => cells.every((cell) => /^[-=_*`~\s]*$/.test(String(cell)));
+/** Also a row that only draws a line, such as "-----", or holds an end-of-file mark. */
+export const isBlankRow = (cells: Cell[]) => cells.every((cell) => /^[-=_*`~\s\p{Cc}]*$/u.test(String(cell)));
 
 /** Gives a numeric cell back its zero where the region dials one. Numbers that begin alike are looked up once. */
 export function zeroRestorer(region: string) {
@@ -38,7 +38,7 @@ function splitIfAll(text: string, separator: RegExp, isWhole: (part: string) => 
 const isWholeNumber = (part: string) => part.replace(/\D/g, '').length >= SHORTEST_WHOLE_NUMBER;
 const bareAddress = (text: string) => /<([^<>]+)>/.exec(text)?.[1] ?? text.replace(/^\s*mailto:/i, '');
 
-const NOTHING = /^(-+|n\/?a|none|null|없음)$/i;
+const NOTHING = /^(-+|#?n\/?a|none|null|없음)$/i;
 
 /** The values in a cell. */
 export function valuesIn(text: string, role: ColumnRole): string[] {

@@ -9,13 +9,15 @@ import { readCsv, writeCsv } from './csv';
 import { exportTable, type ExportedContact } from './exportTable';
 import { bestOf, headingScore, readTable, TITLE_ROWS } from './table';
 import { CARD_START, readVCards, writeVCards } from './vcard';
+import { compactCards } from './vcardLines';
 import { readXlsx, writeXlsx } from './xlsx';
 
 export type ReadOptions = Omit<FileReading, 'attachmentId'> & { region: string };
 type FileContent = FileLayout & { entries: NumberedEntry[] };
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
-const SAMPLE_BYTES = 64 * 1024;
+// Holds the longest ordinary list whole. chardet would take many seconds over the largest upload.
+const SAMPLE_BYTES = 4 * 1024 * 1024;
 const BINARY = /\0\0/;
 const UNREADABLE_CHARACTER = '\uFFFD';
 const NAMING_ROLES: (ColumnRole | null)[] = ['name', 'givenName', 'familyName', 'orgName'];
@@ -36,14 +38,9 @@ async function readWorkbook(bytes: Buffer, options: ReadOptions): Promise<FileCo
 
 const isGarbled = ({ entry }: NumberedEntry) => Object.values(entry).join().includes(UNREADABLE_CHARACTER);
 
-/** chardet is slow on a large file, so it gets the part around the first byte that is not ASCII. */
-function sampleOf(bytes: Buffer) {
-  const middle = bytes.toString('latin1').search(/[\x80-\xFF]/);
-  return bytes.subarray(Math.max(0, middle - SAMPLE_BYTES / 2)).subarray(0, SAMPLE_BYTES);
-}
-
-function readText(bytes: Buffer, options: ReadOptions): FileContent {
-  const encoding = options.encoding ?? chardet.detect(sampleOf(bytes)) ?? '';
+function readText(file: Buffer, options: ReadOptions): FileContent {
+  const bytes = compactCards(file);
+  const encoding = options.encoding ?? chardet.detect(bytes.subarray(0, SAMPLE_BYTES)) ?? '';
   if (!iconv.encodingExists(encoding)) throw badRequest('contact_file_unreadable');
   const decoded = iconv.decode(bytes, encoding);
   if (BINARY.test(decoded)) throw badRequest('contact_file_unreadable');

@@ -2,8 +2,9 @@ import { FAX } from '@/domain/contacts/entries';
 import type { ColumnRole } from '@/types/contacts/files';
 
 const WHOSE =
-  '(business|work|office|company|companymain|home|mobile|cell|other|primary|main|contact|personal|direct|car)?';
-const WHOSE_KO = '(추가|회사|직장|근무처|사무실|사업장|거래처|집|자택|기타|대표|담당자|개인|직통|일반|유선|기본)?';
+  '(business|work|office|company|companymain|home|mobile|cell|other|primary|secondary|alternate|main|contact|personal|direct|car)?';
+const WHOSE_KO =
+  '(추가|회사|직장|근무처|근무지|본사|사무실|사업장|거래처|집|자택|기타|대표|담당자|개인|직통|일반|유선|기본|업무용?|보조){0,2}';
 
 /** Each is matched against a whole heading, in lower case and without spaces, digits or punctuation. */
 const PATTERNS: Record<ColumnRole, string[]> = {
@@ -16,12 +17,12 @@ const PATTERNS: Record<ColumnRole, string[]> = {
   givenName: ['(first|given|fore)name'],
   middleName: ['(middle|additional)name', '중간이름'],
   phone: [
-    `${WHOSE}(phone|telephone|tel|mobile|cell|hp)(number|no|value)?s?`,
+    `${WHOSE}(phone|telephone|tel|mobile|cell|hp)(number|no|value)?s?${WHOSE}`,
     'contact(number|no)',
     `${WHOSE_KO}(휴대폰|휴대전화|핸드폰|이동전화|모바일|전화|연락처)(번호)?`,
     '(회사|집|기타|대표|직통)번호',
   ],
-  email: [`${WHOSE}e?mail(address|addresses|value|s)?`, `${WHOSE_KO}(이메일|e?메일|전자메일|전자우편)(주소)?`],
+  email: [`${WHOSE}e?mail(address|addresses|value|s)?${WHOSE}`, `${WHOSE_KO}(이메일|e?메일|전자메일|전자우편)(주소)?`],
   orgName: [
     '(company|organi[sz]ation|org|employer)(name)?|(business|registered|account)name',
     '(회사|회사소속|소속|상호|업체|거래처|법인|기업|직장)(명|이름)?',
@@ -33,21 +34,24 @@ const PATTERNS: Record<ColumnRole, string[]> = {
   address: [
     `${WHOSE}address(formatted)?`,
     '(business)?(street|streetaddress|city|state|postalcode|zip|zipcode|country|countryregion)',
-    `${WHOSE_KO}(상세)?(주소|소재지)`,
+    `${WHOSE_KO}(상세)?(주소(번지)?|소재지)`,
+    '근무[지처](구군시|시도)',
   ],
   memo: ['memo|notes?|comments?|remarks?', '메모|비고|참고'],
   type: ['contacttype', '연락처유형'],
-  groups: ['groups?|labels|categories|groupmembership', '(추가)?그룹명?'],
+  groups: ['groups?|labels|categories|groupmembership', '(추가)?그룹명?|범주(항목)?'],
 };
 
 const MATCHERS = Object.entries(PATTERNS).map(
   ([role, patterns]) => [role as ColumnRole, new RegExp(`^(${patterns.join('|')})$`)] as const,
 );
 
-const simplified = (heading: string) => heading.normalize('NFKC').toLowerCase().replace(/\P{L}/gu, '');
+const FURTHER_EMPLOYER = /^organization [2-9]/i;
+
+export const simplified = (heading: string) => heading.normalize('NFKC').toLowerCase().replace(/\P{L}/gu, '');
 
 function roleOf(heading: string) {
-  if (FAX.test(heading)) return null;
+  if (FAX.test(heading) || FURTHER_EMPLOYER.test(heading)) return null;
   const spellings = [simplified(heading), simplified(heading.replace(/\([^()]*\)|\[[^[\]]*\]/g, ''))];
   return MATCHERS.find(([, matcher]) => spellings.some((spelling) => matcher.test(spelling)))?.[0] ?? null;
 }
@@ -63,13 +67,4 @@ export function rolesOf(headings: string[]): (ColumnRole | null)[] {
     // Outlook's "Title" is Mr. or Dr.
     return hasJobTitle && words[column] === 'title' ? null : role;
   });
-}
-
-/** The column that says what kind of number another holds, or -1: Google's "Phone 1 - Label" for "Phone 1 - Value". */
-export function labelColumnOf(heading: string, headings: string[]) {
-  if (simplified(heading) !== 'phonevalue') return -1;
-  const ordinalOf = (text: string) => text.replace(/\D/g, '');
-  return headings.findIndex(
-    (other) => /^phone(label|type)$/.test(simplified(other)) && ordinalOf(other) === ordinalOf(heading),
-  );
 }

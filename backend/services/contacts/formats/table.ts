@@ -1,8 +1,9 @@
-import { FAX } from '@/domain/contacts/entries';
+import { CONTACT_LIMITS } from '@/constants/contacts';
 import type { NumberedEntry } from '@/domain/contacts/review';
 import type { Entry, FileReading } from '@/types/contacts/files';
-import { textOf, valuesIn, zeroRestorer, type TableRow } from './cells';
-import { labelColumnOf, rolesOf } from './headings';
+import { isBlankRow, textOf, valuesIn, zeroRestorer, type TableRow } from './cells';
+import { columnReader } from './dialects';
+import { rolesOf } from './headings';
 
 /** How far down the headings may stand, below titles and notes. */
 export const TITLE_ROWS = 30;
@@ -46,13 +47,13 @@ export function readTable(rows: TableRow[], reading: Pick<FileReading, 'roles' |
   }));
 
   const withZero = zeroRestorer(region);
-  const labelColumns = headings.map((heading) => labelColumnOf(heading, headings));
+  const readers = headings.map(columnReader);
 
   function readRow({ row, cells, damage }: TableRow): NumberedEntry {
     const entry: Entry = {};
     cells.forEach((cell, at) => {
-      const [role, text] = [roles[at], textOf(cell)];
-      if (!role || !text || (role === 'phone' && FAX.test(textOf(cells[labelColumns[at] ?? -1])))) return;
+      const [role, text] = [roles[at], readers[at]?.(cells) ?? textOf(cell)];
+      if (!role || !text) return;
       const values = role === 'phone' && typeof cell === 'number' ? [withZero(text)] : valuesIn(text, role);
       entry[role] = entry[role]?.concat(values) ?? values;
     });
@@ -60,6 +61,10 @@ export function readTable(rows: TableRow[], reading: Pick<FileReading, 'roles' |
     return { row, entry, damage: damage ?? (overflows ? 'contact_row_extra_cells' : undefined) };
   }
 
+  // A form's rows are often numbered ahead of being filled in.
+  const isOnlyNumbered = ({ cells: [first, ...rest] }: TableRow) =>
+    !roles[0] && typeof first === 'number' && first <= CONTACT_LIMITS.fileRows && isBlankRow(rest);
+
   const leftOut = columns.flatMap(({ heading, sample, role }, at) => (sample && !role ? heading || `#${at + 1}` : []));
-  return { entries: body.map(readRow), columns, hasHeadings, leftOut };
+  return { entries: body.filter((row) => !isOnlyNumbered(row)).map(readRow), columns, hasHeadings, leftOut };
 }

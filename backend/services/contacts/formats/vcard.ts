@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 import { CONTACT_LIMITS } from '@/constants/contacts';
 import { emailsOf, phonesOf } from '@/domain/contacts/details';
-import { FAX } from '@/domain/contacts/entries';
+import { FAX, HANGUL } from '@/domain/contacts/entries';
 import type { NumberedEntry } from '@/domain/contacts/review';
 import type { ColumnRole, Entry } from '@/types/contacts/files';
 import { badRequest } from '../../refusal';
@@ -10,6 +10,7 @@ import { linesOf, type CardLine } from './vcardLines';
 
 export const CARD_START = /^[\uFEFF \t]*BEGIN:VCARD[ \t]*$/im;
 const CARD_END = /^[ \t]*END:VCARD/im;
+const GROUP_CARD = /^(X-ADDRESSBOOKSERVER-)?KIND:group/im;
 
 const ROLES = new Map<string, ColumnRole>([
   ['fn', 'name'],
@@ -42,6 +43,10 @@ function asVersion4({ name, value }: CardLine) {
   return `${name};VALUE=text:${text}`;
 }
 
+function inKoreanOrder([box, unit, street, city, region, postalCode, country, ...rest]: string[]) {
+  return [country, region, city, street, unit, box, postalCode, ...rest].filter((part) => part !== undefined);
+}
+
 function entryOf(lines: CardLine[]): Entry {
   const source = ['BEGIN:VCARD', 'VERSION:4.0', ...lines.map(asVersion4), 'END:VCARD'].join('\r\n');
   const [, properties]: [string, [string, object, string, ...(string | string[])[]][]] = ICAL.parse(source);
@@ -57,6 +62,11 @@ function entryOf(lines: CardLine[]): Entry {
       add('middleName', parts.slice(2, 3));
     } else if (role === 'phone' || role === 'email') {
       add(role, [parts.join().replace(/^\s*(tel|mailto):/i, '')]);
+    } else if (role === 'name') {
+      // Any further one is the same name in another language.
+      entry.name ??= parts;
+    } else if (role === 'address') {
+      add(role, HANGUL.test(parts.join()) ? inKoreanOrder(parts) : parts);
     } else if (role) {
       add(role, role === 'orgName' ? parts.slice(0, 1) : parts);
     }
@@ -71,19 +81,28 @@ const cardsIn = (text: string) =>
     .split(CARD_START)
     .slice(1);
 
+/** Apple and Google write some labels on a line of their own. */
+const isFax = ({ group, parameters }: CardLine, lines: CardLine[]) =>
+  FAX.test(parameters) ||
+  (group !== '' && lines.some((line) => line.group === group && line.name === 'x-ablabel' && FAX.test(line.value)));
+
 export function readVCards(text: string) {
   const cards = cardsIn(text);
   if (cards.length > CONTACT_LIMITS.fileRows) throw badRequest('contact_file_too_many_rows');
   const leftOut = new Set<string>();
 
-  function isWanted({ name, parameters }: CardLine) {
-    const kind = name === 'tel' && FAX.test(parameters) ? 'fax' : name;
+  function isWanted(line: CardLine, _index: number, lines: CardLine[]) {
+    const kind = line.name === 'tel' && isFax(line, lines) ? 'fax' : line.name;
     if (!ROLES.has(kind) && !BOOKKEEPING.test(kind)) leftOut.add(kind.toUpperCase());
     return ROLES.has(kind);
   }
 
-  const entries = cards.map((card, index): NumberedEntry => {
+  const entries = cards.flatMap((card, index): NumberedEntry | [] => {
     const [body = '', afterEnd] = card.split(CARD_END);
+    if (GROUP_CARD.test(body)) {
+      leftOut.add('GROUP');
+      return [];
+    }
     const entry = entryOf(linesOf(body).filter(isWanted));
     return { row: index + 1, entry, damage: afterEnd === undefined ? 'contact_card_broken' : undefined };
   });
