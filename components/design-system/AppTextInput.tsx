@@ -1,5 +1,5 @@
-import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { startTransition, useOptimistic, type Ref } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '@/contexts/PaletteContext';
 import { classes } from '@/lib/classes';
 import { textClasses } from './AppText';
@@ -7,11 +7,21 @@ import { textClasses } from './AppText';
 export type AppTextInputProps = TextInputProps & { label: string; ref?: Ref<TextInput> };
 
 /** A bare input in the app's type. The frame around it shows focus. */
-export function AppTextInput({ label, className, ...props }: AppTextInputProps) {
+export function AppTextInput({ label, className, value, onChangeText, ...props }: AppTextInputProps) {
   const { colors, isDark } = usePalette();
+  // In a phone's sheet `value` arrives a render late. Putting the old text back meanwhile would break up Hangul.
+  const [shown, show] = useOptimistic(value);
+
+  function type(text: string) {
+    if (Platform.OS !== 'web') startTransition(() => show(text));
+    onChangeText?.(text);
+  }
+
   return (
     <TextInput
       aria-label={label}
+      value={shown}
+      onChangeText={type}
       placeholderTextColor={colors.secondary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       className={classes(textClasses({ variant: 'control' }), 'min-w-0 web:outline-none', className)}

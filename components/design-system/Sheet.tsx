@@ -26,7 +26,7 @@ type SheetProps = {
 export function Sheet({ title, onClose, footer, holdsList, children }: SheetProps) {
   const t = useTranslate();
   const isWide = useIsWide();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const size = {
     width: '100%',
     maxWidth: isWide ? DIALOG.maxWidth : undefined,
@@ -39,7 +39,7 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
       <AboveKeyboard>
         <View
           className={classes('flex-1 items-center', isWide ? 'justify-center' : 'justify-end')}
-          style={{ paddingTop: top }}
+          style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
         >
           <View
             aria-hidden

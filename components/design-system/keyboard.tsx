@@ -1,5 +1,6 @@
 import type { ScrollViewProps, ViewProps } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -8,8 +9,10 @@ const CLEARANCE = 112;
 
 /** Fills its parent, less what the on-screen keyboard covers. */
 export function AboveKeyboard({ children }: Pick<ViewProps, 'children'>) {
+  // The content keeps clear of the home bar by itself, and the keyboard may cover that clearance.
+  const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
       {children}
     </KeyboardAvoidingView>
   );

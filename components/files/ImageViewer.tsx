@@ -19,14 +19,14 @@ type ImageViewerProps = { attachment: Attachment; onClose(): void };
 /** A photo over the whole screen. Its thumbnail stands in until the full picture is here. */
 export function ImageViewer({ attachment, onClose }: ImageViewerProps) {
   const t = useTranslate();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const thumbnail = useAttachmentImage(attachment.id);
   const full = useAttachmentImage(attachment.id, 'full');
   const uri = full.data ?? thumbnail.data;
 
   return (
     <Overlay label={attachment.name} onClose={onClose}>
-      <View className="bg-card" style={{ paddingTop: top }}>
+      <View className="bg-card" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <DownloadRow
           attachment={attachment}
           leading={<IconButton icon={X} tone="main" label={t('common.close')} onPress={() => onClose()} />}

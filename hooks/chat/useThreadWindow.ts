@@ -20,6 +20,9 @@ function edgeOf(pages: ReturnType<typeof usePageBefore>, hasMore: boolean, befor
 
 /** The unbroken run of messages to show: the one around `aroundSeq`, or else the newest. It grows at either edge. */
 export function useThreadWindow({ id, thread, apart, sinceSeq, lastSeq }: HeldRoom, aroundSeq: number | undefined) {
+  const { sync } = useWorkspace().chat;
+  useEffect(() => sync.view(id), [sync, id]);
+
   const isOffline = useIsOffline();
   const olderPages = usePageBefore(id);
   const newerPages = usePageBefore(id);

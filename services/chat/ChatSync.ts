@@ -2,9 +2,8 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '@/lib/api/client';
 import { backoffMs } from '@/lib/backoff';
 import type { CancelTimer, Clock } from '@/lib/clock';
-import { unsubscribeAll } from '@/lib/Signal';
-import { hasOlderMessages, oldestHeldSeq } from '@/stores/chat/heldRoom';
-import { applyCatchUp, applyEvent, applyHistoryPage, applyRead, isBehind } from '@/stores/chat/reducer';
+import { unsubscribeAll, type Unsubscribe } from '@/lib/Signal';
+import { applyCatchUp, applyEvent, applyHistoryPage, applyRead, isBehind, shedHistory } from '@/stores/chat/reducer';
 import type { ChatState, ChatStore } from '@/stores/chat/state';
 import { revisionsOf, type CatchUp, type CatchUpRequest, type HistoryPage } from '@/types/chat';
 import type { ServerEvent } from '@/types/events';
@@ -27,6 +26,7 @@ export class ChatSync {
   private following: Promise<void> | null = null;
   /** The steps applied since the running catch-up described the state; they are applied again on top of its reply. */
   private journal: Step[] = [];
+  private readonly viewedIds: string[] = [];
   private failures = 0;
   private cancelRetry: CancelTimer = () => {};
   private stopped = false;
@@ -57,10 +57,13 @@ export class ChatSync {
     }));
   }
 
-  /** Lengthens the room's thread by a page. */
-  async loadOlder(roomId: string) {
-    const room = this.store.getState().rooms[roomId];
-    if (room && hasOlderMessages(room)) await this.loadBefore(roomId, oldestHeldSeq(room));
+  /** While a room is viewed, all that it has loaded stays in memory. */
+  view(roomId: string): Unsubscribe {
+    this.viewedIds.push(roomId);
+    return () => {
+      this.viewedIds.splice(this.viewedIds.indexOf(roomId), 1);
+      this.shedUnlessViewed(roomId);
+    };
   }
 
   loadBefore(roomId: string, seq: number) {
@@ -91,6 +94,12 @@ export class ChatSync {
   private hear(event: ServerEvent) {
     this.apply((state) => applyEvent(state, event));
     if (isBehind(this.store.getState(), event)) void this.catchUp();
+    if (event.type === 'message.new') this.shedUnlessViewed(event.message.roomId);
+  }
+
+  /** Not a step for the journal: by the time of the catch-up's reply, the room may be in view. */
+  private shedUnlessViewed(roomId: string) {
+    if (!this.viewedIds.includes(roomId)) this.store.setState((state) => shedHistory(state, roomId), true);
   }
 
   private apply(step: Step) {

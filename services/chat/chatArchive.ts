@@ -1,10 +1,9 @@
 import * as z from 'zod';
-import { LIMITS } from '@/constants/limits';
 import type { CancelTimer } from '@/lib/clock';
 import type { Device } from '@/lib/device/Device';
 import { recordsIn, tolerateCacheFailure } from '@/lib/records';
 import { unsubscribeAll } from '@/lib/Signal';
-import { heldMessages, heldRoomSchema, holding, type HeldRoom } from '@/stores/chat/heldRoom';
+import { heldRoomSchema, withRecentMessages } from '@/stores/chat/heldRoom';
 import { emptyChat, type ChatState, type ChatStore } from '@/stores/chat/state';
 import { personSchema } from '@/types/account';
 import { storagePrefixes } from '../storagePrefixes';
@@ -19,13 +18,6 @@ const headSchema = z.object({
 
 // A room's record is whole in itself, so whichever tab wrote it last, a catch-up from its `rev` completes it.
 const roomRecordSchema = z.object({ epoch: z.string().nullable(), room: heldRoomSchema });
-
-/** The last page of the thread, and what it quotes. */
-function withRecentMessages(room: HeldRoom) {
-  const recent = room.thread.slice(-LIMITS.messagesPerPage);
-  const quotedIds = new Set(recent.map(({ replyToId }) => replyToId));
-  return holding(room, [...heldMessages(room).filter(({ id }) => quotedIds.has(id)), ...recent]);
-}
 
 /** Rooms and their recent messages on disk, so that the app opens without a network. */
 export function chatArchive({ storage, clock }: Device, userId: string) {

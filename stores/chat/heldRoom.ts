@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { LIMITS } from '@/constants/limits';
 import { messageSchema, roomSchema, type Message, type Room, type RoomMark } from '@/types/chat';
 
 export const heldRoomSchema = roomSchema.extend({
@@ -9,9 +10,7 @@ export const heldRoomSchema = roomSchema.extend({
 });
 export type HeldRoom = z.infer<typeof heldRoomSchema>;
 
-export const oldestHeldSeq = (room: HeldRoom) => room.thread[0]?.seq ?? room.lastSeq + 1;
-
-export const hasOlderMessages = (room: HeldRoom) => oldestHeldSeq(room) > room.sinceSeq + 1;
+const oldestHeldSeq = (room: HeldRoom) => room.thread[0]?.seq ?? room.lastSeq + 1;
 
 export const heldMessages = (room: HeldRoom) => [...room.apart, ...room.thread];
 
@@ -37,6 +36,13 @@ export function holding(room: Room, messages: Message[]): HeldRoom {
   const sorted = [...bySeq.values()].sort((a, b) => a.seq - b.seq);
   const lastApart = sorted.findLastIndex(({ seq }, index) => room.lastSeq - seq > sorted.length - 1 - index);
   return { ...room, apart: sorted.slice(0, lastApart + 1), thread: sorted.slice(lastApart + 1) };
+}
+
+/** The last page of the thread, and what it quotes. */
+export function withRecentMessages(room: HeldRoom) {
+  const recent = room.thread.slice(-LIMITS.messagesPerPage);
+  const quotedIds = new Set(recent.map(({ replyToId }) => replyToId));
+  return holding(room, [...heldMessages(room).filter(({ id }) => quotedIds.has(id)), ...recent]);
 }
 
 export const countsAsUnread = (message: Message, readSeq: number, userId: string) =>

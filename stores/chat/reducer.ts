@@ -7,10 +7,13 @@ import {
   readUpTo,
   withMark,
   withNewMessage,
+  withRecentMessages,
   withRevisedMessage,
   type HeldRoom,
 } from './heldRoom';
 import { emptyChat, type ChatState } from './state';
+
+const MOST_HELD_OUT_OF_VIEW = 300;
 
 function inRoom(state: ChatState, roomId: string, change: (room: HeldRoom) => HeldRoom): ChatState {
   const held = state.rooms[roomId];
@@ -27,6 +30,12 @@ function withPeople(state: ChatState, people: Person[]): ChatState {
 
 export const applyRead = (state: ChatState, roomId: string, seq: number) =>
   inRoom(state, roomId, (room) => readUpTo(room, seq, state.userId));
+
+/** For a room that is not on screen, so that an app left open for weeks does not fill up. */
+export const shedHistory = (state: ChatState, roomId: string) =>
+  inRoom(state, roomId, (room) =>
+    room.thread.length + room.apart.length > MOST_HELD_OUT_OF_VIEW ? withRecentMessages(room) : room,
+  );
 
 /** Applies a room's events strictly in `rev` order. A repeat changes nothing, and so does one that comes too early. */
 export function applyEvent(state: ChatState, event: ServerEvent): ChatState {

@@ -12,6 +12,9 @@ async function freeze(page) {
   return () => Promise.all([session.send('Debugger.resume'), finished]);
 }
 
+const beginEndlessRefresh = () =>
+  new Promise((held) => navigator.locks.request('refresh', () => new Promise(() => held())).catch(() => {}));
+
 async function sendUntilSent(page, text) {
   await field(page, 'Message').fill(text);
   await button(page, 'Send').click();
@@ -23,9 +26,7 @@ test('a tab that freezes while it sends and refreshes for all holds up no other'
   const { id } = await createRoom(mina, [jun]);
   const first = await visit(`/chats/${id}`, mina);
   await sendUntilSent(first, 'Before');
-  await first.evaluate(
-    () => new Promise((held) => navigator.locks.request('refresh', () => new Promise(() => held()))),
-  );
+  await first.evaluate(beginEndlessRefresh);
   const wake = await freeze(first);
 
   const second = await first.context().newPage();

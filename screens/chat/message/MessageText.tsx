@@ -4,9 +4,9 @@ import { useUser } from '@/contexts/WorkspaceContext';
 import { splitMessageText, type TextPart } from '@/domain/chat/messageText';
 import { usePeople } from '@/hooks/chat/useChat';
 
-type MessageTextProps = { text: string; mentionIds?: string[]; isOwn: boolean };
+type MessageTextProps = { text: string; mentionIds?: string[]; isOwn: boolean; onLongPress?(): void };
 
-export function MessageText({ text, mentionIds = [], isOwn }: MessageTextProps) {
+export function MessageText({ text, mentionIds = [], isOwn, onLongPress }: MessageTextProps) {
   const userId = useUser().id;
   const mentioned = usePeople(mentionIds);
   const accent = isOwn ? 'on-filled' : 'link';
@@ -14,7 +14,7 @@ export function MessageText({ text, mentionIds = [], isOwn }: MessageTextProps) 
   function renderPart({ text: part, href, mentionId }: TextPart, index: number) {
     if (href) {
       return (
-        <TextLink key={index} href={href} tone={accent}>
+        <TextLink key={index} href={href} tone={accent} onLongPress={onLongPress}>
           {part}
         </TextLink>
       );

@@ -7,9 +7,15 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
 import { nameOf, summaryOf } from '../wording';
 
-type QuoteProps = { roomId: string; quotedId: string; isOnFilled?: boolean; onOpen?(seq: number): void };
+type QuoteProps = {
+  roomId: string;
+  quotedId: string;
+  isOnFilled?: boolean;
+  onOpen?(seq: number): void;
+  onLongPress?(): void;
+};
 
-export function Quote({ roomId, quotedId, isOnFilled, onOpen }: QuoteProps) {
+export function Quote({ roomId, quotedId, isOnFilled, onOpen, onLongPress }: QuoteProps) {
   const t = useTranslate();
   const { people } = useViewpoint();
   const { quoted, isLoading } = useQuoted(roomId, quotedId);
@@ -34,6 +40,7 @@ export function Quote({ roomId, quotedId, isOnFilled, onOpen }: QuoteProps) {
     <Touchable
       label={t('chat.message.quote', { name: heading, summary })}
       onPress={() => onOpen(quoted.seq)}
+      onLongPress={onLongPress}
       className={look}
     >
       {lines}

@@ -107,6 +107,7 @@ export function Thread({ room, target, onJump }: ThreadProps) {
         onEndReached={newer.load}
         onViewableItemsChanged={noteShown}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
       />
       {shown && firstNewSeq !== null && firstNewSeq < shown.oldestEver && (
         <JumpButton at="top" icon={ArrowUp} label={t('chat.room.jumpToUnread')} onPress={() => onJump(firstNewSeq)} />

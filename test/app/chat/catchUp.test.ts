@@ -8,6 +8,8 @@ import { suiteServer } from '../../support/suiteServer';
 
 const server = await suiteServer();
 
+const loadOlder = (app, roomId) => app.chat.sync.loadBefore(roomId, app.room(roomId).thread[0].seq);
+
 async function setUp() {
   const [mina, jun] = await createCompany(server, 'Hanul', ['Mina', 'Jun']);
   const { id: roomId } = await createRoom(mina, [jun]);
@@ -21,7 +23,7 @@ async function setUp() {
   async function freshRoom() {
     const fresh = await launchApp(newPhone(server), mina);
     await fresh.settled();
-    await fresh.chat.sync.loadOlder(roomId);
+    await loadOlder(fresh, roomId);
     return fresh.room(roomId);
   }
   return { mina, jun, roomId, phone, app, junLine, junSays, texts, freshRoom };
@@ -79,10 +81,28 @@ test('a room that is far behind is reloaded, with its whole unread count', async
   await junSays(...Array.from({ length: 250 }, (_, index) => `Note ${index}`));
   phone.setOnline(true);
   await app.settled();
-  await app.chat.sync.loadOlder(roomId);
+  await loadOlder(app, roomId);
 
   expect(app.room(roomId).unreadCount).toBe(251);
   expect(app.room(roomId)).toEqual(await freshRoom());
+});
+
+test('a room sheds its older messages once it is out of view, and still counts them', async () => {
+  const { app, roomId, junSays, texts } = await setUp();
+  const junSaysMany = (count) => junSays(...Array.from({ length: count }, (_, index) => `Note ${index}`));
+  const unread = () => app.room(roomId).unreadCount;
+  const leave = app.chat.sync.view(roomId);
+  await junSaysMany(160);
+  await junSaysMany(160);
+  await expect.poll(texts).toHaveLength(320);
+  leave();
+  expect([texts().length, unread()]).toEqual([50, 320]);
+
+  await junSaysMany(251);
+  await expect.poll(unread).toBe(571);
+  expect(texts()).toHaveLength(50);
+  app.chat.sync.markRead(roomId, 571);
+  expect(unread()).toBe(0);
 });
 
 test('a message whose ack is lost is stored once and leaves the queue', async () => {
@@ -129,7 +149,7 @@ test('a new epoch drops the cache and keeps what is unsent', async () => {
   phone.setOnline(true);
   await app.settled();
   await expect.poll(texts).toContain('unsent');
-  await app.chat.sync.loadOlder(roomId);
+  await loadOlder(app, roomId);
   expect(texts()).toEqual(['from the backup', 'unsent']);
 });
 

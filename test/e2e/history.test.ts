@@ -1,0 +1,25 @@
+import { createCompany, createRoom } from '../support/accounts';
+import { button, DESKTOP, expect, tab, test } from '../support/browser';
+
+test('Back closes a menu or a question along with the screen that opened it', async ({ server, visit }) => {
+  const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina Kim', 'Jun Park']);
+  const { id } = await createRoom(mina, [jun]);
+  await (await mina.connect()).say(id, 'Hello');
+  const page = await visit('/', mina, { viewport: DESKTOP });
+
+  async function goBackFrom(title) {
+    await expect(page.getByRole('dialog', { name: title })).toBeVisible();
+    await page.goBack();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+
+  await tab(page, 'Chats').click();
+  await button(page, /^Jun Park/).click({ button: 'right' });
+  await goBackFrom('Jun Park');
+
+  await page.goForward();
+  await button(page, /^Jun Park/).click();
+  await page.getByTestId('message').getByText('Hello').click({ button: 'right' });
+  await button(page, 'Delete').click();
+  await goBackFrom('Delete this message?');
+});
