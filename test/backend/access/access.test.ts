@@ -7,6 +7,7 @@ import { createHonoApp } from '@/backend/hono';
 import { startWeatherServer } from '@/dev/standIns/weatherServer';
 import { clientFrameSchema, serverEventSchema } from '@/types/events';
 import { mutateJson, several } from '../../support/generators';
+import { watchMail } from '../../support/notifications';
 import { suiteServer } from '../../support/suiteServer';
 import { readRows, tablesOf, writeRows } from '../../support/tables';
 import { randomFor } from '../properties/seed';
@@ -37,6 +38,8 @@ context.db.$client.options.max = 1;
 
 const world = await buildWorld(server);
 const [near, far] = [new Listeners(server, world), new Listeners(await server.addInstance(), world)];
+
+const inboxes = [...MEMBERS, 'former'].map((role) => ({ role, newMail: watchMail(server, world[role]) }));
 
 const database = new pg.Client(context.settings.DATABASE_URL);
 await database.connect();
@@ -98,6 +101,8 @@ test.for(ROWS.map((row) => [[row.name, row.of].filter(Boolean).join(' of '), row
       check(heard.flatMap(({ role: hearer, event }) => leaksTo(hearer, JSON.stringify(event)))).toEqual([]);
     }
   }
+
+  expect(inboxes.flatMap(({ role, newMail }) => leaksTo(role, JSON.stringify(newMail())))).toEqual([]);
 });
 
 test('no procedure fails on a damaged input', async () => {

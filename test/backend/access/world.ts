@@ -71,7 +71,7 @@ async function addContacts({ owner, admin, outsider }, secretOf) {
   return {
     personalGroup,
     companyGroup: await admin.api.contactGroups.create.mutate({ name: secretOf(HANUL), scope: 'company' }),
-    privateContact: await add(owner, { name: secretOf(OWNER) }),
+    privateContact: await add(owner, { name: secretOf(OWNER), phone: '010-5550-0102' }),
     sharedContact: await add(owner, { name: secretOf(HANUL), shared: true, groupIds: [personalGroup.id] }),
     contactFile: await upload(owner, 'list.csv', `Name,Phone\n${secretOf(OWNER)},010-5550-0101\n`),
   };
@@ -103,6 +103,16 @@ async function addCalendars(server, { owner, editor, viewer, colleague, admin, o
   };
 }
 
+/** A client of the whole company, tied to things that only some of it may see. */
+async function addClient({ owner }, { group, meeting, event, privateContact }, secretOf) {
+  const client = await owner.api.contacts.create.mutate({ type: 'corporation', name: secretOf(HANUL), shared: true });
+  const tie = (kind, id) => owner.api.clients.tie.mutate({ kind, id, clientId: secretOf(HANUL, client.id) });
+  await tie('room', group.id);
+  await tie('person', secretOf(OWNER, privateContact.id));
+  await Promise.all([tie('event', meeting.id), tie('event', event.id)]);
+  return client;
+}
+
 /** The nine roles and what they have. `secrets` has each planted text, with the roles that may come to know it. */
 export async function buildWorld(server) {
   const secrets = new Map();
@@ -122,6 +132,7 @@ export async function buildWorld(server) {
     ...(await addContacts(people, secretOf)),
     ...(await addCalendars(server, people, secretOf, fileFor)),
   };
+  const client = await addClient(people, things, secretOf);
   await people.admin.api.company.deactivate.mutate({ userId: people.former.id });
-  return { ...people, ...things, secrets };
+  return { ...people, ...things, client, secrets };
 }
