@@ -1,6 +1,7 @@
 import { forgetExpiredCodes } from '@/backend/services/account/codes';
 import { forgetOldQrSessions } from '@/backend/services/account/qrLogin';
 import { endIdleSignIns } from '@/backend/services/account/signIns';
+import { forgetOldEventHistory } from '@/backend/services/calendar/mail/history';
 import { mailAfterQuietHours } from '@/backend/services/calendar/mail/quietHours';
 import { forgetExpiredInvitations } from '@/backend/services/company/invitations';
 import { sweepFiles } from '@/backend/services/files/erasing';
@@ -22,6 +23,7 @@ export const jobs: Job[] = [
       await forgetExpiredCodes(context);
       await forgetExpiredInvitations(context);
       await forgetOldQrSessions(context);
+      await forgetOldEventHistory(context);
       await endIdleSignIns(context);
       await eraseDeletedContacts(context);
     },

@@ -255,21 +255,22 @@ CREATE TABLE "stored_files" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "event_marks" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"user_id" uuid NOT NULL,
+CREATE TABLE "event_history" (
+	"seq" bigserial PRIMARY KEY NOT NULL,
 	"event_id" uuid NOT NULL,
 	"original_start" bigint,
 	"earlier_event_id" uuid,
-	"known_rows" jsonb NOT NULL,
-	"changed_by" uuid NOT NULL,
+	"rows_before" jsonb NOT NULL,
 	"version" integer NOT NULL,
-	CONSTRAINT "event_marks_unique" UNIQUE NULLS NOT DISTINCT("user_id","event_id","original_start")
+	"changed_by" uuid NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notification_settings" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"chosen" jsonb NOT NULL
+	"chosen" jsonb NOT NULL,
+	"quiet_from_seq" bigint,
+	"mailed_seq" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "unread_checks" (
@@ -365,8 +366,7 @@ ALTER TABLE "contacts" ADD CONSTRAINT "contacts_linked_user_id_users_id_fk" FORE
 ALTER TABLE "grouped_contacts" ADD CONSTRAINT "grouped_contacts_group_id_contact_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."contact_groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grouped_contacts" ADD CONSTRAINT "grouped_contacts_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_id_stored_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."stored_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "event_marks" ADD CONSTRAINT "event_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "event_marks" ADD CONSTRAINT "event_marks_changed_by_users_id_fk" FOREIGN KEY ("changed_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_history" ADD CONSTRAINT "event_history_changed_by_users_id_fk" FOREIGN KEY ("changed_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unread_checks" ADD CONSTRAINT "unread_checks_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qr_sessions" ADD CONSTRAINT "qr_sessions_approved_by_users_id_fk" FOREIGN KEY ("approved_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -3,6 +3,7 @@ import { eq, or } from 'drizzle-orm';
 import { blocks, users } from '@/backend/db/schema/account';
 import { qrSessions } from '@/backend/db/schema/qrLogin';
 import { eraseCalendarsOf, removeMemberFromCalendars } from '../calendar/departures';
+import { eraseEventHistoryBy } from '../calendar/mail/history';
 import { departFromChats } from '../chat/departure';
 import { dissolveCompany } from '../company/dissolution';
 import { countOtherMembers, requireAnotherAdmin, underCompanyLock } from '../company/gate';
@@ -25,6 +26,7 @@ async function eraseBelongings(inside: ServiceContext, userId: string) {
   await db.delete(qrSessions).where(eq(qrSessions.approvedBy, userId));
   await db.delete(blocks).where(or(eq(blocks.blockerId, userId), eq(blocks.blockedId, userId)));
   await eraseNotificationSettings(db, userId);
+  await eraseEventHistoryBy(db, userId);
   await erasePrivateContacts(db, userId);
   await endForbiddenLinks(inside, { userId });
   await removeMemberFromCalendars(inside, userId);

@@ -12,7 +12,7 @@ import { badRequest, forbidden, notFound } from '../refusal';
 import { announceCalendar, announceTo, audienceOf } from './announce';
 import { requireCalendar } from './gate';
 import { mailNotices } from './mail/delivery';
-import { noticesFor } from './mail/notices';
+import { recordChange } from './mail/history';
 import { eventIdOf, type EventRow } from './series/series';
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
@@ -65,9 +65,11 @@ export async function deleteCalendar(context: ServiceContext, actor: Actor, id: 
   for (const row of rows.filter(({ spanEnd }) => spanEnd >= context.now().getTime())) {
     coming.set(eventIdOf(row), [...(coming.get(eventIdOf(row)) ?? []), row]);
   }
-  const notices = [...coming.values()].flatMap((was) =>
-    noticesFor({ was, now: [] }, Math.max(...was.map((row) => row.version)) + 1),
-  );
+  const notices = [];
+  for (const was of coming.values()) {
+    const version = Math.max(...was.map((row) => row.version)) + 1;
+    notices.push(...(await recordChange(context, actor, { was, now: [] }, version)));
+  }
   await publishEventNews(context, actor, notices);
   return { unmailed: await mailNotices(context, actor, notices) };
 }

@@ -17,7 +17,7 @@ import { announceRows } from './announce';
 import { describeEvent } from './eventViews';
 import { requireCalendar, requireEditableEvent } from './gate';
 import { mailNotices } from './mail/delivery';
-import { noticesFor } from './mail/notices';
+import { recordChange } from './mail/history';
 import { copyReminders } from './reminders';
 import { editSeries, removeFromSeries, type Outcome } from './series/edit';
 import { syncEventFiles } from './series/files';
@@ -61,7 +61,7 @@ async function store(
 async function makeKnown(context: ServiceContext, actor: Actor, { outcome, version, released }: Stored) {
   await eraseUnusedFiles(context, released);
   await announceRows(context, [...outcome.was, ...outcome.remaining.flatMap(rowsOf)]);
-  const notices = noticesFor(outcome, version);
+  const notices = await recordChange(context, actor, outcome, version);
   await publishEventNews(context, actor, notices);
   return { unmailed: await mailNotices(context, actor, notices) };
 }

@@ -49,8 +49,9 @@ export const eraseNotificationSettings = (db: Database, userId: string) =>
 /** Those of these people who may be written to, each with their settings. */
 export async function readRecipients(db: Database, userIds: string[], which?: SQL) {
   const { id, email, displayName, language } = users;
+  const { chosen, quietFromSeq } = notificationSettings;
   const people = await db
-    .select({ id, email, displayName, language, chosen: notificationSettings.chosen })
+    .select({ id, email, displayName, language, chosen, quietFromSeq })
     .from(users)
     .leftJoin(notificationSettings, eq(notificationSettings.userId, id))
     .where(and(isAnyId(id, userIds), isNull(users.deactivatedAt), which))

@@ -88,6 +88,40 @@ test('after quiet hours, each event that still matters is mailed once, as it the
   expect(filesAbout('Cut')).toEqual([expect.stringContaining('Cut and renamed'), expect.stringContaining('UNTIL=')]);
 });
 
+test('no event is mailed twice when news follows the quiet hours at once, or the mail server fails halfway', async () => {
+  const { mina, invite, change, newMail } = await office();
+  await choose(mina, { quietHours: quietNow() });
+  await change(await invite('Draft'), { title: 'First' });
+  const second = await invite('Sketch');
+  await choose(mina, { quietHours: null });
+  const renamed = await change(second, { title: 'Second' });
+
+  const { mailer } = server.context;
+  const deliver = mailer.send;
+  const send = vi.spyOn(mailer, 'send').mockImplementation(async (mail) => {
+    if (mail.subject.includes('Second')) throw new Error('Connection refused');
+    await deliver(mail);
+  });
+  await runMailJobs(server);
+  send.mockRestore();
+  await runMailJobs(server);
+  expect(subjectsOf(newMail())).toEqual(['Invitation: First', 'Invitation: Second']);
+
+  await change(renamed, { title: 'Third' });
+  expect(subjectsOf(newMail())).toEqual(['Changed: Third']);
+});
+
+test('whoever is taken off an event in their quiet hours learns only that, and nothing of what followed', async () => {
+  const { mina, invite, change, newMail } = await office();
+  const event = await invite('Review');
+  newMail();
+  await choose(mina, { quietHours: quietNow() });
+  await change(await change(event, { inviteeIds: [] }), { title: 'Secret' });
+  await choose(mina, { quietHours: null });
+  await runMailJobs(server);
+  expect(subjectsOf(newMail())).toEqual(['Cancelled: Review']);
+});
+
 test.each([{ from: '25:00' }, { to: '22:00' }, { timeZone: 'Mars/Olympus' }])(
   'quiet hours with %o are refused',
   async (fault) => {

@@ -11,8 +11,8 @@ import { readHearers } from '../../notifications/eventNews';
 import { sendInRounds } from '../../notifications/rounds';
 import { badRequest } from '../../refusal';
 import { composeNotice } from './compose';
-import type { Notice } from './notices';
-import { markAsUntold } from './quietHours';
+import type { RecordedNotice } from './history';
+import { markQuietFrom } from './quietHours';
 
 const EVENT_MAILS_PER_USER: Allowance = { name: 'event-mails', points: 2000, perMs: DAY };
 const TICKET_LIFE_MS = HOUR;
@@ -20,7 +20,7 @@ const TICKET_LIFE_MS = HOUR;
 const ticketKey = ({ settings }: ServiceContext) => hash('sha256', `event-mail ${settings.JWT_SECRET}`, 'buffer');
 
 /** Mail is never queued, and a cancelled event is gone, so the sender holds what is left to send, sealed. */
-const sealTicket = (context: ServiceContext, actor: Actor, notices: Notice[]) =>
+const sealTicket = (context: ServiceContext, actor: Actor, notices: RecordedNotice[]) =>
   new EncryptJWT({ notices })
     .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
     .setSubject(actor.id)
@@ -28,7 +28,11 @@ const sealTicket = (context: ServiceContext, actor: Actor, notices: Notice[]) =>
     .encrypt(ticketKey(context));
 
 /** All of the calendar's mail leaves through here, after the commit. A failure is reported, never thrown. */
-export async function mailNotices(context: ServiceContext, actor: Actor, notices: Notice[]): Promise<Unmailed | null> {
+export async function mailNotices(
+  context: ServiceContext,
+  actor: Actor,
+  notices: RecordedNotice[],
+): Promise<Unmailed | null> {
   const recipients = await readHearers(context, actor, notices);
   const letters = notices.flatMap((notice) =>
     recipients
@@ -40,12 +44,14 @@ export async function mailNotices(context: ServiceContext, actor: Actor, notices
   const sender = await readUser(context, actor.id);
   const unsent = await sendInRounds(context, letters, async ({ notice, recipient }) => {
     await context.limiter.spend(EVENT_MAILS_PER_USER, actor.id);
-    if (isQuiet(recipient.settings, context.now())) await markAsUntold(context.db, actor, notice, recipient.id);
+    // News must not overtake that of the quiet hours, which would then repeat it.
+    const mustWait = recipient.quietFromSeq !== null || isQuiet(recipient.settings, context.now());
+    if (mustWait) await markQuietFrom(context.db, recipient.id, notice.seq);
     else await sendMail(context, composeNotice(notice, sender, recipient, context.settings.PUBLIC_URL));
   });
   if (unsent.length === 0) return null;
 
-  const owedTo = (notice: Notice) => unsent.filter((letter) => letter.notice === notice);
+  const owedTo = (notice: RecordedNotice) => unsent.filter((letter) => letter.notice === notice);
   const owed = notices
     .map((notice) => ({ ...notice, userIds: owedTo(notice).map(({ recipient }) => recipient.id) }))
     .filter(({ userIds }) => userIds.length > 0);
@@ -55,8 +61,10 @@ export async function mailNotices(context: ServiceContext, actor: Actor, notices
 
 export async function resendMail(context: ServiceContext, actor: Actor, ticket: string) {
   const expected = { subject: actor.id, currentDate: context.now() };
-  const { payload } = await jwtDecrypt<{ notices: Notice[] }>(ticket, ticketKey(context), expected).catch(() => {
-    throw badRequest('resend_expired');
-  });
+  const { payload } = await jwtDecrypt<{ notices: RecordedNotice[] }>(ticket, ticketKey(context), expected).catch(
+    () => {
+      throw badRequest('resend_expired');
+    },
+  );
   return { unmailed: await mailNotices(context, actor, payload.notices) };
 }

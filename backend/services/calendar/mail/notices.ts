@@ -12,8 +12,6 @@ export type Notice = {
   subject: EventRow;
   /** The part of the event that these people are, or were, invited to. */
   rows: EventRow[];
-  /** Their part as it was before. */
-  knownRows: EventRow[];
   /** Their part of what goes on before a cut. */
   earlierRows: EventRow[];
   version: number;
@@ -55,16 +53,11 @@ export function noticesFor({ was, now, head }: Omit<Outcome, 'remaining'>, versi
   const notices = new Map<string, Notice>();
   for (const userId of new Set([...was, ...now].flatMap((row) => row.inviteeIds))) {
     const earlierRows = partFor(userId, rowsOf(head));
-    const knownRows = partFor(userId, was);
-    const news = newsBetween(knownRows, partFor(userId, now));
+    const news = newsBetween(partFor(userId, was), partFor(userId, now));
     if (!news) continue;
 
-    const key = [
-      news.kind,
-      news.subject.id,
-      ...[...news.rows, ...knownRows, ...earlierRows].map(({ id }) => id),
-    ].join();
-    const notice = notices.get(key) ?? { ...news, knownRows, earlierRows, version, userIds: [] };
+    const key = [news.kind, news.subject.id, ...[...news.rows, ...earlierRows].map(({ id }) => id)].join();
+    const notice = notices.get(key) ?? { ...news, earlierRows, version, userIds: [] };
     notices.set(key, { ...notice, userIds: [...notice.userIds, userId] });
   }
   return [...notices.values()];
