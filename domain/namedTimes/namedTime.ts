@@ -1,5 +1,4 @@
-import type { ParsedResult } from 'chrono-node';
-import { casual } from 'chrono-node/en';
+import { casual, type ParsedResult } from 'chrono-node';
 import moment from 'moment';
 import { HOUR } from '@/constants/time';
 import { dayOf } from '../calendar/days';

@@ -6,14 +6,16 @@ import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 import { AnswerButtons } from '@/components/calendar/AnswerButtons';
 import { AppText } from '@/components/design-system/AppText';
+import { Glyph } from '@/components/design-system/Glyph';
 import { IconDisc } from '@/components/design-system/IconDisc';
 import { Row } from '@/components/design-system/Row';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
+import { Touchable } from '@/components/design-system/Touchable';
 import { useServices } from '@/contexts/ServicesContext';
 import { eventPath } from '@/domain/calendar/paths';
 import { useOpenInTab } from '@/hooks/useOpenInTab';
 import { useTranslate } from '@/hooks/useTranslate';
-import { describeHours, titleOf } from '@/lib/calendar/wording';
+import { describeHours, spokenSummary, titleOf } from '@/lib/calendar/wording';
 import { formatDate } from '@/lib/dates';
 import type { CalendarEvent } from '@/types/calendar';
 import type { EventCardRequest } from '@/types/cards';
@@ -67,20 +69,30 @@ export function EventCard({ onLongPress, ...request }: EventCardRequest & { onLo
 
   const { event, isInvitedToAll } = card;
   const scope = isInvitedToAll ? undefined : 'this';
-  const facts = [formatDate(t, event.start, 'weekdayDate'), describeHours(t, event), event.location];
   const hasMore =
     event.supportRequested || event.answer !== null || event.responses.some(({ answer }) => answer !== 'pending');
 
   return (
     <>
-      <Row
-        label={titleOf(t, event)}
-        detail={facts.filter(Boolean).join('\n')}
-        leading={<IconDisc icon={CalendarIcon} />}
-        className="rounded-card"
+      <Touchable
+        label={spokenSummary(t, event)}
+        className="gap-0.5 rounded-card px-4 py-3"
         onPress={() => open(eventPath(event))}
         onLongPress={onLongPress}
-      />
+      >
+        <View className="flex-row items-center gap-1.5">
+          <Glyph icon={CalendarIcon} tone="link" size={16} />
+          <AppText variant="detail" weight="semibold" tone="link" className="flex-1">
+            {formatDate(t, event.start, 'weekdayDate')}
+          </AppText>
+        </View>
+        <AppText variant="control" weight="semibold" numberOfLines={3}>
+          {titleOf(t, event)}
+        </AppText>
+        <AppText variant="detail" tone="secondary" numberOfLines={3}>
+          {[describeHours(t, event), event.location].filter(Boolean).join(' · ')}
+        </AppText>
+      </Touchable>
       {hasMore && (
         <View className="gap-2 px-3 pb-3">
           {event.supportRequested && <HelpCard event={event} scope={scope} />}

@@ -28,6 +28,7 @@ type ClientChoiceProps = {
 export function ClientChoice({ client, effect, suggestion, onOpen, onChange }: ClientChoiceProps) {
   const t = useTranslate();
   const [isChoosing, setIsChoosing] = useState(false);
+  const hasPencil = !!onOpen && !!onChange;
   const startChoosing = () => setIsChoosing(true);
 
   function choose(chosen: Contact | undefined) {
@@ -42,9 +43,13 @@ export function ClientChoice({ client, effect, suggestion, onOpen, onChange }: C
         {client && (
           <View className="flex-row items-center">
             <View className="flex-1">
-              <ContactLink contact={client} onPress={() => (onOpen ? onOpen(client) : startChoosing())} />
+              <ContactLink
+                contact={client}
+                trailing={hasPencil ? null : undefined}
+                onPress={() => (onOpen ? onOpen(client) : startChoosing())}
+              />
             </View>
-            {onOpen && onChange && (
+            {hasPencil && (
               <IconButton
                 icon={Pencil}
                 tone="secondary"

@@ -1,16 +1,17 @@
 import { ContactAvatar } from '@/components/contacts/ContactAvatar';
-import { Row } from '@/components/design-system/Row';
+import { Row, type RowProps } from '@/components/design-system/Row';
 import type { Contact } from '@/types/contacts/contact';
 import { summaryOf } from '../contacts/wording';
 
-type ContactLinkProps = { contact: Contact; onPress(): void };
+type ContactLinkProps = Pick<RowProps, 'trailing'> & { contact: Contact; onPress(): void };
 
-export function ContactLink({ contact, onPress }: ContactLinkProps) {
+export function ContactLink({ contact, trailing, onPress }: ContactLinkProps) {
   return (
     <Row
       label={contact.name}
       detail={summaryOf(contact)}
       leading={<ContactAvatar contact={contact} />}
+      trailing={trailing}
       onPress={() => onPress()}
     />
   );

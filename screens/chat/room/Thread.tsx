@@ -18,6 +18,7 @@ import { MessageRow } from '../message/MessageRow';
 import { UnsentRow } from '../message/UnsentRow';
 import { JumpButton, MoreMessages } from './ThreadControls';
 import { threadRows, type ThreadRow } from './threadRows';
+import { useGrowthAtEnd } from './useGrowthAtEnd';
 import type { ThreadTarget } from './useThreadTarget';
 
 const FROM_THE_BOTTOM = {
@@ -70,6 +71,12 @@ export function Thread({ room, target, onJump }: ThreadProps) {
   const followOwn = useEffectEvent((roomId: string) => roomId === room.id && goToEnd());
   useEffect(() => chat.queue.queued.listen((roomId) => followOwn(roomId)), [chat]);
 
+  // The keyboard or a growing composer must not cover the message that was last in view.
+  const keepEndInView = () =>
+    targetSeq === undefined && shown?.newest === room.lastSeq && list.current?.scrollToEnd({ animated: false });
+  // Nor must a card, which grows when it has loaded or is answered, push it out.
+  const growth = useGrowthAtEnd(keepEndInView);
+
   if (rows.length === 0) {
     if (!lacksFirstPage)
       return (
@@ -82,10 +89,6 @@ export function Thread({ room, target, onJump }: ThreadProps) {
     );
   }
 
-  // The keyboard or a growing composer must not cover the message that was last in view.
-  const keepEndInView = () =>
-    targetSeq === undefined && shown?.newest === room.lastSeq && list.current?.scrollToEnd({ animated: false });
-
   const targetIndex = messages.findIndex(({ seq }) => seq === targetSeq);
   return (
     <View role="log" aria-label={t('chat.room.thread')} onLayout={keepEndInView} className="flex-1">
@@ -93,6 +96,7 @@ export function Thread({ room, target, onJump }: ThreadProps) {
         // The list only finds its place when it mounts, so it starts anew at a jump, and once the first page has filled it.
         key={`${target.visit} ${lacksFirstPage} ${targetIndex < 0}`}
         ref={list}
+        {...growth}
         data={rows}
         keyExtractor={({ key }) => key}
         renderItem={renderRow}
