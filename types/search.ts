@@ -13,7 +13,7 @@ export const searchRequestSchema = z.object({
   cursor: z
     .string()
     .transform((cursor) => cursor.split('/'))
-    .pipe(z.tuple([z.iso.datetime(), z.uuid(), z.string().regex(/^\d{1,9}$/)]))
+    .pipe(z.tuple([z.iso.datetime().regex(/^[1-9]/), z.uuid(), z.string().regex(/^\d{1,9}$/)]))
     .nullish(),
 });
 export type SearchRequest = z.infer<typeof searchRequestSchema>;

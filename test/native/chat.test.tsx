@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import {
   createCompany,
   createRoom,
@@ -73,6 +73,16 @@ test('a long press shows who has read a message and deletes it; a picked file jo
   await press('Chat menu');
   await press('Files');
   await expectShown(/ B · Mina Kim/);
+});
+
+test("a long press on a link opens its message's menu", async () => {
+  const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina Kim', 'Jun Park']);
+  const room = await createRoom(mina, [jun]);
+  await (await jun.connect()).say(room.id, 'https://hanul.example/forms');
+  await openPhoneApp(`/chats/${room.id}`, mina);
+
+  await userEvent.longPress(await eventually(() => screen.getByRole('link')));
+  await expectShown('Copy');
 });
 
 test("a group's menu renames it, adds someone and lists the members", async () => {

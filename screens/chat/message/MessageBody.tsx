@@ -41,7 +41,7 @@ export function MessageBody({ message, isOwn }: MessageBodyProps) {
             isOwn ? 'items-end' : 'items-start',
           )}
         >
-          <Bubble content={message} isOwn={isOwn} onOpenQuote={jumpTo} />
+          <Bubble content={message} isOwn={isOwn} onOpenQuote={jumpTo} onLongPress={triggers.onLongPress} />
           {card && (
             <CardInMessage
               key={message.id}

@@ -165,4 +165,6 @@ test('a bad search is refused with its reason', async () => {
   expect(await refusal({ query: 'a'.repeat(201) })).toBe('BAD_REQUEST query_too_long');
   expect(await refusal({ query: 'a\0' })).toBe('BAD_REQUEST invalid_characters');
   expect(await refusal({ query: 'a', cursor: 'nonsense' })).toBe('BAD_REQUEST bad_request');
+  const inYearZero = `0000-01-01T00:00:00Z/${crypto.randomUUID()}/1`;
+  expect(await refusal({ query: 'a', cursor: inYearZero })).toBe('BAD_REQUEST bad_request');
 });
