@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
-/** Stands between a server and its PostgreSQL, so that a test can take the database away. */
-export async function startDatabaseRelay(databaseUrl) {
+/** Stands between a server and its PostgreSQL, so that a test can take the database away or watch its replies. */
+export async function startDatabaseRelay(databaseUrl, watchReplies) {
   const { hostname, port } = new URL(databaseUrl);
   const sockets = new Set();
   let isAway = false;
@@ -19,6 +19,7 @@ export async function startDatabaseRelay(databaseUrl) {
       socket.on('error', () => {}).on('close', () => sockets.delete(socket) && other.destroy());
     }
     near.on('data', (bytes) => (fatalText && bytes.includes(fatalText) ? near.destroy() : far.write(bytes)));
+    watchReplies?.(far);
     far.pipe(near);
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
