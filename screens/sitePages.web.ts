@@ -1,11 +1,10 @@
 import { lazy } from 'react';
+import { onDemand } from './onDemand';
 
-// Few visits need these, so they load on demand.
+// Either may be a visitor's first screen, so these two are small pieces of their own.
 export const SignUpPage = lazy(async () => ({ default: (await import('./account/SignUpScreen')).SignUpScreen }));
 export const ResetPasswordPage = lazy(async () => ({
   default: (await import('./account/ResetPasswordScreen')).ResetPasswordScreen,
 }));
-export const CompanySetupPage = lazy(async () => ({
-  default: (await import('./company/CompanySetupScreen')).CompanySetupScreen,
-}));
-export const AdminPage = lazy(async () => ({ default: (await import('./company/AdminScreen')).AdminScreen }));
+export const CompanySetupPage = onDemand('CompanySetupScreen');
+export const AdminPage = onDemand('AdminScreen');

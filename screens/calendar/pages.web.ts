@@ -1,8 +1,4 @@
-import { lazy, type ComponentType } from 'react';
-
-// One download for all of them, on the first visit to the tab.
-const onDemand = (name: keyof typeof import('./calendarScreens')) =>
-  lazy<ComponentType>(async () => ({ default: (await import('./calendarScreens'))[name] }));
+import { onDemand } from '../onDemand';
 
 export const Board = onDemand('Board');
 export const CalendarScreen = onDemand('CalendarScreen');

@@ -1,8 +1,4 @@
-import { lazy } from 'react';
-
-// They load on demand and as one, so that a list that has opened can open its rooms without a network.
-const onDemand = (name: keyof typeof import('./allPages')) =>
-  lazy(async () => ({ default: (await import('./allPages'))[name] }));
+import { onDemand } from '../onDemand';
 
 export const BlockedPeopleScreen = onDemand('BlockedPeopleScreen');
 export const NewChatScreen = onDemand('NewChatScreen');

@@ -1,8 +1,4 @@
-import { lazy } from 'react';
-import type * as screens from './allScreens';
-
-// The tab loads as one piece. What separate pieces shared would be moved into the site's first download.
-const onDemand = (name: keyof typeof screens) => lazy(async () => ({ default: (await import('./allScreens'))[name] }));
+import { onDemand } from '../onDemand';
 
 export const ContactsLayout = onDemand('ContactsLayout');
 export const ContactsScreen = onDemand('ContactsScreen');

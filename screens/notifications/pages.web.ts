@@ -1,5 +1,3 @@
-import { lazy } from 'react';
+import { onDemand } from '../onDemand';
 
-export const NotificationsPage = lazy(async () => ({
-  default: (await import('./NotificationsScreen')).NotificationsScreen,
-}));
+export const NotificationsPage = onDemand('NotificationsScreen');

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../onDemand';
 
-export const OneSearch = lazy(async () => ({ default: (await import('./searchScreens')).OneSearch }));
-export const SearchScreen = lazy(async () => ({ default: (await import('./searchScreens')).SearchScreen }));
+export const OneSearch = onDemand('OneSearch');
+export const SearchScreen = onDemand('SearchScreen');
