@@ -1,5 +1,6 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import pg from 'pg';
+import type { Database } from './database';
 
 /** Like `inArray`, but with one parameter however long the list is. */
 export const isAnyId = (column: SQLWrapper, ids: readonly string[]) => sql`${column} = any(${sql.param(ids)}::uuid[])`;
@@ -8,6 +9,16 @@ export const isAnyId = (column: SQLWrapper, ids: readonly string[]) => sql`${col
 export function onlyRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The statement returned no row');
   return row;
+}
+
+/** Builds a frequent statement once for each pool. Drizzle takes longer to build a small one than PostgreSQL to run it. */
+export function preparedOnce<Statement>(prepare: (db: Database) => Statement) {
+  const statements = new WeakMap<Database, Statement>();
+  return (db: Database) => {
+    const statement = statements.get(db) ?? prepare(db);
+    statements.set(db, statement);
+    return statement;
+  };
 }
 
 export const isUniqueViolation = (error: unknown) =>

@@ -1,7 +1,7 @@
-import { and, eq, gt, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Database } from '@/backend/db/database';
-import { isAnyId, onlyRow } from '@/backend/db/queries';
+import { isAnyId, onlyRow, preparedOnce } from '@/backend/db/queries';
 import { signIns, users } from '@/backend/db/schema/account';
 import { DAY, MINUTE } from '@/constants/time';
 import type { LoginReply, SignInMethod, Tokens } from '@/types/account';
@@ -72,15 +72,20 @@ export async function refreshSignIn(context: ServiceContext, refreshToken: strin
   throw unauthorized();
 }
 
+const memberOfSignIn = preparedOnce((db) =>
+  db
+    .select({ id: users.id, companyId: users.companyId, role: users.role })
+    .from(signIns)
+    .innerJoin(users, eq(users.id, signIns.userId))
+    .where(and(eq(signIns.id, sql.placeholder('signInId')), isNull(users.deactivatedAt)))
+    .prepare('member_of_sign_in'),
+);
+
 /** Asks the database on every call, so that a revoked sign-in stops working at once. */
 export async function authenticate(context: ServiceContext, accessToken: string | undefined): Promise<Actor> {
   const claims = accessToken ? await readToken(context, 'access', accessToken) : null;
   if (!claims) throw unauthorized();
-  const [member] = await context.db
-    .select({ id: users.id, companyId: users.companyId, role: users.role })
-    .from(signIns)
-    .innerJoin(users, eq(users.id, signIns.userId))
-    .where(and(eq(signIns.id, claims.grant), isNull(users.deactivatedAt)));
+  const [member] = await memberOfSignIn(context.db).execute({ signInId: claims.grant });
   if (!member?.companyId) throw unauthorized();
   await context.limiter.spend(CALLS_PER_USER, member.id);
   return { ...member, companyId: member.companyId, signInId: claims.grant };
