@@ -24,7 +24,7 @@ export function Row({ detail, tone, leading, tag, trailing, className, ...props 
       {leading}
       <View className="flex-1">
         <View className="flex-row items-center gap-1.5">
-          <AppText variant="label" tone={tone} numberOfLines={2} className="shrink">
+          <AppText variant="label" tone={tone} numberOfLines={2} className="min-w-0 shrink">
             {props.label}
           </AppText>
           {tag}

@@ -41,7 +41,8 @@ export async function planImport({ api, addressBook, book, runId }: TransferPart
   await readEach(addressBook, (entry) => reviewed.push(reviewEntry({ row: reviewed.length + 1, entry }, known)));
 
   return {
-    rows: reviewed.map(({ preview }) => preview),
+    // Android gives them in the order in which they were saved.
+    rows: sortedByName(reviewed.map(({ preview }) => ({ ...preview, id: String(preview.row) }))),
     async run(ticked, onProgress) {
       const chosen = reviewed
         .filter(({ preview }) => ticked.has(preview.row))

@@ -18,7 +18,7 @@ export const contacts = bilingual({
     contact_file_too_many_rows: 'A file can hold at most 50,000 contacts. Split the list into smaller ones',
     contact_file_unpacks_too_large: 'This workbook unpacks to more than 200 MB. Save the list alone, or as CSV',
     contact_row_open_quote: 'A quotation mark is not closed, or stands in the wrong place',
-    contact_row_extra_cells: 'There are more cells than columns. A value with a separator in it needs quotation marks',
+    contact_row_extra_cells: 'Too many cells. Put values with commas in quotation marks',
     contact_row_wrong_encoding: 'Some characters cannot be read in this encoding',
     contact_row_group_too_long: 'A group’s name is longer than 60 characters',
     contacts_added_meanwhile: 'Contacts were added while this file was being read. Check the preview and import again',

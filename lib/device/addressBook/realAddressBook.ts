@@ -10,6 +10,11 @@ const FIELDS = [
   ContactField.EMAILS,
 ] as const;
 
+/** Android repeats a number for each account that holds the contact, each with its own spacing. */
+const onceEach = (values: string[] = []) => [
+  ...new Map(values.map((value) => [value.replace(/[\s()-]/g, ''), value])).values(),
+];
+
 export const realAddressBook: AddressBook | undefined = {
   async read(page) {
     const found = await Contact.getAllDetails(FIELDS, { ...page, sortOrder: ContactsSortOrder.UserDefault });
@@ -17,8 +22,8 @@ export const realAddressBook: AddressBook | undefined = {
       name: [fullName ?? ''],
       orgName: [company ?? ''],
       title: [jobTitle ?? ''],
-      phone: phones?.filter(({ label }) => !FAX.test(label ?? '')).map(({ number }) => number ?? ''),
-      email: emails?.map(({ address }) => address ?? ''),
+      phone: onceEach(phones?.filter(({ label }) => !FAX.test(label ?? '')).map(({ number }) => number ?? '')),
+      email: [...new Set(emails?.map(({ address }) => address ?? ''))],
     }));
   },
 

@@ -10,6 +10,8 @@ import type { Contact } from '@/types/contacts/contact';
 import { ContactRow } from './ContactRow';
 
 const FIXED_POSITION = { disabled: true };
+// Each key of a search redraws the rows beyond the screen too, and the usual margin holds more than the screen does.
+const DRAW_DISTANCE = 150;
 
 type ContactRowsProps = {
   contacts: Contact[];
@@ -57,6 +59,7 @@ export function ContactRows({ contacts, filterKey, header, selectedIds, ...handl
       data={contacts}
       keyExtractor={({ id }) => id}
       renderItem={renderContact}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FIXED_POSITION}
