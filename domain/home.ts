@@ -1,8 +1,9 @@
 import { MINUTE } from '@/constants/time';
 import type { Occurrence } from '@/types/calendar';
-import { AGENDA_DAYS, type Agenda } from '@/types/home';
+import { AGENDA_DAYS, type Agenda, type AgendaEntry } from '@/types/home';
 import { daysTouched, instantsOf, shiftDay, type Day } from './calendar/days';
 
+const MOST_LISTED = 5;
 /** An event still leads for this long after it began, for whoever is running late. */
 const LATE_MS = 10 * MINUTE;
 
@@ -23,6 +24,13 @@ export function eventsOn(day: Day, { firstDay, occurrences }: Agenda, now: numbe
   ];
 }
 
+/** Those of a day's events that there is room for, in their order. What colleagues share gives way to one's own. */
+export function mostPressing(events: AgendaEntry[], now: number) {
+  const rankOf = (event: AgendaEntry) => (isOver(event, now) ? 2 : 0) + (event.isOwn ? 0 : 1);
+  const chosen = [...events].sort((one, other) => rankOf(one) - rankOf(other)).slice(0, MOST_LISTED);
+  return events.filter((event) => chosen.includes(event));
+}
+
 /** What awaits an answer most: the help requests, those with no helper first, or else the invitations. */
 export function openRequests({ invitations }: Agenda, now: number) {
   const open = invitations.filter((invitation) => !isOver(invitation, now));
@@ -33,4 +41,4 @@ export function openRequests({ invitations }: Agenda, now: number) {
 }
 
 export const nextEvent = ({ occurrences }: Agenda, now: number) =>
-  occurrences.find((occurrence) => instantsOf(occurrence).from > now - LATE_MS && !isOver(occurrence, now));
+  occurrences.find((event) => event.isOwn && instantsOf(event).from > now - LATE_MS && !isOver(event, now));

@@ -6,12 +6,10 @@ import { readReply } from '@/lib/api/http';
 import { weatherSchema } from '@/types/weather';
 import { usePermission } from '../usePermission';
 
-/** Never prompts by itself. `askForLocation` is there while the user has not decided and the server has weather. */
+/** Never prompts by itself. `askForLocation` is there while the user has not decided. */
 export function useWeather() {
-  const { account, device, trpc } = useServices();
+  const { account, device } = useServices();
   const location = usePermission('location');
-  const isUndecided = location.status === 'notAsked';
-  const features = useQuery(trpc.account.serverFeatures.queryOptions(undefined, { enabled: isUndecided }));
 
   const report = useQuery({
     queryKey: ['weather'],
@@ -25,6 +23,6 @@ export function useWeather() {
 
   return {
     weather: location.isAllowed && report.isSuccess ? report.data : undefined,
-    askForLocation: isUndecided && features.data?.weather ? location.request : undefined,
+    askForLocation: location.status === 'notAsked' ? location.request : undefined,
   };
 }

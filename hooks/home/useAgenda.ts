@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { MINUTE } from '@/constants/time';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Day } from '@/domain/calendar/days';
 import { deviceTimeZone } from '@/lib/dates';
@@ -14,6 +15,8 @@ export function useAgenda(today: Day) {
   } = useQuery({
     queryKey: trpc.home.agenda.queryKey(),
     queryFn: () => api.home.agenda.query({ firstDay: today, timeZone: deviceTimeZone() }),
+    // Nothing announces that the first colleague has joined.
+    refetchInterval: ({ state }) => state.data?.hasColleagues === false && MINUTE,
   });
 
   const firstDay = agenda?.firstDay;

@@ -8,7 +8,7 @@ import { Glyph } from '@/components/design-system/Glyph';
 import { Touchable } from '@/components/design-system/Touchable';
 import { daysTouched, type Day } from '@/domain/calendar/days';
 import { eventPath, keyOf } from '@/domain/calendar/paths';
-import { isOver } from '@/domain/home';
+import { isOver, mostPressing } from '@/domain/home';
 import { useCalendarLook } from '@/hooks/calendar/useCalendarLook';
 import { useTranslate } from '@/hooks/useTranslate';
 import { dayHeading, spokenSummary, titleOf } from '@/lib/calendar/wording';
@@ -17,8 +17,8 @@ import { formatDate } from '@/lib/dates';
 import type { Translate } from '@/lib/i18n';
 import { focusOn } from '@/stores/calendarView';
 import type { Occurrence } from '@/types/calendar';
+import type { AgendaEntry } from '@/types/home';
 
-const MOST_LISTED = 5;
 const LINE = 'min-h-11 flex-row items-center gap-3 border-t border-inset';
 
 /** An event that began on an earlier day shows its end instead. */
@@ -28,14 +28,15 @@ function describeTimeOn(t: Translate, day: Day, occurrence: Occurrence) {
   return first === day ? formatDate(t, occurrence.start, 'time') : `– ${formatDate(t, occurrence.end, 'time')}`;
 }
 
-function EventLine({ day, occurrence, now }: { day: Day; occurrence: Occurrence; now: number }) {
+function EventLine({ day, occurrence, now }: { day: Day; occurrence: AgendaEntry; now: number }) {
   const t = useTranslate();
   const router = useRouter();
-  const { color } = useCalendarLook(occurrence.calendarId);
+  const { color, label: calendarName } = useCalendarLook(occurrence.calendarId);
   const isPast = isOver(occurrence, now);
+  const summary = spokenSummary(t, occurrence);
   return (
     <Touchable
-      label={spokenSummary(t, occurrence)}
+      label={occurrence.isOwn ? summary : `${summary}, ${calendarName}`}
       onPress={() => router.navigate(eventPath(occurrence), { withAnchor: true })}
       className={LINE}
     >
@@ -44,13 +45,18 @@ function EventLine({ day, occurrence, now }: { day: Day; occurrence: Occurrence;
       </AppText>
       <View className={classes('h-2 w-2 rounded-full', isPast && 'opacity-40')} style={{ backgroundColor: color }} />
       <AppText
-        variant={isPast ? 'body' : 'label'}
+        variant={isPast || !occurrence.isOwn ? 'body' : 'label'}
         tone={isPast ? 'secondary' : 'main'}
         numberOfLines={1}
         className="flex-1"
       >
         {titleOf(t, occurrence)}
       </AppText>
+      {!occurrence.isOwn && (
+        <AppText variant="detail" tone="secondary" numberOfLines={1} className="max-w-[25%]">
+          {calendarName}
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -65,10 +71,11 @@ function LinkLine({ label, onPress }: { label: string; onPress(): void }) {
   );
 }
 
-export function DayCard({ day, events, now }: { day: Day; events: Occurrence[]; now: number }) {
+export function DayCard({ day, events, now }: { day: Day; events: AgendaEntry[]; now: number }) {
   const t = useTranslate();
   const router = useRouter();
   const heading = dayHeading(t, day, now);
+  const listed = mostPressing(events, now);
 
   function openCalendar() {
     focusOn(day);
@@ -88,11 +95,11 @@ export function DayCard({ day, events, now }: { day: Day; events: Occurrence[]; 
         </AppText>
         <Glyph icon={ChevronRight} tone="quiet" />
       </Touchable>
-      {events.slice(0, MOST_LISTED).map((occurrence) => (
+      {listed.map((occurrence) => (
         <EventLine key={keyOf(occurrence)} day={day} occurrence={occurrence} now={now} />
       ))}
-      {events.length > MOST_LISTED && (
-        <LinkLine label={t('home.day.more', { count: events.length - MOST_LISTED })} onPress={openCalendar} />
+      {events.length > listed.length && (
+        <LinkLine label={t('home.day.more', { count: events.length - listed.length })} onPress={openCalendar} />
       )}
       {events.length === 0 && (
         <LinkLine label={t('home.day.empty')} onPress={() => router.navigate('/calendar/new', { withAnchor: true })} />

@@ -21,7 +21,7 @@ function describeOutlook(t: Translate, agenda: Agenda, now: number) {
   }
   if (requests.length > 0) return t('home.outlook.invitations', { count: requests.length });
 
-  const today = eventsOn(dayOf(now), agenda, now);
+  const today = eventsOn(dayOf(now), agenda, now)?.filter(({ isOwn }) => isOwn);
   if (!today) return undefined;
   const count = today.filter((occurrence) => !isOver(occurrence, now)).length;
   if (count > 0) return t('home.outlook.events', { count });

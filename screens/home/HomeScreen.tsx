@@ -6,7 +6,7 @@ import { IconButton } from '@/components/design-system/IconButton';
 import { Screen, ScreenBody } from '@/components/design-system/Screen';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { dayOf, shiftDay } from '@/domain/calendar/days';
+import { dayOf, shiftDay, type Day } from '@/domain/calendar/days';
 import { eventsOn } from '@/domain/home';
 import { useAgenda } from '@/hooks/home/useAgenda';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -14,6 +14,7 @@ import { useNow } from '@/hooks/useNow';
 import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
 import { formatDate } from '@/lib/dates';
+import { useCalendarView } from '@/stores/calendarView';
 import { openSearch } from '@/stores/oneSearch';
 import { ScanButton } from '../account/qr/ScanButton';
 import { DayCard } from './DayCard';
@@ -40,9 +41,12 @@ export function HomeScreen() {
   const today = dayOf(now);
   const tomorrow = shiftDay(today, 1);
   const { agenda, error, retry } = useAgenda(today);
+  const hiddenIds = useCalendarView((view) => view.hiddenIds);
 
-  const todays = agenda && eventsOn(today, agenda, now);
-  const tomorrows = agenda && isWide ? eventsOn(tomorrow, agenda, now) : undefined;
+  const shownOn = (day: Day) =>
+    agenda && eventsOn(day, agenda, now)?.filter(({ isOwn, calendarId }) => isOwn || !hiddenIds.includes(calendarId));
+  const todays = shownOn(today);
+  const tomorrows = isWide ? shownOn(tomorrow) : undefined;
   const waiting = error ? <ErrorState error={error} onRetry={retry} /> : <SkeletonRows count={3} />;
   const column = classes('gap-3', isWide && 'flex-1');
 
@@ -54,11 +58,11 @@ export function HomeScreen() {
         <Greeting agenda={agenda} now={now} />
         <View className={classes('gap-3', isWide && 'flex-row items-start')}>
           <View className={column}>
-            <InvitePrompt />
+            {agenda?.hasColleagues === false && <InvitePrompt />}
             {agenda && <LeadCard agenda={agenda} now={now} />}
             <View className="flex-row gap-3">
               <UnreadCard />
-              <WeatherCard />
+              <WeatherCard mayAsk={agenda?.serverHasWeather ?? false} />
             </View>
           </View>
           <View className={column}>

@@ -1,10 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
-import { useIsFocused, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { AppText } from '@/components/design-system/AppText';
 import { Button } from '@/components/design-system/Button';
 import { FadedCard } from '@/components/design-system/Card';
-import { useServices } from '@/contexts/ServicesContext';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { useCanAdminister } from '@/hooks/account/useCanAdminister';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -14,12 +12,9 @@ export function InvitePrompt() {
   const t = useTranslate();
   const router = useRouter();
   const { companyName } = useUser();
-  const { trpc } = useServices();
   const canAdminister = useCanAdminister();
-  const isFocused = useIsFocused();
-  const colleagues = useQuery(trpc.people.colleagues.queryOptions(undefined, { enabled: canAdminister && isFocused }));
 
-  if (!canAdminister || colleagues.data?.length !== 1) return null;
+  if (!canAdminister) return null;
   return (
     <FadedCard className="gap-3">
       <AppText variant="lead">{t('home.invite.title')}</AppText>

@@ -29,11 +29,12 @@ const ICONS: Record<Weather['condition'], Icon> = {
   thunderstorm: CloudLightning,
 };
 
-export function WeatherCard() {
+/** With `mayAsk`, it offers to ask for the location while the user has not decided. */
+export function WeatherCard({ mayAsk }: { mayAsk: boolean }) {
   const t = useTranslate();
   const { weather, askForLocation } = useWeather();
 
-  if (askForLocation) {
+  if (mayAsk && askForLocation) {
     return (
       <Touchable label={t('weather.show')} onPress={() => void askForLocation()} className="flex-1">
         <FadedCard className="grow items-center justify-center gap-2">

@@ -19,8 +19,6 @@ test('Home lists five of today’s events, and leads with what awaits an answer'
   const [mina, jun] = await createTeam(server, ['Mina', 'Jun']);
   for (const hour of ['08', '09', '11', '15', '17']) await addEvent(mina, { title: `At ${hour}`, ...hourAt(hour) });
   await addEvent(mina, { title: 'VAT week', allDay: true, start: '2041-03-03', end: '2041-03-08' });
-  await share(jun, mina, 'view');
-  await addEvent(jun, { title: 'Jun’s dentist', ...hourAt('12') });
   const declined = await addEvent(jun, { title: 'Golf', inviteeIds: [mina.id], ...hourAt('13') });
   await mina.api.events.respond.mutate({ id: declined.id, answer: 'declined' });
 
@@ -39,6 +37,29 @@ test('Home lists five of today’s events, and leads with what awaits an answer'
   await button(page, 'Accept').click();
   await button(page, /^Next: At 15/).click();
   await expect(page).toHaveURL(/\/calendar\/event\//);
+});
+
+test('what colleagues share fills the room left on Home, while its calendar is switched on', async ({
+  server,
+  visit,
+}) => {
+  const [mina, jun, hana] = await createTeam(server, ['Mina', 'Jun', 'Hana']);
+  await share(jun, mina, 'view');
+  await share(hana, mina, 'busy');
+  await addEvent(hana, { title: 'Dentist', ...hourAt('11') });
+  for (const hour of ['12', '13']) await addEvent(jun, { title: `Visit ${hour}`, ...hourAt(hour) });
+  for (const hour of ['14', '15', '16', '17']) await addEvent(mina, { title: `At ${hour}`, ...hourAt(hour) });
+
+  const page = await visit('/', mina, at('10:00'));
+  const own = [/At 14/, /At 15/, /At 16/, /At 17/];
+  await expect(today(page).getByRole('button')).toHaveText([/Today/, /Visit 12.*Jun/, ...own, '+1 more']);
+  await expect(shown(page, '4 events left today.')).toBeVisible();
+  await expect(button(page, /^Next: At 14/)).toBeVisible();
+
+  await page.goto('/calendar/calendars');
+  await page.getByRole('checkbox', { name: /^Jun/ }).click();
+  await page.goto('/');
+  await expect(today(page).getByRole('button')).toHaveText([/Today/, ...own]);
 });
 
 test('Home turns to the new day with no network, and is drawn from the device', async ({ server, visit }) => {
