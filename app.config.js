@@ -60,8 +60,8 @@ module.exports = ({ projectRoot }) => {
       package: 'app.madang',
       adaptiveIcon: { foregroundImage: image('adaptive-icon'), backgroundColor: BLUE },
       allowBackup: false,
-      // Without these, Android may deliver an event's reminder late.
-      permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
+      // Lets the user allow reminders on the minute. USE_EXACT_ALARM needs no consent, but Google Play restricts it.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     web: { output: 'single', favicon: image('favicon') },
