@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
+import { guardBrowserExits } from '@/lib/browserExits';
 import type { Translate } from '@/lib/i18n';
 import { askToConfirm } from '@/stores/overlays';
 import { useTranslate } from './useTranslate';
@@ -26,10 +27,11 @@ export function useLeaveGuard(hasChanges: boolean) {
 
   useEffect(() => {
     if (Platform.OS !== 'web' || !hasChanges) return;
-    const ask = (event: BeforeUnloadEvent) => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [hasChanges]);
+    return guardBrowserExits({
+      applies: () => !isLifted.current && navigation.isFocused(),
+      confirm: () => confirmDiscard(t),
+    });
+  }, [hasChanges, navigation, t]);
 
   return { lift: () => void (isLifted.current = true) };
 }

@@ -1,5 +1,5 @@
 import { createCompany, createRoom } from '../support/accounts';
-import { button, DESKTOP, expect, tab, test } from '../support/browser';
+import { button, DESKTOP, expect, field, tab, test } from '../support/browser';
 
 test('Back closes a menu or a question along with the screen that opened it', async ({ server, visit }) => {
   const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina Kim', 'Jun Park']);
@@ -22,4 +22,21 @@ test('Back closes a menu or a question along with the screen that opened it', as
   await page.getByTestId('message').getByText('Hello').click({ button: 'right' });
   await button(page, 'Delete').click();
   await goBackFrom('Delete this message?');
+});
+
+test('Back asks before it drops what was typed', async ({ server, visit }) => {
+  const [mina] = await createCompany(server, 'Hanul Tax', ['Mina Kim']);
+  const page = await visit('/more', mina);
+  await button(page, /Mina Kim|Profile/).click();
+  await field(page, 'Name').fill('Mina Lee');
+
+  await page.evaluate(() => history.back());
+  await button(page.getByRole('dialog'), 'Cancel').click();
+  await expect(field(page, 'Name')).toHaveValue('Mina Lee');
+  await expect(page).toHaveURL('/more/profile');
+
+  await page.evaluate(() => history.back());
+  await button(page.getByRole('dialog'), 'Discard').click();
+  await expect(page).toHaveURL('/more');
+  await expect(field(page, 'Name')).toHaveCount(0);
 });
