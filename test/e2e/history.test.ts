@@ -24,12 +24,16 @@ test('Back closes a menu or a question along with the screen that opened it', as
   await goBackFrom('Delete this message?');
 });
 
-test('Back asks before it drops what was typed', async ({ server, visit }) => {
+async function beginEditingProfile(server, visit) {
   const [mina] = await createCompany(server, 'Hanul Tax', ['Mina Kim']);
   const page = await visit('/more', mina);
-  await button(page, /Mina Kim|Profile/).click();
+  await button(page, /^Mina Kim/).click();
   await field(page, 'Name').fill('Mina Lee');
+  return page;
+}
 
+test('Back asks before it drops what was typed', async ({ server, visit }) => {
+  const page = await beginEditingProfile(server, visit);
   await page.evaluate(() => history.back());
   await button(page.getByRole('dialog'), 'Cancel').click();
   await expect(field(page, 'Name')).toHaveValue('Mina Lee');
@@ -39,4 +43,12 @@ test('Back asks before it drops what was typed', async ({ server, visit }) => {
   await button(page.getByRole('dialog'), 'Discard').click();
   await expect(page).toHaveURL('/more');
   await expect(field(page, 'Name')).toHaveCount(0);
+});
+
+test("leaving by the screen's own arrow asks only once", async ({ server, visit }) => {
+  const page = await beginEditingProfile(server, visit);
+  await button(page, /^(Back|Close)$/).click();
+  await button(page.getByRole('dialog'), 'Discard').click();
+  await expect(page).toHaveURL('/more');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
