@@ -1,17 +1,14 @@
 import Building2 from 'lucide-react-native/icons/building-2';
-import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Banner } from '@/components/design-system/Banner';
-import { Button } from '@/components/design-system/Button';
 import { IconButton } from '@/components/design-system/IconButton';
 import { IconDisc } from '@/components/design-system/IconDisc';
 import { Row } from '@/components/design-system/Row';
 import { RowGroup } from '@/components/design-system/RowGroup';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Contact } from '@/types/contacts/contact';
-import { ContactChooser } from './ContactChooser';
+import { ClientChooser } from './ClientChooser';
 import { ContactLink } from './ContactLink';
 
 type ClientChoiceProps = {
@@ -30,11 +27,6 @@ export function ClientChoice({ client, effect, suggestion, onOpen, onChange }: C
   const [isChoosing, setIsChoosing] = useState(false);
   const hasPencil = !!onOpen && !!onChange;
   const startChoosing = () => setIsChoosing(true);
-
-  function choose(chosen: Contact | undefined) {
-    setIsChoosing(false);
-    onChange?.(chosen);
-  }
 
   return (
     <>
@@ -64,18 +56,8 @@ export function ClientChoice({ client, effect, suggestion, onOpen, onChange }: C
           <Row label={t('clients.tie.action')} leading={<IconDisc icon={Building2} />} onPress={startChoosing} />
         )}
       </RowGroup>
-      {isChoosing && (
-        <ContactChooser
-          title={t('clients.tie.action')}
-          whenNone={t('clients.tie.noBusinesses')}
-          offers={({ type }) => type !== 'person'}
-          note={<Banner tone="link" icon={Lock} message={effect} />}
-          footer={
-            client && <Button kind="outlined" label={t('clients.tie.remove')} onPress={() => choose(undefined)} />
-          }
-          onChoose={choose}
-          onClose={() => setIsChoosing(false)}
-        />
+      {isChoosing && onChange && (
+        <ClientChooser client={client} effect={effect} onChange={onChange} onClose={() => setIsChoosing(false)} />
       )}
     </>
   );

@@ -1,40 +1,19 @@
 import { ContactAvatar } from '@/components/contacts/ContactAvatar';
 import { Row } from '@/components/design-system/Row';
-import { useRoom } from '@/hooks/chat/useChat';
-import { useTie, useTying } from '@/hooks/clients/useTie';
+import { useTieChoice } from '@/hooks/clients/useTieChoice';
 import { useOpenInTab } from '@/hooks/useOpenInTab';
 import { useTranslate } from '@/hooks/useTranslate';
-import { askToConfirm } from '@/stores/overlays';
 import type { Subject } from '@/types/clients';
-import type { Contact } from '@/types/contacts/contact';
 import { ClientChoice } from './ClientChoice';
 
-type TiedClientProps = { subject: Subject; readOnly?: boolean; onLeave?(): void };
+type TiedClientProps = { subject: Subject; readOnly?: boolean };
 
 /** The client of a room, an event or a person. */
-export function TiedClient({ subject, readOnly, onLeave }: TiedClientProps) {
+export function TiedClient({ subject, readOnly }: TiedClientProps) {
   const t = useTranslate();
   const open = useOpenInTab();
-  const tie = useTying();
-  const { client, suggested, isPending } = useTie(subject);
-  const sort = useRoom(subject.id)?.type ?? subject.kind;
-  const handover = sort === 'group' || sort === 'event' ? ` ${t(`clients.tie.${sort}`)}` : '';
-  const effect = t('clients.tie.hidden') + handover;
+  const { client, suggested, isPending, effect, change, acceptSuggested } = useTieChoice(subject);
   if (isPending) return null;
-
-  async function accept({ id, name }: Contact) {
-    const question = {
-      title: t('clients.tie.question', { name }),
-      message: effect,
-      confirmLabel: t('clients.tie.confirm'),
-    };
-    if (await askToConfirm(question)) await tie(subject, id);
-  }
-
-  function openClient({ id }: Contact) {
-    onLeave?.();
-    open(`/contacts/${id}`);
-  }
 
   const suggestion = suggested && (
     <Row
@@ -42,7 +21,7 @@ export function TiedClient({ subject, readOnly, onLeave }: TiedClientProps) {
       detail={t('clients.tie.why')}
       tone="link"
       leading={<ContactAvatar contact={suggested} />}
-      onPress={() => void accept(suggested)}
+      onPress={() => void acceptSuggested(suggested)}
     />
   );
 
@@ -51,8 +30,8 @@ export function TiedClient({ subject, readOnly, onLeave }: TiedClientProps) {
       client={client}
       effect={effect}
       suggestion={suggestion}
-      onOpen={openClient}
-      onChange={readOnly ? undefined : (chosen) => void tie(subject, chosen?.id ?? null)}
+      onOpen={({ id }) => open(`/contacts/${id}`)}
+      onChange={readOnly ? undefined : change}
     />
   );
 }

@@ -79,6 +79,8 @@ test('from Timeline a free colleague is asked in three taps, and the card follow
   await addEvent(hana, soon);
   for (const member of [jun, hana]) await share(member, mina, 'busy');
   const direct = await createRoom(jun, [mina]);
+  const line = await jun.connect();
+  await Promise.all(Array.from({ length: 20 }, () => line.say(direct.id, 'Enough to fill the screen')));
 
   const asker = await visit('/calendar', mina);
   await field(asker, 'Timeline').click();
@@ -92,6 +94,7 @@ test('from Timeline a free colleague is asked in three taps, and the card follow
   const card = cardIn(await visit(`/chats/${direct.id}`, jun));
   await button(card, 'Accept').click();
   await expect(card).toContainText('Accepted: Jun Park');
+  await expect(button(card, 'Decline')).toBeInViewport({ ratio: 1 });
   await mina.api.events.update.mutate({ id: event.id, version: 2, title: 'Late filing' });
   await expect(card).toContainText('Late filing');
   await (await mina.connect()).say(room.id, undefined, { card: { kind: 'event', eventId: event.id } });

@@ -37,10 +37,10 @@ test('a chat is tied to a client, which is then sent as a card', async () => {
   await openPhoneApp(`/chats/${room.id}`, mina);
 
   await press('Chat menu');
-  await press('Client');
   await press('Tie to a client');
   await press('Daon Foods');
-  await eventually(() => screen.getByLabelText('Change the client'));
+  await press('Chat menu');
+  await expectShown('Change the client');
   await press('Close');
 
   await press(/^Attach/);

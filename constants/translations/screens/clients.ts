@@ -12,7 +12,7 @@ export const clients = bilingual({
     chooseKeeper: 'Who looks after this client?',
     chatsAndFiles: 'Chats and files',
     noChats: 'No chats yet',
-    noChatsDetail: 'Choose “Client” in a chat’s menu, and the chat and its files show here.',
+    noChatsDetail: 'Choose “Tie to a client” in a chat’s menu, and the chat and its files show here.',
     schedule: 'Schedule',
     showMore: 'Show %{count} more',
     tie: {
@@ -60,7 +60,7 @@ export const clients = bilingual({
     chooseKeeper: '거래처 담당자 선택',
     chatsAndFiles: '대화와 파일',
     noChats: '아직 대화가 없습니다',
-    noChatsDetail: '대화방 메뉴에서 “거래처”를 지정하면 대화와 파일이 여기에 표시됩니다.',
+    noChatsDetail: '대화방 메뉴에서 “거래처 지정”을 선택하면 대화와 파일이 여기에 표시됩니다.',
     schedule: '일정',
     showMore: '%{count}개 더 보기',
     tie: {

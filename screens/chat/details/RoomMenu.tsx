@@ -2,12 +2,12 @@ import { useRouter } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Link from 'lucide-react-native/icons/link';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '@/components/design-system/IconButton';
 import { MenuSheet } from '@/components/design-system/MenuSheet';
 import { Sheet } from '@/components/design-system/Sheet';
@@ -15,11 +15,12 @@ import { partnerIn, titleOf } from '@/domain/chat/rooms';
 import { useBlocking } from '@/hooks/chat/useBlocking';
 import { useViewpoint } from '@/hooks/chat/useChat';
 import { useRoomActions } from '@/hooks/chat/useRoomActions';
-import { useTie } from '@/hooks/clients/useTie';
+import { useTieChoice } from '@/hooks/clients/useTieChoice';
+import { useOpenInTab } from '@/hooks/useOpenInTab';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Person } from '@/types/account';
 import type { Room } from '@/types/chat';
-import { TiedClient } from '../../clients/TiedClient';
+import { ClientChooser } from '../../clients/ClientChooser';
 import { AddMembersSheet } from './AddMembersSheet';
 import { FilesSheet } from './FilesSheet';
 import { MemberMenu } from './MemberMenu';
@@ -38,25 +39,32 @@ export function RoomMenu({ room }: RoomMenuProps) {
   const [open, setOpen] = useState<'menu' | 'client' | 'members' | 'files' | 'add' | 'rename' | Person | null>(null);
   const close = () => setOpen(null);
   const partner = partnerIn(room, viewpoint);
-  const subject = { kind: 'room', id: room.id } as const;
-  const { client, suggested } = useTie(subject);
+  const openInTab = useOpenInTab();
+  const { client, suggested, ...tie } = useTieChoice({ kind: 'room', id: room.id });
   const canWrite = !room.readOnly;
 
   // A direct room stays a pair, so adding people starts a group.
   const addMembers = () => (partner ? router.push(`/chats/new?with=${partner.id}`) : setOpen('add'));
 
   const items = [
-    {
+    !!client && {
       icon: Building2,
-      label: t('clients.client'),
-      detail: suggested ? t('clients.tie.suggested', { name: suggested.name }) : client?.name,
-      onPress: () => setOpen('client'),
+      label: client.name,
+      detail: t('clients.client'),
+      onPress: () => openInTab(`/contacts/${client.id}`),
+    },
+    !!suggested && {
+      icon: Building2,
+      label: t('clients.tie.suggested', { name: suggested.name }),
+      detail: t('clients.tie.why'),
+      onPress: () => tie.acceptSuggested(suggested),
     },
     { icon: Users, label: t('chat.members.title'), onPress: () => setOpen('members') },
     { icon: Paperclip, label: t('chat.files.title'), onPress: () => setOpen('files') },
     canWrite && { icon: UserPlus, label: t('chat.members.add'), onPress: addMembers },
     canWrite &&
       room.type === 'group' && { icon: Pencil, label: t('chat.menu.rename'), onPress: () => setOpen('rename') },
+    { icon: Link, label: t(client ? 'clients.tie.change' : 'clients.tie.action'), onPress: () => setOpen('client') },
     pin,
     mute,
     !!partner &&
@@ -68,13 +76,7 @@ export function RoomMenu({ room }: RoomMenuProps) {
     <>
       <IconButton icon={Ellipsis} label={t('chat.menu.title')} onPress={() => setOpen('menu')} />
       {open === 'menu' && <MenuSheet title={titleOf(room, viewpoint)} items={items} onClose={close} />}
-      {open === 'client' && (
-        <Sheet title={titleOf(room, viewpoint)} onClose={close}>
-          <View className="bg-page p-4">
-            <TiedClient subject={subject} onLeave={close} />
-          </View>
-        </Sheet>
-      )}
+      {open === 'client' && <ClientChooser client={client} effect={tie.effect} onChange={tie.change} onClose={close} />}
       {open === 'members' && (
         <Sheet title={t('chat.members.title')} onClose={close}>
           <Members roomId={room.id} onChoose={setOpen} />

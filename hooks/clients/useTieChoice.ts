@@ -1,0 +1,23 @@
+import { askToConfirm } from '@/stores/overlays';
+import type { Subject } from '@/types/clients';
+import type { Contact } from '@/types/contacts/contact';
+import { useRoom } from '../chat/useChat';
+import { useTranslate } from '../useTranslate';
+import { useTie, useTying } from './useTie';
+
+/** A tie, the ways to change it, and the words that say what tying leads to. */
+export function useTieChoice(subject: Subject) {
+  const t = useTranslate();
+  const tie = useTying();
+  const sort = useRoom(subject.id)?.type ?? subject.kind;
+  const handover = sort === 'group' || sort === 'event' ? ` ${t(`clients.tie.${sort}`)}` : '';
+  const effect = t('clients.tie.hidden') + handover;
+  const change = (client: Contact | undefined) => void tie(subject, client?.id ?? null);
+
+  async function acceptSuggested(client: Contact) {
+    const title = t('clients.tie.question', { name: client.name });
+    if (await askToConfirm({ title, message: effect, confirmLabel: t('clients.tie.confirm') })) change(client);
+  }
+
+  return { ...useTie(subject), effect, change, acceptSuggested };
+}
