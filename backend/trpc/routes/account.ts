@@ -34,7 +34,6 @@ export const accountRouter = router({
   setPhoto: memberProcedure
     .input(z.object({ attachmentId: idSchema.nullable() }))
     .mutation(({ ctx, input }) => setPhoto(ctx.services, ctx.actor, input.attachmentId)),
-  serverFeatures: memberProcedure.query(({ ctx }) => ({ weather: ctx.services.settings.WEATHER_URL !== undefined })),
 
   changePassword: memberProcedure
     .input(passwordChangeSchema)

@@ -21,7 +21,6 @@ export const rows = [
   },
 
   { name: 'account.me', allowed: MEMBERS },
-  { name: 'account.serverFeatures', allowed: MEMBERS },
   { name: 'account.devices', allowed: MEMBERS },
   { name: 'account.signOutDevice', input: ({ otherDevice }) => ({ id: otherDevice.id }), allowed: OWNER },
   { name: 'account.updateProfile', input: () => ({ title: 'Partner' }), allowed: MEMBERS, hears: PROFILE_CHANGED },
