@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, gt, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '@/backend/db/database';
-import { isAnyId } from '@/backend/db/queries';
+import { isAnyId, preparedOnce } from '@/backend/db/queries';
 import { blocks, users } from '@/backend/db/schema/account';
 import { messages, roomMembers, rooms } from '@/backend/db/schema/chat';
 import { companies } from '@/backend/db/schema/company';
@@ -10,7 +10,8 @@ import type { Actor } from '../context';
 import { notFound } from '../refusal';
 
 /** Joins a room to this person's place in it, and so drops the rooms that they are not in. */
-export const membershipOf = (userId: string) => and(eq(roomMembers.roomId, rooms.id), eq(roomMembers.userId, userId));
+export const membershipOf = (userId: string | SQLWrapper) =>
+  and(eq(roomMembers.roomId, rooms.id), eq(roomMembers.userId, userId));
 
 export const pairKeyOf = (memberIds: string[]) => memberIds.toSorted().join();
 
@@ -48,9 +49,8 @@ export const memberIdsColumn = sql<string[]>`(
   from ${roomMembers} everyone where everyone.room_id = ${rooms.id}
 )`;
 
-/** Fetches and authorises together: another's room and a missing one look the same. */
-export async function requireRoom(db: Database, actor: Pick<Actor, 'id'>, roomId: string) {
-  const [found] = await db
+const roomOfMember = preparedOnce((db) =>
+  db
     .select({
       room: rooms,
       member: roomMembers,
@@ -58,8 +58,14 @@ export async function requireRoom(db: Database, actor: Pick<Actor, 'id'>, roomId
       bar: writingBar(rooms, roomMembers.userId),
     })
     .from(rooms)
-    .innerJoin(roomMembers, membershipOf(actor.id))
-    .where(eq(rooms.id, roomId));
+    .innerJoin(roomMembers, membershipOf(sql.placeholder('userId')))
+    .where(eq(rooms.id, sql.placeholder('roomId')))
+    .prepare('room_of_member'),
+);
+
+/** Fetches and authorises together: another's room and a missing one look the same. */
+export async function requireRoom(db: Database, actor: Pick<Actor, 'id'>, roomId: string) {
+  const [found] = await roomOfMember(db).execute({ userId: actor.id, roomId });
   if (!found) throw notFound('not_a_member');
   return found;
 }

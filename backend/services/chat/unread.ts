@@ -1,5 +1,6 @@
 import { and, inArray, sql } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
+import { preparedOnce } from '@/backend/db/queries';
 import { messages, roomMembers, rooms } from '@/backend/db/schema/chat';
 import { membershipOf } from './gate';
 
@@ -24,20 +25,24 @@ export const unreadCountColumn = sql<number>`(${rooms.lastSeq} - ${readSeq} - ${
     and (deleted_at is not null or notice is not null)
 ))::int`;
 
-/** Notes how much of each long backlog the member wrote. A message's sender never changes, so the note stays true. */
-export async function tallyBacklogs(db: Database, memberId: string) {
+const tally = preparedOnce((db) => {
+  const memberId = sql.placeholder('memberId');
   const backlogs = db
     .select({ id: rooms.id })
     .from(rooms)
     .innerJoin(roomMembers, membershipOf(memberId))
     .where(sql`${rooms.lastSeq} - ${untalliedAfter} > ${MAX_UNTALLIED}`)
     .for('no key update', { of: roomMembers, skipLocked: true });
-  await db
+  return db
     .update(roomMembers)
     .set({ talliedOwn: ownAfterMark, talliedSeq: sql`${rooms.lastSeq}` })
     .from(rooms)
-    .where(and(membershipOf(memberId), inArray(rooms.id, backlogs)));
-}
+    .where(and(membershipOf(memberId), inArray(rooms.id, backlogs)))
+    .prepare('tally_backlogs');
+});
+
+/** Notes how much of each long backlog the member wrote. A message's sender never changes, so the note stays true. */
+export const tallyBacklogs = (db: Database, memberId: string) => tally(db).execute({ memberId });
 
 /** The columns that move a mark forward to `seq`, or to the last message. The tally began at the old mark, so it goes. */
 export const readUpTo = (seq?: number) => ({

@@ -17,6 +17,7 @@ import {
   resetPasswordSchema,
 } from '@/types/account';
 import { emailSchema, idSchema } from '@/types/fields';
+import { plainJson } from '../plainJson';
 import { memberProcedure, publicProcedure, router } from '../procedures';
 
 export const accountRouter = router({
@@ -54,7 +55,7 @@ export const accountRouter = router({
 });
 
 export const peopleRouter = router({
-  colleagues: memberProcedure.query(({ ctx }) => listColleagues(ctx.services, ctx.actor)),
+  colleagues: memberProcedure.query(({ ctx }) => listColleagues(ctx.services, ctx.actor).then(plainJson)),
   findByEmail: memberProcedure
     .input(z.object({ email: emailSchema }))
     .query(({ ctx, input }) => findPersonByEmail(ctx.services, ctx.actor, input.email)),

@@ -32,6 +32,7 @@ import {
   shareSchema,
   viewerZoneSchema,
 } from '@/types/calendar';
+import { plainJson } from '../plainJson';
 import { memberProcedure, router } from '../procedures';
 
 export const calendarsRouter = router({
@@ -61,7 +62,9 @@ export const calendarsRouter = router({
 });
 
 export const eventsRouter = router({
-  list: memberProcedure.input(rangeSchema).query(({ ctx, input }) => listOccurrences(ctx.services, ctx.actor, input)),
+  list: memberProcedure
+    .input(rangeSchema)
+    .query(({ ctx, input }) => listOccurrences(ctx.services, ctx.actor, input).then(plainJson)),
   get: memberProcedure.input(occurrenceNameSchema).query(({ ctx, input }) => readEvent(ctx.services, ctx.actor, input)),
   create: memberProcedure
     .input(newEventSchema)

@@ -22,6 +22,7 @@ import {
   roomRenameSchema,
   roomsPageSchema,
 } from '@/types/chat';
+import { plainJson } from '../plainJson';
 import { memberProcedure, router } from '../procedures';
 import { messageSearch } from './search';
 
@@ -29,10 +30,10 @@ export const roomsRouter = router({
   create: memberProcedure.input(newRoomSchema).mutation(({ ctx, input }) => createRoom(ctx.services, ctx.actor, input)),
   list: memberProcedure
     .input(roomsPageSchema.nullish())
-    .query(({ ctx, input }) => listRooms(ctx.services, ctx.actor, input ?? {})),
+    .query(({ ctx, input }) => listRooms(ctx.services, ctx.actor, input ?? {}).then(plainJson)),
   catchUp: memberProcedure
     .input(catchUpRequestSchema)
-    .query(({ ctx, input }) => catchUp(ctx.services, ctx.actor, input)),
+    .query(({ ctx, input }) => catchUp(ctx.services, ctx.actor, input).then(plainJson)),
   readers: memberProcedure
     .input(roomIdSchema)
     .query(({ ctx, input }) => listReaders(ctx.services, ctx.actor, input.roomId)),
@@ -57,7 +58,7 @@ export const messagesRouter = router({
   search: messageSearch,
   list: memberProcedure
     .input(historyPageSchema)
-    .query(({ ctx, input }) => listMessages(ctx.services, ctx.actor, input)),
+    .query(({ ctx, input }) => listMessages(ctx.services, ctx.actor, input).then(plainJson)),
   files: memberProcedure.input(historyPageSchema).query(({ ctx, input }) => listFiles(ctx.services, ctx.actor, input)),
   quoted: memberProcedure
     .input(quoteRequestSchema)
