@@ -9,12 +9,13 @@ async function schedule(reminders: Reminder[], kind: string) {
     importance: Notifications.AndroidImportance.HIGH,
   });
   await Notifications.cancelAllScheduledNotificationsAsync();
-  for (const { at, title, body, path } of reminders) {
-    // iOS refuses a time that has passed.
-    if (at <= Date.now()) continue;
+  for (const { at, title, body, path } of reminders.filter(({ at }) => at > Date.now())) {
     await Notifications.scheduleNotificationAsync({
       content: { title, body, sound: true, data: { reminderPath: path } },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+    }).catch((error: unknown) => {
+      // iOS refuses a time that has passed meanwhile, which must not cost the later ones.
+      if (at > Date.now()) throw error;
     });
   }
 }

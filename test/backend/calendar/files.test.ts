@@ -25,6 +25,8 @@ async function occurrencesIn(member, { from, to, viewerZone }) {
 
 const inOrder = (occurrences) => occurrences.map((each) => JSON.stringify(each)).sort();
 const withoutStamps = (ics) => ics.replace(/^(DTSTAMP|SEQUENCE|X-WR-CALNAME)[;:].*\r\n/gm, '');
+const read = (bytes) => readCalendarFile({ bytes, timeZone: 'UTC', calendarId: '', createdBy: '' });
+const titlesIn = (bytes) => read(bytes).found.map(({ event }) => event.title);
 const startsOf = async (...asked) => (await listEvents(...asked)).map(({ title, start }) => `${title} ${start}`);
 
 test.each(CASE_NAMES)('%s gives its expected occurrences, and again after an export', async (name) => {
@@ -167,8 +169,6 @@ test('the looser ways in which programs write repetition are understood', async 
 
 test('a file reads the same in the encodings and line ends in which it gets saved', () => {
   const text = readFileSync(`${CASES}/monthly-31st-last-friday.ics`, 'utf8');
-  const titlesIn = (bytes) =>
-    readCalendarFile({ bytes, timeZone: 'UTC', calendarId: '', createdBy: '' }).found.map(({ event }) => event.title);
   const variants = [
     Buffer.from(`\uFEFF${text}`),
     Buffer.from(text.replaceAll('\r\n', '\n')),
@@ -177,7 +177,28 @@ test('a file reads the same in the encodings and line ends in which it gets save
     iconv.encode(text, 'utf16le', { addBOM: true }),
   ];
   for (const bytes of variants) expect(titlesIn(bytes)).toEqual(['월말 정산', 'Rent due', '팀 회식']);
-  expect(() => titlesIn(iconv.encode(text, 'cp949'))).toThrow('not in UTF-8');
+});
+
+test.each(['Café', 'Mina’s review', '👩\u200D💻 ऊर्जा'])('%s stays whole among much plain English', (title) => {
+  const notes = 'Please bring the latest statement to the office in the morning. '.repeat(40);
+  const text = icsOf([`SUMMARY:${title}`, `DESCRIPTION:${notes}`, 'DTSTART:20410304']);
+  for (const encoding of ['utf8', 'utf16le', 'utf16be']) {
+    for (const addBOM of [true, false]) expect(titlesIn(iconv.encode(text, encoding, { addBOM }))).toEqual([title]);
+  }
+});
+
+test('text that is not in Unicode is never garbled, and spoils only its own event', () => {
+  const text = icsOf(['SUMMARY:Rent due', 'DTSTART:20410304'], ['SUMMARY:월말 정산', 'DTSTART:20410305']);
+  expect(read(iconv.encode(text, 'cp949'))).toMatchObject({
+    found: [{ event: { title: 'Rent due' } }],
+    problems: [{ title: '20410305', reason: 'event_not_unicode' }],
+  });
+
+  const bytes = Buffer.from(text);
+  expect(read(bytes.subarray(0, bytes.indexOf('말') + 1))).toMatchObject({
+    found: [{ event: { title: 'Rent due' } }],
+    problems: [{ reason: 'event_cut_off' }],
+  });
 });
 
 test('only editors import, only readers export, and another kind of file is named as such', async () => {

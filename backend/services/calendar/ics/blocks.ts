@@ -1,42 +1,51 @@
-import { isAscii } from 'node:buffer';
+import { isUtf8 } from 'node:buffer';
 import chardet from 'chardet';
 import ICAL from 'ical.js';
 import iconv from 'iconv-lite';
 import { badRequest } from '../../refusal';
 
 /** One component of a file, still as text, so that a broken one spoils no other. */
-export type Block = { kind: string; lines: string[]; isWhole: boolean };
+export type Block = { kind: string; lines: string[]; isWhole: boolean; isGarbled: boolean };
 
-const FOLD = /(?:\r*\n|\r)[ \t]/g;
+const FIRST_LINE_BYTES = 32;
+const FOLD = /(?:\r{0,2}\n|\r)[ \t]/g;
 const BORDER = /^(BEGIN|END):\s*(VEVENT|VTODO|VJOURNAL|VTIMEZONE)$/i;
 const RULE = /^(RRULE|EXRULE)[;:]/i;
 
+function toUtf8(file: Uint8Array) {
+  const bytes = Buffer.from(file);
+  // The first line shows UTF-16. Among so many English keywords, any other guess would garble the titles.
+  const encoding = chardet.detect(bytes.subarray(0, FIRST_LINE_BYTES));
+  return encoding?.startsWith('UTF-16') ? Buffer.from(iconv.decode(bytes, encoding)) : bytes;
+}
+
 function toLines(file: Uint8Array) {
-  // A fold can fall inside a character, so bytes are unfolded before they are decoded. UTF-16 shows its folds after.
-  const bytes = Buffer.from(Buffer.from(file).toString('latin1').replace(FOLD, ''), 'latin1');
-  const encoding = chardet.detect(bytes) ?? 'UTF-8';
-  const text = iconv.decode(bytes, encoding).replace(FOLD, '');
+  // A fold can fall inside a character, so bytes are unfolded before they are decoded.
+  const bytes = Buffer.from(toUtf8(file).toString('latin1').replace(FOLD, ''), 'latin1');
+  const text = bytes.toString();
   if (text.startsWith('PK\x03\x04')) throw badRequest('calendar_file_zipped');
+
+  const lines = text.split(/[\r\n]+/).map((line) => line.trim());
+  const has = (start: RegExp) => lines.some((line) => start.test(line));
   // Version 1.0 is vCalendar, whose rules and texts are written another way.
-  if (!/^\s*BEGIN:\s*V(CALENDAR|EVENT)/im.test(text) || /^VERSION:1\./im.test(text))
-    throw badRequest('not_a_calendar_file');
-  // The format is Unicode. Among so many English keywords, a guess at any other encoding would garble the titles.
-  if (!encoding.startsWith('UTF') && !isAscii(bytes)) throw badRequest('calendar_file_not_unicode');
-  return text.split(/[\r\n]+/).map((line) => line.trim());
+  if (!has(/^BEGIN:\s*V(CALENDAR|EVENT)/i) || has(/^VERSION:1\./i)) throw badRequest('not_a_calendar_file');
+  return { lines, isUnicode: isUtf8(bytes) };
 }
 
 export function splitIntoBlocks(file: Uint8Array) {
+  const { lines, isUnicode } = toLines(file);
   const blocks: Block[] = [];
   let open: Block | undefined;
-  for (const line of toLines(file)) {
+  for (const line of lines) {
     const [, edge, kind = ''] = BORDER.exec(line) ?? [];
     if (edge?.toUpperCase() === 'BEGIN') {
-      open = { kind: kind.toUpperCase(), lines: [], isWhole: false };
+      open = { kind: kind.toUpperCase(), lines: [], isWhole: false, isGarbled: false };
       blocks.push(open);
     } else if (edge && open) {
       open.isWhole = true;
       open = undefined;
-    } else if (line) open?.lines.push(line);
+    } else if (open && !isUnicode && line.includes('\uFFFD')) open.isGarbled = true;
+    else if (line) open?.lines.push(line);
   }
   return blocks;
 }
@@ -50,9 +59,10 @@ export function parseComponent(kind: string, lines: string[]) {
 }
 
 /** Rules are kept as they are written, so that a bad one is named as the cause. */
-export function parseEventBlock({ kind, lines, isWhole }: Block) {
+export function parseEventBlock({ kind, lines, isWhole, isGarbled }: Block) {
   if (kind !== 'VEVENT') throw badRequest('not_an_event');
   if (!isWhole) throw badRequest('event_cut_off');
+  if (isGarbled) throw badRequest('event_not_unicode');
   const rules = [...new Set(lines.filter((line) => RULE.test(line) && !line.endsWith(':')))];
   if (rules.length > 1 || /^EXRULE/i.test(rules[0] ?? '')) throw badRequest('invalid_repeat_rule');
   const component = parseComponent(
