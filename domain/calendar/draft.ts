@@ -1,11 +1,11 @@
 import moment from 'moment';
 import * as z from 'zod';
-import { HOUR } from '@/constants/time';
+import { HOUR, MINUTE } from '@/constants/time';
 import type { Person } from '@/types/account';
 import { eventFieldsSchema, type CalendarEvent, type EventFields, type EventTimes } from '@/types/calendar';
 import { failsWith } from '@/types/fields';
 import type { Attachment } from '@/types/files';
-import { dayOf, timeOn, type Day } from './days';
+import { dayOf, minuteOfDay, timeOn, type Day } from './days';
 
 const MORNING_MINUTE = 9 * 60;
 
@@ -50,6 +50,19 @@ export const draftOf = (event: CalendarEvent): EventDraft => ({
   supportRequested: event.supportRequested,
   attachments: event.attachments,
 });
+
+/** One occurrence, to be saved anew by `userId`. It invites neither them nor anyone who has left. */
+export function copyOf(event: CalendarEvent, userId: string): EventDraft {
+  const draft = draftOf(event);
+  const invitees = draft.invitees.filter(({ id, active }) => active && id !== userId);
+  return { ...draft, recurrence: null, invitees, supportRequested: draft.supportRequested && invitees.length > 0 };
+}
+
+/** An event that ends at midnight does not gain the day that begins then. */
+export function withAllDay(draft: EventDraft, allDay: boolean): EventDraft {
+  const wouldGainADay = allDay && draft.end > draft.start && minuteOfDay(draft.end) === 0;
+  return { ...draft, allDay, end: wouldGainADay ? draft.end - MINUTE : draft.end };
+}
 
 export function timesOf({ allDay, start, end }: EventDraft): EventTimes {
   const written = (time: number) => (allDay ? dayOf(time) : new Date(time).toISOString());

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { groupByDay, weekAround, weeksOfMonth } from '@/domain/calendar/days';
-import { blankDraft, mergeDrafts } from '@/domain/calendar/draft';
+import { blankDraft, copyOf, mergeDrafts, timesOf, withAllDay } from '@/domain/calendar/draft';
 import { placeAcrossDays, placeInDay } from '@/domain/calendar/layout';
 import { parseTypedTime } from '@/lib/typedTime';
 
@@ -68,6 +68,19 @@ test('a merge keeps both people’s changes, and never mixes their times', () =>
     end: 5000,
     invitees: [sora, hana],
   });
+});
+
+test('an event that ends at midnight is one day long when it is made all-day', () => {
+  const lastDayFrom = (start) => timesOf(withAllDay(blankDraft('calendar', Date.parse(start)), true)).end;
+  expect(['2041-03-10T23:00', '2041-03-10T23:30'].map(lastDayFrom)).toEqual(['2041-03-10', '2041-03-11']);
+});
+
+test('a copy invites neither its maker nor anyone who has left', () => {
+  const people = ['jun', 'hana', 'sora'].map((id) => ({ id, active: id !== 'hana' }));
+  const copyInviting = (...inviteeIds) =>
+    copyOf({ ...timed('Audit', '10T09:00', '10T10:00'), people, inviteeIds, supportRequested: true }, 'jun');
+  expect(copyInviting('jun', 'hana', 'sora')).toMatchObject({ invitees: [{ id: 'sora' }], supportRequested: true });
+  expect(copyInviting('hana')).toMatchObject({ invitees: [], supportRequested: false });
 });
 
 test.each([

@@ -3,12 +3,13 @@ import { DAY, MINUTE } from '@/constants/time';
 import { airplaneMode, button, DESKTOP, expect, field, shown, tab, test } from '../support/browser';
 import { addEvent, createTeam, icsOf, listEvents, share } from '../support/calendar';
 
+const NOW = new Date();
 /** A zone in which it is about noon now, so that no test meets midnight. */
-const HOURS_AHEAD = 12 - new Date().getUTCHours();
+const HOURS_AHEAD = 12 - NOW.getUTCHours();
 const ZONE = `Etc/GMT${HOURS_AHEAD > 0 ? '-' : '+'}${Math.abs(HOURS_AHEAD)}`;
 const AT_NOON = { timezoneId: ZONE };
 const ON_DESKTOP = { ...AT_NOON, viewport: DESKTOP };
-const TODAY = Date.parse(new Date().toISOString().slice(0, 10));
+const TODAY = Date.parse(NOW.toISOString().slice(0, 10));
 
 const dateIn = (days) => new Date(TODAY + days * DAY).toISOString().slice(0, 10);
 const at = (days, hour) => new Date(TODAY + days * DAY + (hour - HOURS_AHEAD) * 60 * MINUTE).toISOString();

@@ -1,15 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { NativeModulesProxy } from 'expo-modules-core';
-import { realPermissions } from '@/lib/device/permissions/realPermissions';
-import { realReminders } from '@/lib/device/reminders/realReminders';
 
 jest.mock('expo-contacts', () => ({}));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
-// expo-notifications itself runs. Only the system beneath it is answered here.
-const scheduler = NativeModulesProxy.ExpoNotificationScheduler;
-const presenter = NativeModulesProxy.ExpoNotificationPresenter;
-const emitter = NativeModulesProxy.ExpoNotificationsEmitter;
-const permissions = NativeModulesProxy.ExpoNotificationPermissionsModule;
+// expo-notifications itself runs. Only the system beneath it is answered here, which must be in place before it loads.
+const scheduler = { scheduleNotificationAsync: jest.fn(), cancelAllScheduledNotificationsAsync: jest.fn() };
+const presenter = { dismissAllNotificationsAsync: jest.fn() };
+const emitter = { getLastNotificationResponse: jest.fn(), clearLastNotificationResponse: jest.fn() };
+const permissions = { getPermissionsAsync: jest.fn(), requestPermissionsAsync: jest.fn() };
+Object.assign(globalThis.expo.modules, {
+  ExpoNotificationScheduler: scheduler,
+  ExpoNotificationPresenter: presenter,
+  ExpoNotificationsEmitter: emitter,
+  ExpoNotificationPermissionsModule: permissions,
+  ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
+  ExpoNotificationChannelGroupManager: {},
+});
+const { realPermissions } = jest.requireActual('@/lib/device/permissions/realPermissions');
+const { realReminders } = jest.requireActual('@/lib/device/reminders/realReminders');
 
 const NOW = Date.parse('2041-03-04T00:00:00Z');
 const reminder = (title, inMs = 60_000) => ({ at: NOW + inMs, title, body: '09:30', path: `/calendar/event/${title}` });

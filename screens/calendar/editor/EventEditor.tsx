@@ -20,6 +20,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { CALENDAR_LIMITS } from '@/constants/calendar';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { mayEditEvents } from '@/domain/calendar/access';
+import { withAllDay } from '@/domain/calendar/draft';
 import { useCalendars } from '@/hooks/calendar/useCalendars';
 import { useUploads } from '@/hooks/files/useUploads';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -87,7 +88,7 @@ export function EventEditor({ aboveTimes, renderMore, onClose, ...options }: Eve
               label={t('calendar.editor.fields.allDay')}
               leading={<IconDisc icon={Sun} />}
               checked={allDay}
-              onChange={(checked) => void form.setFieldValue('allDay', checked)}
+              onChange={(checked) => void form.setValues(withAllDay(form.values, checked))}
             />
             <RepeatRow form={form} base={base} />
             <ReminderRow

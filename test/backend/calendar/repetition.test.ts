@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { addEvent, createTeam, listEvents } from '../../support/calendar';
+import { addEvent, createTeam, exportText, icsOf, importText, listEvents } from '../../support/calendar';
+import { refusalOf } from '../../support/client';
 import { suiteServer } from '../../support/suiteServer';
 
 // Far from every viewer's zone.
@@ -137,4 +138,35 @@ test('moving one of a week’s several days moves that day, and leaves the other
   const { id } = await addEvent(mina, { recurrence: { frequency: 'weekly', weekdays: [1, 3], count: 4 } });
   await edit(mina, { id, originalStart: march(13), scope: 'all' }, hourOn(14, 0));
   expect(await startsOf(mina)).toEqual([march(4), march(7), march(11), march(14)]);
+});
+
+test('moving a series past its last day loses no occurrence', async () => {
+  const mina = await newMember();
+  const recurrence = { frequency: 'weekly', weekdays: [1, 3], until: '2041-03-11' };
+  const { id } = await addEvent(mina, { title: 'Class', recurrence });
+  await edit(mina, { id, originalStart: march(11) }, { title: 'Exam' });
+
+  await edit(mina, { id, originalStart: march(4), scope: 'all' }, hourOn(5, 0));
+  expect(await summaryOf(mina)).toEqual(['05T00 Class', '06T00 Class', '12T00 Exam']);
+  await edit(mina, { id, originalStart: march(6), scope: 'all' }, hourOn(8, 0));
+  await edit(mina, { id, originalStart: march(12), scope: 'following' }, hourOn(13, 0));
+  expect(await summaryOf(mina)).toEqual(['05T00 Class', '08T00 Class', '13T00 Exam']);
+});
+
+test('an imported rule keeps its last occurrence at a later hour, and says that its days cannot move', async () => {
+  const mina = await newMember();
+  const rule = 'RRULE:FREQ=MONTHLY;BYMONTHDAY=4,18;UNTIL=20410318T000000Z';
+  await importText(mina, icsOf(['DTSTART;TZID=Asia/Seoul:20410304T090000', rule]));
+  const [{ id }] = await listEvents(mina);
+
+  await edit(mina, { id }, hourOn(4, 2));
+  expect(await refusalOf(edit(mina, { id }, hourOn(5, 2)))).toBe('BAD_REQUEST custom_repeat_is_fixed');
+  expect(await startsOf(mina)).toEqual([march(4, 2), march(18, 2)]);
+});
+
+test('a series that lasts until the year 9999 has no end, and its export can be read', async () => {
+  const [mina, jun] = await createTeam(server, ['Mina', 'Jun']);
+  await addEvent(mina, { timeZone: 'America/Los_Angeles', recurrence: { frequency: 'weekly', until: '9999-12-31' } });
+  expect(await importText(jun, await exportText(mina))).toMatchObject({ imported: 1, problems: [] });
+  expect(await startsOf(jun)).toEqual(await startsOf(mina));
 });

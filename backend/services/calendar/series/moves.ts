@@ -1,8 +1,9 @@
 import moment from 'moment';
 import type { Repetition } from '@/backend/db/schema/calendar';
-import { SECOND } from '@/constants/time';
+import { DAY, SECOND } from '@/constants/time';
 import type { Recurrence } from '@/types/calendar';
-import { midnightOf } from '../time/clocks';
+import { badRequest } from '../../refusal';
+import { isoDate, midnightOf } from '../time/clocks';
 import type { Period } from '../time/periods';
 import { clockOf, wallOfStart, wallsBetween } from '../time/repetition';
 import type { EventRow } from './series';
@@ -42,6 +43,31 @@ export function moveWithinWeek(event: EventRow, recurrence: Recurrence, editedSt
   if (recurrence.weekdays.includes(to)) return { recurrence, keepsFirstDay: editedStart !== event.start };
   const weekdays = recurrence.weekdays.map((weekday) => (weekday === from ? to : weekday));
   return { recurrence: { ...recurrence, weekdays }, keepsFirstDay: first !== from };
+}
+
+const LONGEST_YEAR_MS = 366 * DAY;
+
+/** The last day goes along as far as it must, so that a move loses no occurrence. */
+export function withRoomAtTheEnd(event: EventRow, recurrence: Recurrence, editedStart: number, { byDaysMs }: Move) {
+  const { repetition } = event;
+  if (!recurrence.until || !repetition?.lastWall || byDaysMs <= 0) return recurrence;
+
+  const editedWeekday = weekdayOf(wallOfStart(event, editedStart));
+  const end = Date.parse(recurrence.until) + DAY;
+  const pushedOut = wallsBetween(repetition, end - Math.min(byDaysMs, LONGEST_YEAR_MS), end).findLast(
+    (wall) => recurrence.weekdays.length === 0 || weekdayOf(wall) === editedWeekday,
+  );
+  return pushedOut === undefined ? recurrence : { ...recurrence, until: isoDate(pushedOut + byDaysMs) };
+}
+
+/** An imported rule is kept as it was written, so the days and hours that it names cannot move. */
+export function moveCustomRule(event: EventRow, rule: Repetition, move: Move): Repetition {
+  const byMs = movedWall(event, event.start, move) - wallOfStart(event, event.start);
+  const leavesItsDays = move.byDaysMs !== 0 && /BY(DAY|MONTHDAY|YEARDAY)/.test(rule.pattern);
+  const leavesItsHours = byMs !== move.byDaysMs && /BY(HOUR|MINUTE)/.test(rule.pattern);
+  if (leavesItsDays || leavesItsHours) throw badRequest('custom_repeat_is_fixed');
+  // Where a count ends is worked out anew.
+  return { ...rule, lastWall: rule.count || rule.lastWall === null ? null : rule.lastWall + byMs };
 }
 
 /** From where to look for a moved series' first occurrence. */

@@ -4,7 +4,16 @@ import type { Recurrence } from '@/types/calendar';
 import { toRecurrence, toRule } from '../time/patterns';
 import { isSamePeriod, lengthOf, periodOf, type Period } from '../time/periods';
 import { clockOf, settleRepetition } from '../time/repetition';
-import { counterpart, earliestWall, moveBetween, movedWall, moveWithinWeek, type Move } from './moves';
+import {
+  counterpart,
+  earliestWall,
+  moveBetween,
+  moveCustomRule,
+  movedWall,
+  moveWithinWeek,
+  withRoomAtTheEnd,
+  type Move,
+} from './moves';
 import {
   hasSameWords,
   NO_ANSWERS,
@@ -14,9 +23,6 @@ import {
   type EventRow,
   type Series,
 } from './series';
-
-/** Where a count ends is worked out anew for a new start. */
-const uncounted = (rule: Repetition) => (rule.count ? { ...rule, lastWall: null } : rule);
 
 const holdsOnlyAnswers = (exception: EventRow, event: EventRow) =>
   !wasMoved(exception, event) &&
@@ -64,23 +70,24 @@ export const withPeriod = (row: EventRow, period: Period): EventRow =>
  */
 export function reschedule(series: Series, target: EventRow, period: Period, recurrence?: Recurrence | null) {
   const { event } = series;
+  const editedStart = originalStartOf(target);
   const current = event.repetition && toRecurrence(event.repetition);
   const wanted = recurrence === undefined ? current : recurrence;
   const keepsItsTime = isSamePeriod(target, period);
-  if (keepsItsTime && isDeepStrictEqual(wanted, current)) return { series, originalStart: originalStartOf(target) };
+  if (keepsItsTime && isDeepStrictEqual(wanted, current)) return { series, originalStart: editedStart };
 
   // An exception that keeps a time of its own does not pass that time on to the rest.
-  const usual = plainOccurrence(event, originalStartOf(target));
+  const usual = plainOccurrence(event, editedStart);
   const model = keepsItsTime ? periodOf(usual) : period;
   const move = moveBetween(event, keepsItsTime ? usual : target, model);
-  const anchorWall = movedWall(event, originalStartOf(target), move);
+  const anchorWall = movedWall(event, editedStart, move);
   const week =
     wanted === current && current && current !== 'custom'
-      ? moveWithinWeek(event, current, originalStartOf(target), move)
+      ? moveWithinWeek(event, withRoomAtTheEnd(event, current, editedStart, move), editedStart, move)
       : undefined;
   const rule =
     wanted === 'custom'
-      ? event.repetition && uncounted(event.repetition)
+      ? event.repetition && moveCustomRule(event, event.repetition, move)
       : wanted && toRule(week?.recurrence ?? wanted, anchorWall);
   if (!rule) {
     const single = { ...withPeriod(target, period), id: event.id, seriesId: null, originalStart: null };

@@ -61,12 +61,14 @@ export function settleRepetition(draft: Repetition, period: Period): Repetition 
   ) {
     throw badRequest('repeating_event_too_long');
   }
-  if (!draft.count) return { ...draft, firstWall };
+  // Some programs write "for ever" as the end of the year 9999.
+  const lastWall = (draft.lastWall ?? LATEST) < LATEST ? draft.lastWall : null;
+  if (!draft.count) return { ...draft, firstWall, lastWall };
 
   // Counting stops after a lifetime, so that no rule can keep the server busy.
-  const horizon = Math.min(draft.lastWall ?? LATEST, firstWall + 3 * PATTERN_CYCLE_MS);
+  const horizon = Math.min(lastWall ?? LATEST, firstWall + 3 * PATTERN_CYCLE_MS);
   const counted = ruleOf(draft, `COUNT=${draft.count}`).between(new Date(firstWall), new Date(horizon), true);
-  if (counted.length < draft.count && draft.lastWall !== null) return { ...draft, firstWall, count: null };
+  if (counted.length < draft.count && lastWall !== null) return { ...draft, firstWall, count: null };
   return { ...draft, firstWall, lastWall: counted.at(-1)?.epochMilliseconds ?? firstWall };
 }
 
