@@ -11,7 +11,7 @@ const permissions = { getPermissionsAsync: jest.fn(), requestPermissionsAsync: j
 Object.assign(globalThis.expo.modules, {
   ExpoNotificationScheduler: scheduler,
   ExpoNotificationPresenter: presenter,
-  ExpoNotificationsEmitter: emitter,
+  ExpoNotificationsEmitter: { ...emitter, removeListeners() {} },
   ExpoNotificationPermissionsModule: permissions,
   ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
   ExpoNotificationChannelGroupManager: {},
