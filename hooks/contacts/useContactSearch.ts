@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { sortedByName } from '@/domain/contacts/order';
 import { matching, searchableContact } from '@/domain/contacts/search';
 import { useContactBook } from './useContactBook';
@@ -6,9 +6,15 @@ import { useContactBook } from './useContactBook';
 /** The user's contacts that match, by name. It needs no network. */
 export function useContactSearch(query: string) {
   const { contacts, callingCode = '' } = useContactBook().data ?? {};
+  const sorted = useMemo(() => sortedByName(contacts ?? []), [contacts]);
+  // The list is drawn first, and the index is ready before the first key.
+  const needsIndex = useDeferredValue(true, false) || query !== '';
   const index = useMemo(
-    () => sortedByName(contacts ?? []).map((contact) => ({ contact, ...searchableContact(contact, callingCode) })),
-    [contacts, callingCode],
+    () => (needsIndex ? sorted.map((contact) => ({ contact, ...searchableContact(contact, callingCode) })) : []),
+    [needsIndex, sorted, callingCode],
   );
-  return useMemo(() => index.filter(matching(query)).map(({ contact }) => contact), [index, query]);
+  return useMemo(
+    () => (query ? index.filter(matching(query)).map(({ contact }) => contact) : sorted),
+    [index, query, sorted],
+  );
 }
