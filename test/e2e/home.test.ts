@@ -55,6 +55,7 @@ test('what colleagues share fills the room left on Home, while its calendar is s
   await expect(today(page).getByRole('button')).toHaveText([/Today/, /Visit 12.*Jun/, ...own, '+1 more']);
   await expect(shown(page, '4 events left today.')).toBeVisible();
   await expect(button(page, /^Next: At 14/)).toBeVisible();
+  await expect(shown(page, 'Bring your team in')).toHaveCount(0);
 
   await page.goto('/calendar/calendars');
   await page.getByRole('checkbox', { name: /^Jun/ }).click();
@@ -68,6 +69,7 @@ test('Home turns to the new day with no network, and is drawn from the device', 
   const airplane = airplaneMode();
   const page = await visit('/', mina, at('23:50', airplane));
   await expect(today(page)).toContainText('No events today');
+  await expect(shown(page, 'Bring your team in')).toBeVisible();
 
   await agendaStored(page);
   await airplane.set(true);
