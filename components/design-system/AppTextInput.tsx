@@ -4,6 +4,9 @@ import { usePalette } from '@/contexts/PaletteContext';
 import { classes } from '@/lib/classes';
 import { textClasses } from './AppText';
 
+// Once bundled, Tailwind's grey for placeholders also colours an empty input itself, and so its caret.
+const KEEPS_COLOR_WHEN_EMPTY = 'web:placeholder-shown:text-main';
+
 export type AppTextInputProps = TextInputProps & { label: string; ref?: Ref<TextInput> };
 
 /** A bare input in the app's type. The frame around it shows focus. */
@@ -24,7 +27,7 @@ export function AppTextInput({ label, className, value, onChangeText, ...props }
       onChangeText={type}
       placeholderTextColor={colors.secondary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      className={classes(textClasses({ variant: 'control' }), 'min-w-0 web:outline-none', className)}
+      className={classes(textClasses({ variant: 'control' }), 'min-w-0 web:outline-none', KEEPS_COLOR_WHEN_EMPTY, className)}
       {...props}
     />
   );

@@ -25,7 +25,7 @@ export function TabButton({ tab, isActive, onPress, className }: TabButtonProps)
     >
       <View>
         <Glyph icon={tab.icon} tone={tone} size={24} />
-        <View className="absolute -top-2 left-3 w-12 flex-row">
+        <View className="absolute -top-2 left-3 w-10 flex-row">
           <CountBadge urgent count={count} />
         </View>
       </View>
