@@ -27,7 +27,12 @@ export function AppTextInput({ label, className, value, onChangeText, ...props }
       onChangeText={type}
       placeholderTextColor={colors.secondary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      className={classes(textClasses({ variant: 'control' }), 'min-w-0 web:outline-none', KEEPS_COLOR_WHEN_EMPTY, className)}
+      className={classes(
+        textClasses({ variant: 'control' }),
+        'min-w-0 web:outline-none',
+        KEEPS_COLOR_WHEN_EMPTY,
+        className,
+      )}
       {...props}
     />
   );
