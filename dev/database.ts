@@ -2,8 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { createDatabase, databaseUrl, onServer, withConnection } from './postgres';
 
 /** Creates the development database if needed. The `dev` schema marks one that was set up here. */
-export async function prepareDevDatabase() {
-  const url = databaseUrl();
+export async function prepareDevDatabase(url = databaseUrl()) {
   const name = decodeURIComponent(new URL(url).pathname.slice(1));
   const existing = await onServer('select from pg_database where datname = $1', [name]);
   if (!existing.rowCount) await createDatabase(name);

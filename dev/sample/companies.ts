@@ -7,7 +7,7 @@ import { createCompany, joinCompany } from '@/backend/services/company/setup';
 import type { Caller, ServiceContext } from '@/backend/services/context';
 import type { MailServer } from '../standIns/mailServer';
 
-const PASSWORD = 'open-courtyard';
+export const PASSWORD = 'open-courtyard';
 const CALLER: Caller = { ip: '127.0.0.1', userAgent: 'Sample data' };
 
 /** All invented. */
