@@ -2,10 +2,11 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsWide } from '@/hooks/useIsWide';
+import { returnToOrigin } from '@/lib/tabOrigins';
 
 /** The screens of one tab, each of which draws its own bar. */
 export function PlainStack() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={{ headerShown: false }} screenListeners={returnToOrigin} />;
 }
 
 type SplitStackProps = { list: ReactNode };

@@ -1,7 +1,12 @@
-import { useRouter } from 'expo-router';
+import { useNavigationContainerRef, useRouter } from 'expo-router';
+import { noteDeparture } from '@/lib/tabOrigins';
 
-/** Opens a screen of any tab, with that tab's list behind it. */
+/** Opens a screen of any tab. Back leads from there to the screen that is open now. */
 export function useOpenInTab() {
   const router = useRouter();
-  return (path: string) => router.navigate(path, { withAnchor: true });
+  const root = useNavigationContainerRef();
+  return (path: string) => {
+    noteDeparture(root.getRootState());
+    router.navigate(path, { withAnchor: true });
+  };
 }

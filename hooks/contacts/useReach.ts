@@ -1,10 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
-import { useRouter } from 'expo-router';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Translate } from '@/lib/i18n';
 import { showToast } from '@/stores/overlays';
 import { useStartChat } from '../chat/useStartChat';
+import { useOpenInTab } from '../useOpenInTab';
 import { useTranslate } from '../useTranslate';
 
 const open = (t: Translate, url: string) =>
@@ -22,7 +22,7 @@ export function dial(t: Translate, phone: string) {
 /** Ways to get hold of someone. */
 export function useReach() {
   const t = useTranslate();
-  const router = useRouter();
+  const openInTab = useOpenInTab();
   const { api } = useServices();
   const startChat = useStartChat();
 
@@ -42,7 +42,7 @@ export function useReach() {
       try {
         const userId = knownId ?? (await api.people.findByEmail.query({ email }))?.id;
         if (!userId) return showToast({ message: t('contacts.reach.notMember', { email }) });
-        router.navigate(`/chats/${await startChat({ memberIds: [userId] })}`, { withAnchor: true });
+        openInTab(`/chats/${await startChat({ memberIds: [userId] })}`);
       } catch (error) {
         showToast({ tone: 'bad', message: t.failure(error) });
       }

@@ -10,6 +10,7 @@ import { daysTouched, type Day } from '@/domain/calendar/days';
 import { eventPath, keyOf } from '@/domain/calendar/paths';
 import { isOver, mostPressing } from '@/domain/home';
 import { useCalendarLook } from '@/hooks/calendar/useCalendarLook';
+import { useOpenInTab } from '@/hooks/useOpenInTab';
 import { useTranslate } from '@/hooks/useTranslate';
 import { dayHeading, spokenSummary, titleOf } from '@/lib/calendar/wording';
 import { classes } from '@/lib/classes';
@@ -30,14 +31,14 @@ function describeTimeOn(t: Translate, day: Day, occurrence: Occurrence) {
 
 function EventLine({ day, occurrence, now }: { day: Day; occurrence: AgendaEntry; now: number }) {
   const t = useTranslate();
-  const router = useRouter();
+  const openInTab = useOpenInTab();
   const { color, label: calendarName } = useCalendarLook(occurrence.calendarId);
   const isPast = isOver(occurrence, now);
   const summary = spokenSummary(t, occurrence);
   return (
     <Touchable
       label={occurrence.isOwn ? summary : `${summary}, ${calendarName}`}
-      onPress={() => router.navigate(eventPath(occurrence), { withAnchor: true })}
+      onPress={() => openInTab(eventPath(occurrence))}
       className={LINE}
     >
       <AppText variant="detail" weight="semibold" tone="secondary" className="min-w-12">
@@ -74,6 +75,7 @@ function LinkLine({ label, onPress }: { label: string; onPress(): void }) {
 export function DayCard({ day, events, now }: { day: Day; events: AgendaEntry[]; now: number }) {
   const t = useTranslate();
   const router = useRouter();
+  const openInTab = useOpenInTab();
   const heading = dayHeading(t, day, now);
   const listed = mostPressing(events, now);
 
@@ -101,9 +103,7 @@ export function DayCard({ day, events, now }: { day: Day; events: AgendaEntry[];
       {events.length > listed.length && (
         <LinkLine label={t('home.day.more', { count: events.length - listed.length })} onPress={openCalendar} />
       )}
-      {events.length === 0 && (
-        <LinkLine label={t('home.day.empty')} onPress={() => router.navigate('/calendar/new', { withAnchor: true })} />
-      )}
+      {events.length === 0 && <LinkLine label={t('home.day.empty')} onPress={() => openInTab('/calendar/new')} />}
     </FadedCard>
   );
 }

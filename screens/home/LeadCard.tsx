@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AnswerButtons, HelpButton } from '@/components/calendar/AnswerButtons';
@@ -10,6 +9,7 @@ import { dayOf, daysTouched, instantsOf } from '@/domain/calendar/days';
 import { eventPath, keyOf } from '@/domain/calendar/paths';
 import { nextEvent, openRequests } from '@/domain/home';
 import { usePerson } from '@/hooks/chat/useChat';
+import { useOpenInTab } from '@/hooks/useOpenInTab';
 import { useTranslate } from '@/hooks/useTranslate';
 import { dayHeading, helpLabel, spokenSummary, titleOf } from '@/lib/calendar/wording';
 import { formatDate } from '@/lib/dates';
@@ -28,12 +28,12 @@ type EventCardProps = { caption: string; occurrence: Occurrence; now: number; ch
 
 function EventCard({ caption, occurrence, now, children }: EventCardProps) {
   const t = useTranslate();
-  const router = useRouter();
+  const openInTab = useOpenInTab();
   return (
     <FadedCard className="gap-3">
       <Touchable
         label={`${caption}: ${spokenSummary(t, occurrence)}`}
-        onPress={() => router.navigate(eventPath(occurrence), { withAnchor: true })}
+        onPress={() => openInTab(eventPath(occurrence))}
         className="gap-1.5"
       >
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">

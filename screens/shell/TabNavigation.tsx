@@ -8,6 +8,7 @@ import { useUser } from '@/contexts/WorkspaceContext';
 import { useCanAdminister } from '@/hooks/account/useCanAdminister';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
+import { forgetOrigins } from '@/lib/tabOrigins';
 import { TabButton } from './TabButton';
 import { TABS, type Tab } from './tabs';
 
@@ -24,6 +25,7 @@ export function TabNavigation({ state, navigation, insets }: BottomTabBarProps) 
 
   /** Another tab opens where it was left; the open one goes back to its first screen. */
   function open(tab: Tab) {
+    forgetOrigins();
     if (tab.route !== activeRoute) navigation.navigate(tab.route);
     else if (pathname !== tab.path) router.dismissTo(tab.path);
   }

@@ -1,5 +1,7 @@
 import { createCompany, createRoom } from '../support/accounts';
 import { button, DESKTOP, expect, field, tab, test } from '../support/browser';
+import { addEvent } from '../support/calendar';
+import { openPractice, tie } from '../support/clients';
 
 test('Back closes a menu or a question along with the screen that opened it', async ({ server, visit }) => {
   const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina Kim', 'Jun Park']);
@@ -51,4 +53,38 @@ test("leaving by the screen's own arrow asks only once", async ({ server, visit 
   await button(page.getByRole('dialog'), 'Discard').click();
   await expect(page).toHaveURL('/more');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('Back retraces a way that led across tabs', async ({ server, visit }) => {
+  const { mina, client, room } = await openPractice(server);
+  const event = await addEvent(mina, { title: 'Filing' });
+  await tie(mina, 'room', room, client);
+  await (await mina.connect()).say(room.id, undefined, { card: { kind: 'event', eventId: event.id } });
+
+  const page = await visit('/', mina);
+  await button(page, 'Search everything').click();
+  await page.getByRole('searchbox', { name: /^A name/ }).fill('daon');
+  await button(page, /^Daon Foods/).click();
+  await button(page, /^Year-end/).click();
+  await button(page, /^Filing/).click();
+  await button(page, 'Edit').click();
+  await field(page, 'Title').fill('Late filing');
+  await button(page, 'Save').click();
+
+  for (const path of [`/chats/${room.id}`, `/contacts/${client.id}`, '/']) {
+    await button(page, 'Back').click();
+    await expect(page).toHaveURL((url) => url.pathname === path);
+  }
+  await tab(page, 'Chats').click();
+  await button(page, /^Year-end/).click();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL((url) => url.pathname === '/chats');
+
+  await page.goto(`/chats/${room.id}`);
+  for (const leave of [() => page.goBack(), () => button(page, 'Back').click()]) {
+    await button(page, /^Late filing/).click();
+    await expect(button(page, 'Edit')).toBeVisible();
+    await leave();
+    await expect(button(page, 'Chat menu')).toBeVisible();
+  }
 });

@@ -32,6 +32,19 @@ test('a message becomes an event, which goes back into the chat as a card', asyn
   await eventually(() => expect(screen.getByTestId('card')).toHaveTextContent(/결산/));
 });
 
+test('Back leads from an event that was made in a chat to that chat', async () => {
+  const { mina, jun, room } = await openOffice();
+  await (await jun.connect()).say(room.id, 'Friday 3pm');
+  await openPhoneApp(`/chats/${room.id}`, mina);
+
+  fireEvent(await eventually(() => screen.getByText('Friday 3pm')), 'longPress');
+  await press('Make an event');
+  await press('Save');
+  await expectShown('Ask for help');
+  await press('Back');
+  await eventually(() => expect(screen.getByRole('button', { name: 'Chat menu' })).toBeOnTheScreen());
+});
+
 test('a chat is tied to a client, which is then sent as a card', async () => {
   const { mina, room } = await openOffice();
   await openPhoneApp(`/chats/${room.id}`, mina);
