@@ -7,6 +7,9 @@ import { unpackCells, type DatedSpan } from './segments';
 
 type ProbedSegment = DatedSpan & { id: string; sinceSeq: number; cells: Buffer; mask: string };
 
+// A further read takes all that is left.
+const SEGMENTS_PER_READ = [48, 200, 1600];
+
 const probeName = (index: number) => sql.raw(`probe${index}`);
 
 /** Narrows the cells that the probe before it left. A segment with none left is not probed again. */
@@ -22,6 +25,7 @@ function joinProbe(gram: number, index: number) {
 export class Candidates {
   private waiting: DatedSpan[] = [];
   private lastRead: ProbedSegment | undefined;
+  private reads = 0;
   private hasMore = true;
   private readonly latest;
 
@@ -44,11 +48,11 @@ export class Candidates {
         this.waiting = this.waiting.filter((cell) => !taken.has(cell));
         return [...taken];
       }
-      await this.readSegments(this.lastRead ? 8 * count : 2 * count);
+      await this.readSegments(SEGMENTS_PER_READ[this.reads++] ?? null);
     }
   }
 
-  private async readSegments(limit: number) {
+  private async readSegments(limit: number | null) {
     const { search, lastRead, latest } = this;
     const { rows } = await this.db.execute<ProbedSegment>(sql`
       select id, room_id as "roomId", after_seq as "afterSeq", last_seq as "lastSeq", since_seq as "sinceSeq",

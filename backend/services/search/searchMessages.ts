@@ -15,7 +15,8 @@ import { HITS_PER_PAGE, matchesIn, unindexedMatches, type Search } from './match
 const SEARCHES: Allowance = { name: 'searches', points: 300, perMs: MINUTE, inMemory: true };
 // More grams than these rule out too little to pay for reading them.
 const MAX_GRAMS = 6;
-const CELLS_PER_READ = { first: 24, most: 2000 };
+// The first read fills most pages. The last takes all that is left, so that no amount of messages asks for more.
+const CELLS_PER_READ = [24, 100, 800, 6400, Infinity];
 
 const newestFirst = (a: MessageRow, b: MessageRow) =>
   b.sentAt.getTime() - a.sentAt.getTime() || Number(b.roomId > a.roomId) - Number(b.roomId < a.roomId) || b.seq - a.seq;
@@ -27,11 +28,12 @@ const newestOf = (rows: MessageRow[]) =>
 async function findHits(db: Database, search: Search) {
   const candidates = new Candidates(db, search);
   let hits = newestOf(await unindexedMatches(db, search));
-  for (let count = CELLS_PER_READ.first; ; count = Math.min(4 * count, CELLS_PER_READ.most)) {
+  for (const count of CELLS_PER_READ) {
     const cells = await candidates.take(count, hits[HITS_PER_PAGE]?.sentAt.getTime() ?? -Infinity);
-    if (cells.length === 0) return hits;
+    if (cells.length === 0) break;
     hits = newestOf([...hits, ...(await matchesIn(db, search, cells))]);
   }
+  return hits;
 }
 
 /** The messages that the actor may see whose text or file name contains every word of the query, newest first. */

@@ -7,11 +7,13 @@ import { runJob } from '@/backend/jobs/scheduler';
 import { Candidates } from '@/backend/services/search/Candidates';
 import { gramsCovering } from '@/backend/services/search/grams';
 import { MIN_SEGMENT, planIndexing } from '@/backend/services/search/indexPlans';
+import { searchMessages } from '@/backend/services/search/searchMessages';
 import { proseWriter } from '@/bench/support/prose';
 import { MINUTE } from '@/constants/time';
 import { createCompany, createRoom } from '../../support/accounts';
 import { refusalOf, until } from '../../support/client';
 import { upload } from '../../support/files';
+import { countQueries } from '../../support/queryCount';
 import { suiteServer } from '../../support/suiteServer';
 
 const server = await suiteServer({ RATE_LIMIT_SCALE: '100' });
@@ -157,6 +159,34 @@ test('page by page, a search equals reading every message, however the rooms gre
     ).toEqual(matching.map(({ id }) => id));
   }
 });
+
+test('the worst search reads every cell in a bounded number of statements', async () => {
+  const { ana, ben, cho } = await openGroup();
+  const CELLS_PER_ROOM = 128;
+  const lastSeq = 2 * CELLS_PER_ROOM;
+  for (let index = 0; index < 64; index++) {
+    const { id: roomId } = await createRoom(ana, [ben, cho], 'More');
+    const rows = Array.from({ length: lastSeq }, (_, before) => ({
+      roomId,
+      seq: before + 1,
+      rev: before + 2,
+      sentAt: new Date(1e12 + (index * lastSeq + before) * 1000),
+      senderId: ana.id,
+      clientId: randomUUID(),
+      text: index + before === 0 ? 'ox up' : ['ox', 'up'][before % 2],
+    }));
+    await db.insert(messages).values(rows);
+    await db
+      .update(rooms)
+      .set({ lastSeq, rev: lastSeq + 1 })
+      .where(eq(rooms.id, roomId));
+  }
+  await indexEverything();
+
+  expect(await textsFound(ana, 'ox up')).toEqual(['ox up']);
+  const { DATABASE_URL } = server.context.settings;
+  expect(await countQueries(DATABASE_URL, searchMessages, ana, { query: 'ox up' })).toBeLessThanOrEqual(13);
+}, 120_000);
 
 test('a bad search is refused with its reason', async () => {
   const [ana] = await createCompany(server, 'Solo', ['Ana']);
