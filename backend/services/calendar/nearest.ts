@@ -6,7 +6,7 @@ import { mayReadEvents } from '@/domain/calendar/access';
 import type { Actor } from '../context';
 import { visibleCalendars, waysToSee } from './gate';
 import { toOccurrence } from './occurrences';
-import { nextOccurrence, type EventRow } from './series/series';
+import { nearestOccurrence, type EventRow } from './series/series';
 import { withExceptions } from './series/store';
 import { ianaClock } from './time/clocks';
 
@@ -36,20 +36,19 @@ export async function nearestOccurrences(db: Database, actor: Actor, { which, no
   const eventIds = [...coming, ...past].map(({ id, seriesId }) => seriesId ?? id);
   const allSeries = await withExceptions(db, await db.select().from(events).where(isAnyId(events.id, eventIds)));
 
-  function occurrencesOf(rows: { id: string }[], from?: (event: EventRow) => number) {
-    const ids = new Set(rows.map(({ id }) => id));
-    return allSeries
-      .flatMap((series) => {
-        const isChosen = (row: EventRow) => ids.has(series.exceptions.includes(row) ? row.id : series.event.id);
-        return nextOccurrence(series, from?.(series.event), isChosen) ?? [];
-      })
-      .sort((one, other) => one.start - other.start)
-      .slice(0, limit)
-      .map((row) => toOccurrence(row, actor.id));
-  }
+  // A series can have ended before its span does, so only the occurrence says whether it is past.
+  const nowFor = ({ allDay }: EventRow) => (allDay ? wall : instant);
+  const ids = new Set([...coming, ...past].map(({ id }) => id));
+  const nearest = allSeries
+    .flatMap((series) => {
+      const isChosen = (row: EventRow) => ids.has(series.exceptions.includes(row) ? row.id : series.event.id);
+      return nearestOccurrence(series, nowFor(series.event), isChosen) ?? [];
+    })
+    .sort((one, other) => one.start - other.start);
+  const show = (rows: EventRow[]) => rows.slice(0, limit).map((row) => toOccurrence(row, actor.id));
 
   return {
-    coming: occurrencesOf(coming, ({ allDay }) => (allDay ? wall : instant)),
-    past: occurrencesOf(past).reverse(),
+    coming: show(nearest.filter((row) => row.end >= nowFor(row))),
+    past: show(nearest.filter((row) => row.end < nowFor(row)).reverse()),
   };
 }

@@ -7,7 +7,7 @@ import { hasNotBlocked } from '../account/people';
 import { describeEvent } from '../calendar/eventViews';
 import { updateEvent } from '../calendar/eventWrites';
 import { requireEditableEvent, requireEvent } from '../calendar/gate';
-import { nextOccurrence, resolveTarget, type EventRow } from '../calendar/series/series';
+import { nearestOccurrence, resolveTarget, type EventRow } from '../calendar/series/series';
 import { requireRoom } from '../chat/gate';
 import { isActiveIn } from '../company/gate';
 import type { Actor, ServiceContext } from '../context';
@@ -29,8 +29,7 @@ export const readEventCard = ({ db, now }: ServiceContext, actor: Actor, { event
 
     const { series, maySee } = opened;
     const concernsRoom = (row: EventRow) => maySee(row) && row.inviteeIds.some((id) => memberIds.includes(id));
-    const nearest = (isWanted: typeof maySee) =>
-      nextOccurrence(series, now().getTime(), isWanted) ?? nextOccurrence(series, undefined, isWanted);
+    const nearest = (isWanted: typeof maySee) => nearestOccurrence(series, now().getTime(), isWanted);
     const row = nearest(concernsRoom) ?? nearest(maySee);
     if (!row) return { state: 'private' };
 

@@ -112,6 +112,20 @@ test('a series stays tied when cut in two, and a guest of one occurrence finds o
   expect((await searchFor(jun, 'weekly')).events).toEqual([]);
 });
 
+test('a series with nothing left is past and shows its last date, even before the day that it runs until', async () => {
+  const { mina, room, client } = await openPractice(server);
+  const series = [
+    await addEvent(mina, { ...LONG_AGO, recurrence: { frequency: 'weekly', count: 3 } }),
+    await addEvent(mina, { ...LONG_AGO, recurrence: { frequency: 'yearly', interval: 30, until: '2049-12-31' } }),
+  ];
+  for (const event of series) await tie(mina, 'event', event, client);
+
+  const past = [{ start: '2020-03-18T00:00:00.000Z' }, { start: LONG_AGO.start }];
+  expect(await pageOf(mina, client)).toMatchObject({ coming: [], past });
+  expect((await searchFor(mina, 'stock')).events).toMatchObject(past);
+  expect((await mina.api.cards.event.query({ roomId: room.id, eventId: series[0].id })).event).toMatchObject(past[0]);
+});
+
 test('the page and the search take no more queries for more rooms, files, people and events', async () => {
   const { mina, jun, sora, client } = await openPractice(server);
   async function grow() {

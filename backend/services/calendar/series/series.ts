@@ -3,7 +3,7 @@ import type { events } from '@/backend/db/schema/calendar';
 import type { EventTarget, Scope } from '@/types/calendar';
 import { badRequest, notFound } from '../../refusal';
 import { EARLIEST, isSamePeriod, lengthOf } from '../time/periods';
-import { nextStart, startsBetween } from '../time/repetition';
+import { nextStart, previousStart, startsBetween } from '../time/repetition';
 
 export type EventRow = Omit<typeof events.$inferSelect, 'spanStart' | 'spanEnd' | 'hasLongSpan'>;
 
@@ -64,6 +64,18 @@ export function nextOccurrence({ event, exceptions }: Series, from = EARLIEST, i
   return [...exceptions, ...(start === undefined ? [] : [plainOccurrence(event, start)])]
     .filter((row) => row.end >= from && isWanted(row))
     .sort((one, other) => one.start - other.start)[0];
+}
+
+/** The next of the wanted occurrences, or the last one if all have ended by `now`. */
+export function nearestOccurrence(series: Series, now: number, isWanted: (row: EventRow) => boolean) {
+  const next = nextOccurrence(series, now, isWanted);
+  if (next) return next;
+
+  const { event, exceptions } = series;
+  const start = isWanted(event) ? previousStart(event, now, exceptions.map(originalStartOf)) : undefined;
+  return [...exceptions, ...(start === undefined ? [] : [plainOccurrence(event, start)])]
+    .filter(isWanted)
+    .sort((one, other) => other.start - one.start)[0];
 }
 
 export const withException = ({ event, exceptions }: Series, exception: EventRow): Series => ({

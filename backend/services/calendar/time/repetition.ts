@@ -99,6 +99,17 @@ export function nextStart(schedule: Schedule, from: number, taken: readonly numb
   return candidates.length > 0 ? Math.min(...candidates) : undefined;
 }
 
+/** The last start at or before `to` that is not among `taken`. */
+export function previousStart(schedule: Schedule, to: number, taken: readonly number[]) {
+  const { spanStart, spanEnd } = spanOf(schedule);
+  const latest = Math.min(to, spanEnd);
+  for (let reach = 8 * DAY; ; reach *= 8) {
+    const from = Math.max(spanStart, latest - reach);
+    const start = startsBetween(schedule, from, latest).findLast((each) => !taken.includes(each));
+    if (start !== undefined || from === spanStart) return start;
+  }
+}
+
 export function spanOf(schedule: Schedule) {
   const { start, end, repetition } = schedule;
   if (!repetition) return { spanStart: start, spanEnd: end };
