@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { localPush } from '@/dev/standIns/localPush';
 import { useOverlays } from '@/stores/overlays';
@@ -58,4 +59,20 @@ test('a notification tapped outside the app opens its event at once', async () =
   handler({ wasTapped: true, news: { kind: 'helpRequest', id } });
   await expectShown('Jun is asking for help');
   expect(screen.queryByText('Open')).toBeNull();
+});
+
+test('a card is named in its push, and in a reply’s quote', async () => {
+  const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina', 'Jun']);
+  const room = await createRoom(jun, [mina]);
+  const { services } = await openPhoneApp('/more/notifications', mina, withPush());
+  await expectShown('Other group messages');
+  await eventually(() => expect(services.current.getState().workspace.socket.isOpen).toBe(true));
+
+  const line = await jun.connect();
+  const { id } = await line.say(room.id, undefined, { card: { kind: 'event', eventId: randomUUID() } });
+  await eventually(() => expect(useOverlays.getState().toast.message).toBe('New message from Jun\nShared an event'));
+  await press('Open');
+  await expectShown('Private event');
+  await line.say(room.id, 'Can you come?', { replyToId: id });
+  await eventually(() => expect(screen.getByLabelText(/^Quote of Jun: Shared an event/)).toBeOnTheScreen());
 });

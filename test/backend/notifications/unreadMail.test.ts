@@ -1,6 +1,9 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { HOUR, MINUTE } from '@/constants/time';
+import { cardOf } from '@/domain/cards';
 import { createCompany, createRoom } from '../../support/accounts';
+import { addEvent } from '../../support/calendar';
+import { addContact } from '../../support/clients';
 import { choose, quietNow, runMailJobs, watchMail } from '../../support/notifications';
 import { suiteServer } from '../../support/suiteServer';
 
@@ -45,6 +48,20 @@ test('direct messages and mentions come in one mail after ten minutes, also with
   expect(mail.text).toContain(`/chats/${direct.id}`);
   expect(mail.text).not.toContain('Lunch');
   expect([...more, ...others.flatMap((mailOf) => mailOf())]).toEqual([]);
+});
+
+test('a card is mailed as its kind, and tells nothing of what it holds', async () => {
+  const { jun, direct, line, newMail } = await office();
+  const [{ id: calendarId }] = await jun.api.calendars.list.query();
+  const event = await addEvent(jun, { calendarId, title: 'Fee talks' });
+  const contact = cardOf(await addContact(jun, 'Bora', { phone: '010-5550-0141' }));
+  await line.say(direct.id, undefined, { card: { kind: 'event', eventId: event.id } });
+  await line.say(direct.id, undefined, { card: { kind: 'contact', contact } });
+
+  await runJobsAfter(11 * MINUTE);
+  const [{ text }] = newMail();
+  expect(text.match(/^> .*/gm)).toEqual(['> Jun: Shared an event', '> Jun: Shared a contact']);
+  expect(text).not.toMatch(/Fee talks|010-5550/);
 });
 
 test('a room that was mailed about stays silent until it is read, or the message is deleted', async () => {
