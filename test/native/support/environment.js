@@ -9,10 +9,11 @@ module.exports = class extends ReactNativeEnvironment {
     const unregister = register();
     const { startTestServer } = require('../../support/server');
     const accounts = require('../../support/accounts');
+    const { openLongNamedOffice } = require('../../support/longNames');
     unregister();
 
     this.server = await startTestServer({ RATE_LIMIT_SCALE: '20' });
-    this.global.backend = { ...accounts, server: this.server, network: { fetch, WebSocket } };
+    this.global.backend = { ...accounts, openLongNamedOffice, server: this.server, network: { fetch, WebSocket } };
   }
 
   async teardown() {
