@@ -48,7 +48,7 @@ export function ProfilePhoto() {
       <View className="items-center">
         <PersonAvatar person={user} size={88} />
         <Button kind="link" label={label} busy={setPhoto.isPending} onPress={() => setIsChoosing(true)} />
-        <AppText variant="detail" tone="secondary" className="text-center">
+        <AppText variant="detail" tone="secondary" className="self-stretch text-center">
           {[user.email, user.companyName].join(' · ')}
         </AppText>
       </View>
