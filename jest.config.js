@@ -24,6 +24,8 @@ function projectFor(platform) {
     transformIgnorePatterns: [
       `/node_modules/(?!${TO_TRANSFORM.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),
+      // Jest loads the environment under a require hook, where Babel would be made to transform its own presets.
+      '/(support/environment|react-native-env)\\.js$',
     ],
     modulePathIgnorePatterns: ['<rootDir>/dist'],
   };
