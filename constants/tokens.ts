@@ -28,8 +28,8 @@ const light = {
   'external-wash': '#FEF3C7',
 };
 
-export type ColorName = keyof typeof light;
-export type Palette = Record<ColorName, string>;
+type ColorName = keyof typeof light;
+type Palette = Record<ColorName, string>;
 
 const dark: Palette = {
   ...light,

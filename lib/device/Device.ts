@@ -8,7 +8,7 @@ import type { DevicePermissions } from './permissions/DevicePermissions';
 import type { DeviceReminders } from './reminders/DeviceReminders';
 import type { SiblingTabs } from './tabs/SiblingTabs';
 
-export type SecretStore = {
+type SecretStore = {
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;
   remove(key: string): Promise<void>;
@@ -20,7 +20,7 @@ export type KeyValueStore = SecretStore & {
   clear(prefix: string): Promise<void>;
 };
 
-export type SocketHandlers = { onOpen(): void; onFrame(text: string): void; onClose(code: number): void };
+type SocketHandlers = { onOpen(): void; onFrame(text: string): void; onClose(code: number): void };
 export type SocketLine = { send(text: string): void; close(): void };
 
 /** All that the app needs from the phone or browser. An entry file hands it to `Root`. */

@@ -4,7 +4,7 @@ import { noSiblings } from '@/lib/device/tabs/SiblingTabs';
 import { Signal } from '@/lib/Signal';
 import { testFiles, testPermissions } from './deviceFiles';
 
-export function memoryStore() {
+function memoryStore() {
   const entries = new Map();
   const keysUnder = (prefix) => [...entries.keys()].filter((key) => key.startsWith(prefix)).sort();
   return {

@@ -18,7 +18,7 @@ export type Send = {
   extras: SentExtras | null;
 };
 
-export type Verdict =
+type Verdict =
   | { verdict: 'stored'; seq: number; rev: number }
   | { verdict: 'duplicate'; earlierId: string }
   | { verdict: 'not_a_member' }

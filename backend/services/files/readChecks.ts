@@ -2,7 +2,7 @@ import type { Database } from '@/backend/db/database';
 import type { AttachmentUse } from '@/types/files';
 import { keepReadableEvents } from '../calendar/gate';
 import { readableMessageIds } from '../chat/gate';
-import { keepVisibleProfiles } from '../account/photo';
+import { keepVisibleProfiles } from '../account/photoGate';
 import type { Actor } from '../context';
 
 /** Of these messages, events or users, the ids of those whose files the actor may read now. */

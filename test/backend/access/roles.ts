@@ -4,7 +4,7 @@
  * At Daon: an outsider who is in the group, and a stranger, who is Daon's admin.
  */
 export const HANUL = ['owner', 'editor', 'viewer', 'colleague', 'admin'];
-export const DAON = ['outsider', 'stranger'];
+const DAON = ['outsider', 'stranger'];
 export const MEMBERS = [...HANUL, ...DAON];
 export const ANYONE = [...MEMBERS, 'former', 'signedOut'];
 
