@@ -11,7 +11,7 @@ import { nextEvent, openRequests } from '@/domain/home';
 import { usePerson } from '@/hooks/chat/useChat';
 import { useOpenInTab } from '@/hooks/useOpenInTab';
 import { useTranslate } from '@/hooks/useTranslate';
-import { dayHeading, helpLabel, spokenSummary, titleOf } from '@/lib/calendar/wording';
+import { dayHeading, spokenSummary, titleOf } from '@/lib/calendar/wording';
 import { formatDate } from '@/lib/dates';
 import type { Translate } from '@/lib/i18n';
 import type { Occurrence, OpenInvitation } from '@/types/calendar';
@@ -62,7 +62,7 @@ function RequestCard({ request, now }: { request: OpenInvitation; now: number })
   const t = useTranslate();
   const { inviterId, inviterName, supportRequested, scope } = request;
   const inviter = usePerson(inviterId) ?? { id: inviterId, displayName: inviterName, photoUrl: null };
-  const caption = supportRequested ? helpLabel(t, request) : t('calendar.event.invitation');
+  const caption = t(supportRequested ? 'calendar.help.wanted' : 'calendar.event.invitation');
   return (
     <EventCard caption={caption} occurrence={request} now={now}>
       <View className="flex-row items-center gap-3">
