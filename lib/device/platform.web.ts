@@ -1,22 +1,27 @@
-import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import { createStore, promisifyRequest } from 'idb-keyval';
 import type { PlatformParts } from './platform';
 import { browserTabs } from './tabs/browserTabs';
 
 const records = createStore('madang', 'records');
 const keysUnder = (prefix: string) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 
+/** Commits at once. Left to itself, a transaction ends only when its tab runs again, and a frozen tab would lock out the rest. */
+const transact = <Result>(mode: IDBTransactionMode, ask: (store: IDBObjectStore) => IDBRequest<Result>) =>
+  records(mode, async (store) => {
+    const request = ask(store);
+    store.transaction.commit();
+    await promisifyRequest(store.transaction);
+    return request.result;
+  });
+
 export const platform: PlatformParts = {
   defaultServerUrl: window.location.origin,
   storage: {
-    get: async (key) => (await get<string>(key, records)) ?? null,
-    set: (key, value) => set(key, value, records),
-    remove: (key) => del(key, records),
-    values: (prefix) => records('readonly', (store) => promisifyRequest<string[]>(store.getAll(keysUnder(prefix)))),
-    clear: (prefix) =>
-      records('readwrite', (store) => {
-        store.delete(keysUnder(prefix));
-        return promisifyRequest(store.transaction);
-      }),
+    get: async (key) => (await transact<string | undefined>('readonly', (store) => store.get(key))) ?? null,
+    set: async (key, value) => void (await transact('readwrite', (store) => store.put(value, key))),
+    remove: (key) => transact('readwrite', (store) => store.delete(key)),
+    values: (prefix) => transact<string[]>('readonly', (store) => store.getAll(keysUnder(prefix))),
+    clear: (prefix) => transact('readwrite', (store) => store.delete(keysUnder(prefix))),
   },
   tabs: browserTabs,
 };

@@ -33,7 +33,8 @@ export function ProfilePhoto() {
 
   function replaceWith(files: LocalFile[]) {
     upload?.onCancel();
-    add(files);
+    // `setPhoto` refuses what is no picture; the upload's own refusal would advise attaching it as a file.
+    add(files.map((file) => ({ ...file, isPhoto: false })));
   }
 
   async function remove() {

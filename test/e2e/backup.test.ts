@@ -28,6 +28,8 @@ test('a backup made under load restores whole, and a browser that was ahead of i
     const [busy, quiet] = [await createRoom(mina, [jun, hana], 'Busy'), await createRoom(mina, [jun])];
     const line = await jun.connect();
     await line.say(quiet.id, 'Before the backup');
+    const airplane = airplaneMode();
+    const page = await visit(`/chats/${quiet.id}`, mina, { ...airplane, baseURL: server.url });
     const photo = sharp({ create: { width: 40, height: 30, channels: 3, background: 'teal' } });
     await sendFile(jun, line, busy.id, 'photo.png', await photo.png().toBuffer());
 
@@ -46,8 +48,6 @@ test('a backup made under load restores whole, and a browser that was ahead of i
     await backingUp;
 
     await line.say(quiet.id, 'After the backup');
-    const airplane = airplaneMode();
-    const page = await visit(`/chats/${quiet.id}`, mina, { ...airplane, baseURL: server.url });
     await expect(page.getByRole('log').getByText('After the backup')).toBeVisible();
     await airplane.set(true);
     await field(page, 'Message').fill('Written while it was down');

@@ -1,5 +1,16 @@
 import { createCompany, newAddress, signUp } from '../support/accounts';
-import { button, DESKTOP, expect, field, shown, submitSignIn, tab, test } from '../support/browser';
+import {
+  button,
+  containing,
+  DESKTOP,
+  expect,
+  field,
+  shown,
+  submitSignIn,
+  tab,
+  test,
+  textsFromTop,
+} from '../support/browser';
 
 async function createAccount(page, server, { email, name }) {
   await expect(field(page, 'Email')).toHaveValue(email);
@@ -59,7 +70,9 @@ test('two newcomers go from sign-up to a conversation that outlasts a restart', 
   await server.start();
 
   await jun.reload();
-  await expect(jun.getByTestId('message')).toContainText(['I am in', 'Welcome'], { timeout: 40_000 });
+  await expect
+    .poll(() => textsFromTop(jun.getByTestId('message')), { timeout: 40_000 })
+    .toEqual(containing('I am in', 'Welcome'));
 });
 
 test('sign-in says what is wrong, and leads an account without a company on to set-up', async ({ server, visit }) => {
