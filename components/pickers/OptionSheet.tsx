@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { LongList } from '@/components/design-system/LongList';
 import { containing } from '@/domain/textMatch';
 import { useTranslate } from '@/hooks/useTranslate';
 import { RadioRow } from '../design-system/ChoiceRows';
@@ -56,13 +56,11 @@ export function OptionSheet<Value extends string>({
       <View className="px-4 pb-2">
         <SearchBox label={t('common.search')} value={query} onChangeText={setQuery} />
       </View>
-      <FlashList
+      <LongList
         data={options.filter((option) => matches(option.label))}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => rowFor(item)}
         ListEmptyComponent={<Row label={t('common.noMatches')} tone="secondary" />}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Sheet>
   );

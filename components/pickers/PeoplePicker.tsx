@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { LongList } from '@/components/design-system/LongList';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { isExternal } from '@/domain/chat/rooms';
 import { usePeopleSearch } from '@/hooks/account/usePeopleSearch';
@@ -94,12 +94,10 @@ export function PeoplePicker({ picked, onChange, withOutsiders, tagFor, excluded
       {offered.length === 0 ? (
         renderWithoutPeople()
       ) : (
-        <FlashList
+        <LongList
           data={offered}
           keyExtractor={({ id }) => id}
           renderItem={renderPerson}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
         />
       )}

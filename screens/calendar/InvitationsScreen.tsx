@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { AnswerButtons, HelpButton } from '@/components/calendar/AnswerButtons';
 import { OccurrenceCard } from '@/components/calendar/OccurrenceCard';
 import { EmptyState } from '@/components/design-system/EmptyState';
+import { LongList } from '@/components/design-system/LongList';
 import { SectionLabel } from '@/components/design-system/SectionLabel';
 import { useServices } from '@/contexts/ServicesContext';
 import { daysTouched } from '@/domain/calendar/days';
@@ -47,12 +47,11 @@ export function InvitationsScreen() {
           message={t('calendar.invitations.empty.message')}
         />
       ) : (
-        <FlashList
+        <LongList
           data={query.data}
           keyExtractor={keyOf}
           renderItem={renderInvitation}
           contentContainerStyle={{ paddingVertical: 16 }}
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       )}
     </InnerScreen>

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { RoomLink } from '@/components/chat/RoomLink';
+import { LongList } from '@/components/design-system/LongList';
 import { Row } from '@/components/design-system/Row';
 import { SearchBox } from '@/components/design-system/SearchBox';
 import { SectionLabel } from '@/components/design-system/SectionLabel';
@@ -33,14 +33,12 @@ export function ShareSheet(sharing: Sharing) {
 
   return (
     <Sheet holdsList title={t(askForHelp ? 'cards.share.askTitle' : 'cards.share.title')} onClose={onClose}>
-      <FlashList
+      <LongList
         data={rooms}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <RoomLink roomId={item.id} onPress={() => setChosen(item)} />}
         ListHeaderComponent={header}
         ListEmptyComponent={<Row label={t(query ? 'common.noMatches' : 'clients.noChats')} tone="secondary" />}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Sheet>
   );

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { LongList } from '@/components/design-system/LongList';
 import { Row } from '@/components/design-system/Row';
 import { SearchBox } from '@/components/design-system/SearchBox';
 import { Sheet } from '@/components/design-system/Sheet';
@@ -30,13 +30,11 @@ export function ContactChooser({ whenNone, offers = () => true, note, onChoose, 
         {note}
         <SearchBox label={t('common.search')} value={query} onChangeText={setQuery} />
       </View>
-      <FlashList
+      <LongList
         data={found}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ContactLink contact={item} onPress={() => onChoose(item)} />}
         ListEmptyComponent={<Row label={query ? t('common.noMatches') : whenNone} tone="secondary" />}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Sheet>
   );

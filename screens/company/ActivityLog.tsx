@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/design-system/EmptyState';
 import { ErrorState } from '@/components/design-system/ErrorState';
 import { IconDisc } from '@/components/design-system/IconDisc';
+import { LongList } from '@/components/design-system/LongList';
 import { Row } from '@/components/design-system/Row';
 import { GroupedItem } from '@/components/design-system/RowGroup';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
@@ -42,10 +42,9 @@ export function ActivityLog() {
   }
   return (
     <View className="w-full max-w-2xl flex-1 self-center p-4">
-      <FlashList
+      <LongList
         data={acts}
         keyExtractor={({ id }) => String(id)}
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => log.hasNextPage && void log.fetchNextPage({ cancelRefetch: false })}
         ListEmptyComponent={<SkeletonRows />}
         ListFooterComponent={

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/design-system/AppText';
 import { ErrorState } from '@/components/design-system/ErrorState';
+import { LongList } from '@/components/design-system/LongList';
 import { Row } from '@/components/design-system/Row';
 import { GroupedItem } from '@/components/design-system/RowGroup';
 import { SearchBox } from '@/components/design-system/SearchBox';
@@ -45,10 +45,9 @@ export function Members() {
   return (
     <View className="w-full max-w-2xl flex-1 gap-3 self-center p-4">
       <SearchBox label={t('admin.members.search')} value={query} onChangeText={setQuery} />
-      <FlashList
+      <LongList
         data={found}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={whenEmpty}
         renderItem={({ item: member, index }) => (
           <GroupedItem isFirst={index === 0} isLast={index === found.length - 1}>

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/design-system/AppText';
+import { LongList } from '@/components/design-system/LongList';
 import { GroupedItem } from '@/components/design-system/RowGroup';
 import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
@@ -19,7 +19,7 @@ type ColumnListProps<Item> = {
 export function ColumnList<Item>({ header, items, keyOf, renderRow }: ColumnListProps<Item>) {
   const t = useTranslate();
   return (
-    <FlashList
+    <LongList
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
@@ -35,8 +35,6 @@ export function ColumnList<Item>({ header, items, keyOf, renderRow }: ColumnList
           {t('common.noMatches')}
         </AppText>
       }
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingVertical: 16 }}
     />
   );

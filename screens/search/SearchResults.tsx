@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/design-system/EmptyState';
 import { ErrorState } from '@/components/design-system/ErrorState';
+import { LongList } from '@/components/design-system/LongList';
 import { GroupedItem } from '@/components/design-system/RowGroup';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { Spinner } from '@/components/design-system/Spinner';
@@ -30,7 +30,7 @@ export function SearchResults({ query, roomId }: SearchResultsProps) {
     return <EmptyState icon={SearchX} title={t('common.noMatches')} message={t('search.noMatch', { query })} />;
 
   return (
-    <FlashList
+    <LongList
       data={hits}
       keyExtractor={({ message }) => message.id}
       renderItem={({ item, index }) => (
@@ -49,8 +49,6 @@ export function SearchResults({ query, roomId }: SearchResultsProps) {
         </View>
       }
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottom }}
     />
   );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { OccurrenceCard } from '@/components/calendar/OccurrenceCard';
 import { AppText } from '@/components/design-system/AppText';
 import { Button } from '@/components/design-system/Button';
 import { Card } from '@/components/design-system/Card';
+import { LongList } from '@/components/design-system/LongList';
 import { SectionLabel } from '@/components/design-system/SectionLabel';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { MonthGrid } from '@/components/pickers/MonthGrid';
@@ -46,7 +46,7 @@ export function DottedMonth({ focus, days, occurrences, isComplete, onOpen, onCr
     </Card>
   );
   return (
-    <FlashList
+    <LongList
       data={byDay.get(focus)}
       keyExtractor={keyOf}
       renderItem={({ item }) => (
@@ -56,7 +56,6 @@ export function DottedMonth({ focus, days, occurrences, isComplete, onOpen, onCr
       )}
       ListHeaderComponent={grid}
       ListEmptyComponent={isComplete ? nothing : <SkeletonRows count={2} className="px-4" />}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

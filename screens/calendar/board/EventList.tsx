@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { OccurrenceCard } from '@/components/calendar/OccurrenceCard';
 import { AppText } from '@/components/design-system/AppText';
 import { EmptyState } from '@/components/design-system/EmptyState';
+import { LongList } from '@/components/design-system/LongList';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { Tag } from '@/components/design-system/Tag';
 import { groupByDay, type Day } from '@/domain/calendar/days';
@@ -70,14 +70,13 @@ export function EventList({ focus, days, occurrences, isComplete, onOpen, onCrea
       </View>
     );
   return (
-    <FlashList
+    <LongList
       key={focus}
       data={lines}
       keyExtractor={(line) => ('count' in line ? line.day : `${line.day} ${keyOf(line.occurrence)}`)}
       getItemType={(line) => ('count' in line ? 'day' : 'event')}
       renderItem={({ item }) => <View className="w-full max-w-2xl self-center px-4">{renderLine(item)}</View>}
       contentContainerStyle={{ paddingVertical: 8 }}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

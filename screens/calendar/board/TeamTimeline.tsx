@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
 import { AppText } from '@/components/design-system/AppText';
 import { Banner } from '@/components/design-system/Banner';
+import { LongList } from '@/components/design-system/LongList';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { occurrencesByPerson } from '@/domain/calendar/availability';
 import { groupByDay, HOURS, type Day } from '@/domain/calendar/days';
@@ -85,13 +85,12 @@ export function TeamTimeline({ days, occurrences, onOpen, onCreate }: BoardViewP
               </AppText>
             ))}
           </View>
-          <FlashList
+          <LongList
             data={lines}
             keyExtractor={({ day, member }) => `${day} ${member?.id}`}
             getItemType={({ member }) => (member ? 'lane' : 'day')}
             renderItem={renderLine}
             nestedScrollEnabled
-            maintainVisibleContentPosition={{ disabled: true }}
           />
         </View>
       </Animated.ScrollView>

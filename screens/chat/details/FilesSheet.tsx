@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { EmptyState } from '@/components/design-system/EmptyState';
 import { ErrorState } from '@/components/design-system/ErrorState';
+import { LongList } from '@/components/design-system/LongList';
 import { Sheet } from '@/components/design-system/Sheet';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { useRoomFiles } from '@/hooks/chat/useRoomFiles';
@@ -28,13 +28,12 @@ export function FilesSheet({ roomId, onClose }: FilesSheetProps) {
       {messages.length === 0 ? (
         renderWithoutFiles()
       ) : (
-        <FlashList
+        <LongList
           data={messages}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <SharedFile message={item} />}
           onEndReached={load}
           ListFooterComponent={<MoreMessages edge={{ hasMore, error, load }} label={t('common.retry')} />}
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       )}
     </Sheet>

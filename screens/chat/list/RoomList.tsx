@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useGlobalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,6 +8,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/design-system/EmptyState';
 import { IconButton } from '@/components/design-system/IconButton';
 import { LargeHeader } from '@/components/design-system/LargeHeader';
+import { LongList } from '@/components/design-system/LongList';
 import { GroupedItem } from '@/components/design-system/RowGroup';
 import { SearchBox } from '@/components/design-system/SearchBox';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -112,13 +112,11 @@ export function RoomList() {
       {rooms.length === 0 ? (
         renderWithoutRooms()
       ) : (
-        <FlashList
+        <LongList
           data={rooms}
           keyExtractor={({ id }) => id}
           onScrollBeginDrag={() => setSwipedId(null)}
           renderItem={renderRoom}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ padding: isWide ? 0 : 16 }}
         />
       )}

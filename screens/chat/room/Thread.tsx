@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import type { FlashListRef, ViewToken } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -6,6 +6,7 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } fro
 import { View } from 'react-native';
 import { EmptyState } from '@/components/design-system/EmptyState';
 import { ErrorState } from '@/components/design-system/ErrorState';
+import { LongList } from '@/components/design-system/LongList';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useUnsent } from '@/hooks/chat/useChat';
@@ -92,7 +93,7 @@ export function Thread({ room, target, onJump }: ThreadProps) {
   const targetIndex = messages.findIndex(({ seq }) => seq === targetSeq);
   return (
     <View role="log" aria-label={t('chat.room.thread')} onLayout={keepEndInView} className="flex-1">
-      <FlashList
+      <LongList
         // The list only finds its place when it mounts, so it starts anew at a jump, and once the first page has filled it.
         key={`${target.visit} ${lacksFirstPage} ${targetIndex < 0}`}
         ref={list}
@@ -110,7 +111,6 @@ export function Thread({ room, target, onJump }: ThreadProps) {
         onStartReachedThreshold={0.5}
         onEndReached={newer.load}
         onViewableItemsChanged={noteShown}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
       />
       {shown && firstNewSeq !== null && firstNewSeq < shown.oldestEver && (

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useGlobalSearchParams } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { LongList } from '@/components/design-system/LongList';
 import { GroupedItem } from '@/components/design-system/RowGroup';
 import { SectionLabel } from '@/components/design-system/SectionLabel';
 import { sectionOf } from '@/domain/contacts/order';
@@ -9,7 +10,6 @@ import { useIsWide } from '@/hooks/useIsWide';
 import type { Contact } from '@/types/contacts/contact';
 import { ContactRow } from './ContactRow';
 
-const FIXED_POSITION = { disabled: true };
 // Each key of a search redraws the rows beyond the screen too, and the usual margin holds more than the screen does.
 const DRAW_DISTANCE = 150;
 
@@ -54,15 +54,13 @@ export function ContactRows({ contacts, filterKey, header, selectedIds, ...handl
   }
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={contacts}
       keyExtractor={({ id }) => id}
       renderItem={renderContact}
       drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={FIXED_POSITION}
       contentContainerStyle={{ padding: 16, paddingTop: 0 }}
     />
   );
