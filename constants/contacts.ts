@@ -28,5 +28,7 @@ export const FIELDS_BY_TYPE = {
 
 export const LINKABLE_FIELDS = ['name', 'title', 'phone', 'email'] as const;
 
-/** A user's contacts are revalidated in this many slices, by the first byte of their ids. */
+/** A user's contacts are revalidated in this many slices, each a range of ids. The database's triggers know it too. */
 export const BOOK_SLICES = 64;
+/** How many values of an id's first byte a slice spans. */
+export const SLICE_WIDTH = 256 / BOOK_SLICES;

@@ -15,7 +15,7 @@ import { notificationSettingsSchema } from '@/types/notifications';
 /** The tRPC queries whose results are kept on disk, by path, each with the schema that it is read back through. */
 export const ARCHIVED_QUERIES: Record<string, z.ZodType> = {
   'contacts.sync': contactBookSchema,
-  'people.colleagues': z.array(personSchema),
+  'people.colleagues': z.object({ digest: z.string(), items: z.array(personSchema) }),
   'calendars.list': z.array(calendarSchema),
   'events.list': z.array(occurrenceSchema),
   'events.get': eventSchema,

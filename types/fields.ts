@@ -65,3 +65,7 @@ function isTimeZone(timeZone: string) {
 export const timeZoneSchema = z.string().max(64).refine(isTimeZone, failsWith('invalid_time_zone'));
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
+
+export const heldDigestSchema = z.object({ digest: z.string().max(16).optional() }).default({});
+/** The items are null when the caller already holds the list with this digest. */
+export type ListCheck<Item> = { digest: string; items: Item[] | null };

@@ -2,12 +2,13 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import { containing } from '@/domain/textMatch';
 import { emailSchema } from '@/types/fields';
+import { useColleagues } from '../calendar/useColleagues';
 import { useSettled } from '../useSettled';
 
 /** Colleagues who match what was typed and, when that is a whole address, whoever has it at another company. */
 export function usePeopleSearch(query: string, { withOutsiders }: { withOutsiders: boolean }) {
   const { trpc } = useServices();
-  const colleagues = useQuery(trpc.people.colleagues.queryOptions(undefined, { staleTime: 0 }));
+  const colleagues = useColleagues({ staleTime: 0 });
 
   const typedEmail = withOutsiders ? emailSchema.safeParse(query).data : undefined;
   const wanted = colleagues.data?.some(({ email }) => email === typedEmail) ? undefined : typedEmail;

@@ -1,4 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
+import { useHeldList, type HeldListOptions } from '../useHeldList';
 
-export const useColleagues = () => useQuery(useServices().trpc.people.colleagues.queryOptions());
+export function useColleagues(options?: HeldListOptions) {
+  const { api, trpc } = useServices();
+  return useHeldList(trpc.people.colleagues.queryKey(), api.people.colleagues.query, options);
+}

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/design-system/AppText';
@@ -12,6 +11,7 @@ import { Tag } from '@/components/design-system/Tag';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { useServices } from '@/contexts/ServicesContext';
 import { containing } from '@/domain/textMatch';
+import { useHeldList } from '@/hooks/useHeldList';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Member } from '@/types/company';
 import { HandoverSheet } from '../clients/HandoverSheet';
@@ -25,8 +25,8 @@ function StandingTag({ member }: { member: Member }) {
 
 export function Members() {
   const t = useTranslate();
-  const { trpc } = useServices();
-  const members = useQuery(trpc.company.members.queryOptions());
+  const { api, trpc } = useServices();
+  const members = useHeldList(trpc.company.members.queryKey(), api.company.members.query);
   const [query, setQuery] = useState('');
   const [leaver, setLeaver] = useState<Member | null>(null);
   const [chosen, setChosen] = useState<Member | null>(null);

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { useState } from 'react';
 import { CompactBar } from '@/components/design-system/CompactBar';
@@ -8,9 +7,9 @@ import { Screen } from '@/components/design-system/Screen';
 import { SearchBox } from '@/components/design-system/SearchBox';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { PersonAvatar } from '@/components/PersonAvatar';
-import { useServices } from '@/contexts/ServicesContext';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { matching, searchable } from '@/domain/contacts/search';
+import { useColleagues } from '@/hooks/calendar/useColleagues';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Person } from '@/types/account';
@@ -22,7 +21,7 @@ export function ColleaguesScreen() {
   const t = useTranslate();
   const user = useUser();
   const goBack = useGoBack('/contacts');
-  const members = useQuery(useServices().trpc.people.colleagues.queryOptions());
+  const members = useColleagues();
   const colleagues = members.data?.filter(({ id }) => id !== user.id);
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<Person | null>(null);
@@ -37,7 +36,9 @@ export function ColleaguesScreen() {
     return (
       <ColumnList
         header={<SearchBox label={t('common.people.searchColleagues')} value={query} onChangeText={setQuery} />}
-        items={colleagues.filter(({ displayName, title, email }) => matches(searchable([displayName, title, email])))}
+        items={colleagues.filter(
+          ({ displayName, title, email }) => !query || matches(searchable([displayName, title, email])),
+        )}
         keyOf={({ id }) => id}
         renderRow={(person) => (
           <Row

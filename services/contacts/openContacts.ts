@@ -1,5 +1,5 @@
 import { QueryObserver, queryOptions } from '@tanstack/react-query';
-import { BOOK_SLICES } from '@/constants/contacts';
+import { SLICE_WIDTH } from '@/constants/contacts';
 import type { ApiClient } from '@/lib/api/client';
 import { unsubscribeAll } from '@/lib/Signal';
 import type { Contact, ContactBook } from '@/types/contacts/contact';
@@ -11,7 +11,7 @@ const queryKey = [['contacts', 'sync']];
 /** Equals no digest of the server's, so that the slice is fetched again. */
 const PATCHED = '?';
 
-const sliceOf = ({ id }: Contact) => parseInt(id.slice(0, 2), 16) % BOOK_SLICES;
+const sliceOf = ({ id }: Contact) => Math.floor(parseInt(id.slice(0, 2), 16) / SLICE_WIDTH);
 
 /** All of one user's contacts, as one query that is kept fresh whichever screen is open. */
 export function openContacts({ api, queryClient }: Pick<ApiClient, 'api' | 'queryClient'>, socket: LiveSocket) {

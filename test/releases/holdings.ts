@@ -19,7 +19,7 @@ export async function readHoldings(member, now) {
 
   return {
     user: await api.account.me.query(),
-    members: await api.company.members.query(),
+    members: (await api.company.members.query()).items,
     settings: await api.notifications.settings.query(),
     rooms,
     messages,

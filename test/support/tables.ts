@@ -1,8 +1,8 @@
-/** The names of Madang's tables, quoted. */
+/** The names of Madang's tables, quoted, without the counters and what triggers derive. */
 export async function tablesOf(connection) {
   const { rows } = await connection.query(
     `select quote_ident(tablename) as name from pg_tables
-     where schemaname = 'public' and tablename <> 'rate_limits' order by tablename`,
+     where schemaname = 'public' and tablename not in ('rate_limits', 'list_digests') order by tablename`,
   );
   return rows.map(({ name }) => name);
 }

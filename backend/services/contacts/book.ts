@@ -1,34 +1,33 @@
-import { sql } from 'drizzle-orm';
+import { between, or, sql } from 'drizzle-orm';
 import { getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js';
+import { MAX, NIL } from 'uuid';
 import type { Database } from '@/backend/db/database';
 import { SNAPSHOT } from '@/backend/db/queries';
-import { contactGroups, contacts, groupedContacts } from '@/backend/db/schema/contacts';
-import { BOOK_SLICES } from '@/constants/contacts';
+import { contactGroups, contacts } from '@/backend/db/schema/contacts';
+import { listDigests } from '@/backend/db/schema/digests';
+import { BOOK_SLICES, SLICE_WIDTH } from '@/constants/contacts';
 import type { BookChanges } from '@/types/contacts/contact';
 import { readCompany } from '../company/gate';
 import type { Actor, ServiceContext } from '../context';
-import { isContactVisibleTo, isGroupVisibleTo } from './gate';
+import { isGroupVisibleTo } from './gate';
 import { listGroups } from './groups';
 import { selectContacts } from './views';
 
 const CONTACTS_PER_REPLY = 2500;
 
-const SLICE_OF_ID = sql.raw(`get_byte(uuid_send(id), 0) % ${BOOK_SLICES}`);
+const withFirstByte = (id: string, byte: number) => byte.toString(16).padStart(2, '0') + id.slice(2);
 
-/**
- * A digest of each slice's ids, versions and group memberships. It is worked out from the rows rather than counted by
- * those who write them, so that removals, handovers and a restored database need no bookkeeping.
- */
+const isInSlice = (slice: number) =>
+  between(contacts.id, withFirstByte(NIL, slice * SLICE_WIDTH), withFirstByte(MAX, (slice + 1) * SLICE_WIDTH - 1));
+
+/** A digest of each slice's ids, versions and group memberships. */
 async function summariseSlices(db: Database, actor: Actor) {
   const { rows } = await db.execute<{ slice: number; digest: string; size: number }>(sql`
-    select ${SLICE_OF_ID} as slice, right(to_hex(bit_xor(hash)), 8) as digest, sum(size)::int as size
-    from (
-      select id, uuid_hash_extended(id, version) as hash, 1 as size from ${contacts} where ${isContactVisibleTo(actor)}
-      union all
-      select contact_id, uuid_hash_extended(contact_id, uuid_hash_extended(group_id, 0)), 0
-      from ${groupedContacts} join ${contactGroups} on id = group_id where ${isGroupVisibleTo(actor)}
-    ) facts
-    group by 1`);
+    select slice, right(to_hex(bit_xor(hash)), 8) as digest, sum(case list when 'contacts' then size else 0 end)::int as size
+    from ${listDigests}
+    where list = 'contacts' and holder_id in (${actor.id}, ${actor.companyId})
+      or list = 'grouped_contacts' and holder_id = any(array(select id from ${contactGroups} where ${isGroupVisibleTo(actor)}))
+    group by slice`);
   const bySlice = new Map(rows.map((row) => [row.slice, row]));
   return Array.from({ length: BOOK_SLICES }, (_, slice) => bySlice.get(slice) ?? { slice, digest: '', size: 0 });
 }
@@ -52,7 +51,7 @@ export const readBookChanges = ({ db }: ServiceContext, actor: Actor, held: stri
     return {
       digests,
       hasMore: sent.length < stale.length,
-      contacts: sent.length > 0 ? await selectContacts(tx, actor, sql`${SLICE_OF_ID} in ${sent}`) : [],
+      contacts: sent.length > 0 ? await selectContacts(tx, actor, or(...sent.map(isInSlice))) : [],
       groups: await listGroups(tx, actor),
       region,
       callingCode: isSupportedCountry(region) ? getCountryCallingCode(region) : '',

@@ -2,10 +2,11 @@ import * as z from 'zod';
 import { changeEmail, changePassword, requestEmailChange } from '@/backend/services/account/credentials';
 import { deleteAccount } from '@/backend/services/account/deletion';
 import { listDevices, signOutDevice } from '@/backend/services/account/devices';
-import { findPersonByEmail, listColleagues } from '@/backend/services/account/people';
+import { findPersonByEmail } from '@/backend/services/account/people';
 import { setPhoto } from '@/backend/services/account/photo';
 import { readUser, updateProfile } from '@/backend/services/account/profile';
 import { createAccount, requestCode, resetPassword } from '@/backend/services/account/registration';
+import { checkColleagues } from '@/backend/services/company/directory';
 import {
   credentialsSchema,
   emailChangeSchema,
@@ -16,7 +17,7 @@ import {
   requestCodeSchema,
   resetPasswordSchema,
 } from '@/types/account';
-import { emailSchema, idSchema } from '@/types/fields';
+import { emailSchema, heldDigestSchema, idSchema } from '@/types/fields';
 import { plainJson } from '../plainJson';
 import { memberProcedure, publicProcedure, router } from '../procedures';
 
@@ -55,7 +56,9 @@ export const accountRouter = router({
 });
 
 export const peopleRouter = router({
-  colleagues: memberProcedure.query(({ ctx }) => listColleagues(ctx.services, ctx.actor).then(plainJson)),
+  colleagues: memberProcedure
+    .input(heldDigestSchema)
+    .query(({ ctx, input }) => checkColleagues(ctx.services, ctx.actor, input.digest).then(plainJson)),
   findByEmail: memberProcedure
     .input(z.object({ email: emailSchema }))
     .query(({ ctx, input }) => findPersonByEmail(ctx.services, ctx.actor, input.email)),

@@ -1,8 +1,9 @@
 import * as z from 'zod';
+import { checkMembers } from '@/backend/services/company/directory';
 import { deleteCompany } from '@/backend/services/company/dissolution';
 import { invite, listInvitations, revokeInvitation } from '@/backend/services/company/invitations';
 import { readLog } from '@/backend/services/company/log';
-import { deactivate, listMembers, reactivate, setRole } from '@/backend/services/company/members';
+import { deactivate, reactivate, setRole } from '@/backend/services/company/members';
 import { readCompanyProfile, setExternalChat, updateCompany } from '@/backend/services/company/profile';
 import { createCompany, joinCompany, readSetupOptions } from '@/backend/services/company/setup';
 import { passwordConfirmationSchema } from '@/types/account';
@@ -17,7 +18,8 @@ import {
   roleChangeSchema,
   setupSchema,
 } from '@/types/company';
-import { emailSchema } from '@/types/fields';
+import { emailSchema, heldDigestSchema } from '@/types/fields';
+import { plainJson } from '../plainJson';
 import { memberProcedure, publicProcedure, router } from '../procedures';
 
 export const companyRouter = router({
@@ -50,7 +52,9 @@ export const companyRouter = router({
     .input(z.object({ email: emailSchema }))
     .mutation(({ ctx, input }) => revokeInvitation(ctx.services, ctx.actor, input.email)),
 
-  members: memberProcedure.query(({ ctx }) => listMembers(ctx.services, ctx.actor)),
+  members: memberProcedure
+    .input(heldDigestSchema)
+    .query(({ ctx, input }) => checkMembers(ctx.services, ctx.actor, input.digest).then(plainJson)),
   setRole: memberProcedure
     .input(roleChangeSchema)
     .mutation(({ ctx, input }) => setRole(ctx.services, ctx.actor, input)),

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import Link from 'lucide-react-native/icons/link';
 import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
@@ -7,8 +6,8 @@ import { SwitchRow } from '@/components/design-system/ChoiceRows';
 import { IconDisc } from '@/components/design-system/IconDisc';
 import { Row } from '@/components/design-system/Row';
 import { RowGroup } from '@/components/design-system/RowGroup';
-import { useServices } from '@/contexts/ServicesContext';
 import { useUser } from '@/contexts/WorkspaceContext';
+import { useColleagues } from '@/hooks/calendar/useColleagues';
 import { useContactActions } from '@/hooks/contacts/useContactActions';
 import { useContactBook } from '@/hooks/contacts/useContactBook';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -20,10 +19,9 @@ type ContactStandingProps = { contact: Contact };
 /** Its groups, who can see it, and whether it is linked. */
 export function ContactStanding({ contact }: ContactStandingProps) {
   const t = useTranslate();
-  const { trpc } = useServices();
   const { share } = useContactActions();
   const isOwn = contact.ownerId === useUser().id;
-  const colleagues = useQuery(trpc.people.colleagues.queryOptions(undefined, { enabled: !isOwn }));
+  const colleagues = useColleagues({ enabled: !isOwn });
   const owner = colleagues.data?.find(({ id }) => id === contact.ownerId);
   const groups = useContactBook().data?.groups.filter(({ id }) => contact.groupIds.includes(id));
   const [isGrouping, setIsGrouping] = useState(false);

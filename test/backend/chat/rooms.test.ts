@@ -37,7 +37,7 @@ test('an outsider is found by their exact address only, and without their phone'
   await sora.api.account.updateProfile.mutate({ phone: '010-5550-0122' });
   const find = (email) => mina.api.people.findByEmail.query({ email });
 
-  expect((await mina.api.people.colleagues.query()).map((person) => person.displayName)).toEqual([
+  expect((await mina.api.people.colleagues.query()).items.map((person) => person.displayName)).toEqual([
     'Hana',
     'Jun',
     'Mina',

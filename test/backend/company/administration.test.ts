@@ -70,11 +70,34 @@ test('deactivation ends access at once and keeps the messages, and reactivation 
   const login = await new Client(server).post('/auth/login', { email: jun.email, password: jun.password });
   expect(login).toMatchObject({ status: 403, body: { error: 'deactivated' } });
   expect((await mina.api.messages.list.query({ roomId: room.id })).items.at(-1).text).toBe('My last word');
-  expect(await mina.api.company.members.query()).toMatchObject([{ id: jun.id, active: false }, { active: true }]);
+  expect((await mina.api.company.members.query()).items).toMatchObject([
+    { id: jun.id, active: false },
+    { active: true },
+  ]);
 
   await mina.api.company.reactivate.mutate({ userId: jun.id });
   expect(await refusalOf(jun.api.account.me.query())).toBe('UNAUTHORIZED unauthorized');
   expect((await signIn(server, jun)).user.companyName).toBe('Hanul Tax');
+});
+
+test('the members are sent again after any change that their list shows, and only then', async () => {
+  const [mina, jun] = await newCompany();
+  const { company } = mina.api;
+  let { digest } = await company.members.query();
+  expect(await refusalOf(jun.api.company.members.query({ digest }))).toBe('FORBIDDEN admins_only');
+
+  for (const [change, shown] of [
+    [() => jun.api.account.updateProfile.mutate({ title: 'Partner' }), { title: 'Partner' }],
+    [() => company.setRole.mutate({ userId: jun.id, role: 'admin' }), { role: 'admin' }],
+    [() => company.update.mutate({ ...COMPANY_DETAILS, name: 'Hanul Law' }), { companyName: 'Hanul Law' }],
+    [() => company.deactivate.mutate({ userId: jun.id }), { active: false }],
+  ]) {
+    expect(await company.members.query({ digest })).toEqual({ digest, items: null });
+    await change();
+    const reply = await company.members.query({ digest });
+    expect(reply.items[0]).toMatchObject({ id: jun.id, ...shown });
+    digest = reply.digest;
+  }
 });
 
 test('a revoked invitation cannot be used', async () => {

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { insertBatch } from '@/backend/services/contacts/batches';
 import { eraseDeletedContacts } from '@/backend/services/contacts/removal';
 import { DAY } from '@/constants/time';
 import { BLANK_DETAILS } from '@/domain/contacts/details';
@@ -120,4 +121,23 @@ test('the list gives every contact once, page by page', async () => {
   expect([...first.items, ...last.items].map(({ name }) => name).sort()).toEqual(
     contacts.map(({ name }) => name).sort(),
   );
+});
+
+test('a long import holds up no other save, and the digests count both', async () => {
+  const [member] = await createCompany(server, 'Miru Bank', ['Ara']);
+  const { sync, createMany } = member.api.contacts;
+  const contacts = Array.from({ length: 200 }, (_, index) => ({ ...BLANK_DETAILS, name: `Person ${index}` }));
+  await createMany.mutate({ contacts });
+
+  const during = await server.context.db.transaction(async (db) => {
+    await insertBatch({ ...server.context, db }, member, JSON.stringify(contacts));
+    await createMany.mutate({ contacts });
+    return sync.query({ digests: [] });
+  });
+  const after = await sync.query({ digests: during.digests });
+  const ids = [...new Set([...during.contacts, ...after.contacts].map(({ id }) => id))];
+  expect([during.contacts.length, ids.length]).toEqual([400, 600]);
+
+  await member.api.contacts.delete.mutate({ ids });
+  expect(new Set((await sync.query({ digests: after.digests })).digests)).toEqual(new Set(['']));
 });
