@@ -13,6 +13,11 @@ export const spawnExpo = (args: string[], settings: Record<string, string> = {},
     ...options,
   });
 
+export async function runExpoExport(args: string[]) {
+  const [code] = await once(spawnExpo(['export', ...args]), 'exit');
+  if (code !== 0) throw new Error('The export failed');
+}
+
 export async function filesIn(folder: string) {
   const entries = await readdir(folder, { recursive: true, withFileTypes: true });
   return entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
@@ -29,11 +34,7 @@ export function refuseSourcesFrom(folders: string[], sources: string[]) {
 /** Exports the production app, and checks by its source maps that only the app's own code got in. */
 export async function exportApp(platforms: string[], folder: string, options: string[] = []) {
   const targets = platforms.flatMap((platform) => ['--platform', platform]);
-  const [code] = await once(
-    spawnExpo(['export', ...targets, ...options, '--source-maps', '--output-dir', folder]),
-    'exit',
-  );
-  if (code !== 0) throw new Error('The export failed');
+  await runExpoExport([...targets, ...options, '--source-maps', '--output-dir', folder]);
 
   const maps = (await filesIn(folder)).filter((file) => file.endsWith('.js.map'));
   const sources: string[] = [];

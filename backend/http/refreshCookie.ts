@@ -1,7 +1,8 @@
 import type { Context } from 'hono';
 import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
+import { IDLE_LIFE_MS } from '@/backend/services/account/signIns';
 import type { Settings } from '@/backend/settings';
-import { DAY, SECOND } from '@/constants/time';
+import { SECOND } from '@/constants/time';
 
 const NAME = 'madang_refresh';
 const PATH = '/auth';
@@ -21,7 +22,7 @@ export function moveTokenToCookie<Reply extends { refreshToken: string }>(
     httpOnly: true,
     sameSite: 'Strict',
     secure: settings.PUBLIC_URL.startsWith('https:'),
-    maxAge: (60 * DAY) / SECOND,
+    maxAge: IDLE_LIFE_MS / SECOND,
   });
   return rest;
 }

@@ -2,9 +2,8 @@ import type { Context, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type * as z from 'zod';
 import type { Caller } from '@/backend/services/context';
-import { badRequest, Refusal } from '@/backend/services/refusal';
+import { parseOrRefuse, Refusal } from '@/backend/services/refusal';
 import { parseJson } from '@/domain/json';
-import { errorCodeOf } from '@/types/fields';
 
 const MAX_JSON_BYTES = 2 * 1024 * 1024;
 const MAX_USER_AGENT_LENGTH = 300;
@@ -30,7 +29,5 @@ export const bearerTokenOf = (c: Context) => /^Bearer (.+)$/i.exec(c.req.header(
 
 /** The request's JSON body, checked. No body counts as `{}`. */
 export async function readBody<Body>(c: Context, schema: z.ZodType<Body>): Promise<Body> {
-  const body = schema.safeParse(parseJson((await c.req.text()) || '{}'));
-  if (!body.success) throw badRequest(errorCodeOf(body.error.issues[0]));
-  return body.data;
+  return parseOrRefuse(schema, parseJson((await c.req.text()) || '{}'));
 }

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { tryLock } from '@/backend/db/locks';
 import type { ServiceContext } from '@/backend/services/context';
 
 export type Job = { name: string; everyMs: number; run(context: ServiceContext): Promise<void> };
@@ -6,9 +6,7 @@ export type Job = { name: string; everyMs: number; run(context: ServiceContext):
 /** Runs the job unless another process is running it. The lock lasts as long as the transaction around it. */
 export function runJob(context: ServiceContext, job: Job) {
   return context.db.transaction(async (tx) => {
-    const lock = sql`select pg_try_advisory_xact_lock(hashtext(${`madang.job.${job.name}`})) as won`;
-    const { rows } = await tx.execute<{ won: boolean }>(lock);
-    if (rows[0]?.won) await job.run(context);
+    if (await tryLock(tx, `job.${job.name}`)) await job.run(context);
   });
 }
 

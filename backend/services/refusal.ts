@@ -1,4 +1,6 @@
+import type * as z from 'zod';
 import { describeInEnglish, type ErrorCode } from '@/constants/translations/errors';
+import { errorCodeOf } from '@/types/fields';
 
 /** Named as tRPC names them; the REST routes answer with the matching status. */
 export type RefusalKind =
@@ -28,3 +30,10 @@ export const forbidden = (reason: ErrorCode = 'forbidden') => new Refusal('FORBI
 /** Also for what exists but is not the caller's to see. */
 export const notFound = (reason: ErrorCode = 'not_found') => new Refusal('NOT_FOUND', reason);
 export const rateLimited = () => new Refusal('TOO_MANY_REQUESTS', 'rate_limited');
+
+/** The value as the schema reads it, or a refusal that names the first check it failed. */
+export function parseOrRefuse<Parsed>(schema: z.ZodType<Parsed>, value: unknown) {
+  const result = schema.safeParse(value);
+  if (!result.success) throw badRequest(errorCodeOf(result.error.issues[0]));
+  return result.data;
+}

@@ -1,8 +1,8 @@
 import { CONTACT_LIMITS } from '@/constants/contacts';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUser, useWorkspace } from '@/contexts/WorkspaceContext';
-import { inBatches } from '@/domain/contacts/batches';
 import { mayEditContact } from '@/domain/contacts/details';
+import { inBatches } from '@/domain/lists';
 import { showToast } from '@/stores/overlays';
 import type { Contact, ContactGroup } from '@/types/contacts/contact';
 import { useTranslate } from '../useTranslate';

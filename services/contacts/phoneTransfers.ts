@@ -1,10 +1,10 @@
 import { CONTACT_LIMITS } from '@/constants/contacts';
-import { inBatches } from '@/domain/contacts/batches';
 import { BLANK_DETAILS, emailsOf, phonesOf } from '@/domain/contacts/details';
 import { detailsOfEntry } from '@/domain/contacts/entries';
 import { KnownContacts } from '@/domain/contacts/KnownContacts';
 import { sortedByName } from '@/domain/contacts/order';
 import { reviewEntry, type ReviewedEntry } from '@/domain/contacts/review';
+import { inBatches } from '@/domain/lists';
 import type { ApiClient } from '@/lib/api/client';
 import { Failure } from '@/lib/api/failures';
 import type { AddressBook } from '@/lib/device/addressBook/AddressBook';

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
-import { migrateDatabase } from '@/backend/db/database';
+import { migrateDatabase } from '@/backend/db/migrate';
 import { databaseUrl, withConnection } from '@/dev/postgres';
 import { createCompany } from '../support/accounts';
 import { Client } from '../support/client';

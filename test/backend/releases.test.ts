@@ -5,7 +5,7 @@ import { dirname, join } from 'node:path';
 import { brotliDecompressSync } from 'node:zlib';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { expect, onTestFinished, test } from 'vitest';
-import { migrateDatabase } from '@/backend/db/database';
+import { migrateDatabase } from '@/backend/db/migrate';
 import { databaseUrl, withConnection } from '@/dev/postgres';
 import { readHoldings } from '../releases/holdings';
 import { signIn } from '../support/accounts';

@@ -3,6 +3,7 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { mailedCodes } from '@/backend/db/schema/account';
 import { MINUTE } from '@/constants/time';
 import type { CodePurpose } from '@/types/account';
+import { fromNow } from '../clock';
 import type { ServiceContext } from '../context';
 import { badRequest } from '../refusal';
 import { keyedHash } from './tokens';
@@ -16,7 +17,7 @@ export async function issueCode(context: ServiceContext, email: string, purpose:
   const fresh = {
     hash: keyedHash(context, purpose, email, code),
     guesses: 0,
-    expiresAt: new Date(context.now().getTime() + CODE_LIFE_MS),
+    expiresAt: fromNow(context, CODE_LIFE_MS),
   };
   await context.db
     .insert(mailedCodes)

@@ -2,7 +2,7 @@ import { desc, eq, sql } from 'drizzle-orm';
 import { signIns } from '@/backend/db/schema/account';
 import type { Actor, ServiceContext } from '../context';
 import { notFound } from '../refusal';
-import { nameDevice } from './callers';
+import { nameDevice } from './deviceNames';
 import { endSignIns } from './signIns';
 
 /** The device that asks comes first, then the most recently used. */

@@ -5,10 +5,10 @@ import type { Credentials } from '@/types/account';
 import type { Caller, ServiceContext } from '../context';
 import type { Allowance } from '../limiter';
 import { forbidden, Refusal, unauthorized } from '../refusal';
-import { networkOf } from './callers';
+import { networkOf } from './networks';
 import { isRightPassword } from './passwords';
 import { startSignIn } from './signIns';
-import { signToken } from './tokens';
+import { signSetupToken } from './tokens';
 
 // Only wrong passwords count. The tight limit is for one network, so a stranger's guesses do not lock the owner out.
 const MISSES_PER_NETWORK: Allowance = { name: 'login-network', points: 1000, perMs: 15 * MINUTE };
@@ -36,7 +36,7 @@ export async function logIn(context: ServiceContext, caller: Caller, credentials
   const user = await checkCredentials(context, caller, credentials);
   if (user.deactivatedAt) throw forbidden('deactivated');
   if (!user.companyId) {
-    const setupToken = await signToken(context, 'setup', { sub: user.id, grant: user.setupNonce });
+    const setupToken = await signSetupToken(context, user);
     throw new Refusal('FORBIDDEN', 'no_company', { setupToken });
   }
 

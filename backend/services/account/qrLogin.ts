@@ -6,11 +6,13 @@ import { qrSessions } from '@/backend/db/schema/qrLogin';
 import { QR_LIFE_MS } from '@/constants/qrLogin';
 import { DAY, HOUR, SECOND } from '@/constants/time';
 import type { NewQrSession, QrApproval, QrRequest } from '@/types/qrLogin';
+import { ago, fromNow } from '../clock';
 import type { Actor, Caller, ServiceContext } from '../context';
 import type { Allowance } from '../limiter';
 import { mailText } from '../mail';
 import { forbidden, notFound } from '../refusal';
-import { isSameNetwork, nameDevice, networkOf } from './callers';
+import { nameDevice } from './deviceNames';
+import { isSameNetwork, networkOf } from './networks';
 import { mailNotice } from './notices';
 import { startSignIn } from './signIns';
 import { isSameSecret, keyedHash } from './tokens';
@@ -23,12 +25,11 @@ const APPROVALS_KEPT_MS = 90 * DAY;
 type QrSession = typeof qrSessions.$inferSelect;
 
 const expired = () => notFound('qr_expired');
-const ago = ({ now }: ServiceContext, milliseconds: number) => new Date(now().getTime() - milliseconds);
 
 export async function createQrSession(context: ServiceContext, caller: Caller): Promise<NewQrSession> {
   await context.limiter.spend(SESSIONS_PER_NETWORK, networkOf(caller));
   const webNonce = randomBytes(32).toString('base64url');
-  const expiresAt = new Date(context.now().getTime() + QR_LIFE_MS);
+  const expiresAt = fromNow(context, QR_LIFE_MS);
   const values = { ...caller, nonceHash: keyedHash(context, 'qr', webNonce), expiresAt };
   const { id } = onlyRow(await context.db.insert(qrSessions).values(values).returning());
   return { id, webNonce, expiresAt: expiresAt.toISOString() };

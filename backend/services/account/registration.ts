@@ -8,11 +8,11 @@ import type { Caller, ServiceContext } from '../context';
 import type { Allowance } from '../limiter';
 import { composeMail, sendMail } from '../mail';
 import { badRequest, forbidden } from '../refusal';
-import { networkOf } from './callers';
 import { issueCode, redeemCode } from './codes';
+import { networkOf } from './networks';
 import { hashPassword } from './passwords';
 import { deleteSignIns } from './signIns';
-import { signToken } from './tokens';
+import { signSetupToken } from './tokens';
 
 const CODES_PER_ADDRESS: Allowance = { name: 'codes-address', points: 5, perMs: HOUR };
 const CODES_PER_NETWORK: Allowance = { name: 'codes-network', points: 500, perMs: HOUR };
@@ -49,7 +49,7 @@ export async function createAccount(context: ServiceContext, { code, password, .
     .onConflictDoNothing()
     .returning();
   if (!user) throw badRequest('invalid_code');
-  return { setupToken: await signToken(context, 'setup', { sub: user.id, grant: user.setupNonce }) };
+  return { setupToken: await signSetupToken(context, user) };
 }
 
 /** Sets the password, and ends every sign-in and setup token of the account. */

@@ -1,22 +1,21 @@
-import { and, eq, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Database } from '@/backend/db/database';
 import { isAnyId, onlyRow, preparedOnce } from '@/backend/db/queries';
 import { signIns, users } from '@/backend/db/schema/account';
 import { DAY, MINUTE } from '@/constants/time';
 import type { LoginReply, SignInMethod, Tokens } from '@/types/account';
+import { ago } from '../clock';
 import type { Actor, Caller, ServiceContext } from '../context';
 import type { Allowance } from '../limiter';
 import { unauthorized } from '../refusal';
 import { readUser } from './profile';
 import { isSameSecret, keyedHash, readToken, signToken } from './tokens';
 
-const IDLE_LIFE_MS = 60 * DAY;
+export const IDLE_LIFE_MS = 60 * DAY;
 const CALLS_PER_USER: Allowance = { name: 'calls', points: 6000, perMs: MINUTE, inMemory: true };
 
 type SignIn = typeof signIns.$inferSelect;
-
-const idleCutoff = ({ now }: ServiceContext) => new Date(now().getTime() - IDLE_LIFE_MS);
 
 // Derived rather than random, so a client whose reply was lost can be given the same successor again.
 const refreshTokenOf = (context: ServiceContext, { id, salt, generation }: SignIn) =>
@@ -49,7 +48,7 @@ async function findByRefreshToken(context: ServiceContext, token: string): Promi
     .select({ signIn: signIns })
     .from(signIns)
     .innerJoin(users, eq(users.id, signIns.userId))
-    .where(and(eq(signIns.id, id), gt(signIns.lastUsedAt, idleCutoff(context)), isNull(users.deactivatedAt)));
+    .where(and(eq(signIns.id, id), gt(signIns.lastUsedAt, ago(context, IDLE_LIFE_MS)), isNull(users.deactivatedAt)));
   const issued = found && { ...found.signIn, generation };
   return issued && isSameSecret(token, refreshTokenOf(context, issued)) ? issued : null;
 }
@@ -63,7 +62,7 @@ export async function refreshSignIn(context: ServiceContext, refreshToken: strin
   const [rotated] = await context.db
     .update(signIns)
     .set({ generation: successor, lastUsedAt: context.now() })
-    .where(and(eq(signIns.id, presented.id), lt(signIns.generation, successor + 1)))
+    .where(and(eq(signIns.id, presented.id), lte(signIns.generation, successor)))
     .returning();
   if (rotated) return tokensOf(context, rotated);
 
@@ -120,4 +119,4 @@ export async function endSignIns({ db, publisher }: ServiceContext, which: SQL) 
 }
 
 export const endIdleSignIns = (context: ServiceContext) =>
-  endSignIns(context, lt(signIns.lastUsedAt, idleCutoff(context)));
+  endSignIns(context, lt(signIns.lastUsedAt, ago(context, IDLE_LIFE_MS)));

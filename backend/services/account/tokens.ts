@@ -1,6 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { MINUTE } from '@/constants/time';
+import { fromNow } from '../clock';
 import type { ServiceContext } from '../context';
 
 const TOKEN_LIFE_MS = 15 * MINUTE;
@@ -22,14 +23,16 @@ function tokenKeyOf({ settings: { JWT_SECRET: secret } }: ServiceContext) {
 }
 
 export async function signToken(context: ServiceContext, use: TokenUse, claims: Claims) {
-  const now = context.now();
   return new SignJWT(claims)
     .setProtectedHeader({ alg: 'HS256' })
     .setAudience(use)
-    .setIssuedAt(now)
-    .setExpirationTime(new Date(now.getTime() + TOKEN_LIFE_MS))
+    .setIssuedAt(context.now())
+    .setExpirationTime(fromNow(context, TOKEN_LIFE_MS))
     .sign(await tokenKeyOf(context));
 }
+
+export const signSetupToken = (context: ServiceContext, user: { id: string; setupNonce: string }) =>
+  signToken(context, 'setup', { sub: user.id, grant: user.setupNonce });
 
 /** Null when the token is forged, expired or meant for another use. */
 export async function readToken(context: ServiceContext, use: TokenUse, token: string): Promise<Claims | null> {

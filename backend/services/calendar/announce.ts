@@ -4,7 +4,7 @@ import { isAnyId } from '@/backend/db/queries';
 import { users } from '@/backend/db/schema/account';
 import { calendars, calendarShares } from '@/backend/db/schema/calendar';
 import type { ServiceContext } from '../context';
-import type { EventRow } from './series/series';
+import { inviteesOf, type EventRow } from './series/series';
 
 /** Everyone who sees any of these calendars. */
 export async function audienceOf(db: Database, calendarIds: string[]) {
@@ -32,5 +32,5 @@ export const announceCalendar = async (context: ServiceContext, calendarId: stri
 /** Tells whoever sees these rows, through their calendars or by invitation. */
 export async function announceRows(context: ServiceContext, rows: Pick<EventRow, 'calendarId' | 'inviteeIds'>[]) {
   const viewers = await audienceOf(context.db, [...new Set(rows.map((row) => row.calendarId))]);
-  await announceTo(context, [...viewers, ...rows.flatMap((row) => row.inviteeIds)]);
+  await announceTo(context, [...viewers, ...inviteesOf(rows)]);
 }

@@ -47,8 +47,8 @@ export async function replyToEvent(context: ServiceContext, actor: Actor, target
     const replied = rows.map((each) => (reached.includes(each) ? withReply(each, actor.id, reply) : each));
     // An answer to one occurrence can make it an exception, which needs attachments of its own.
     const { event } = series;
-    if (!rowsOf(series).includes(row) && scope === 'this')
-      await syncEventFiles(tx, actor, { before: [event], after: [event, row] });
+    const isNewException = scope === 'this' && !rowsOf(series).includes(row);
+    if (isNewException) await syncEventFiles(tx, actor, { before: [event], after: [event, row] });
     await replaceRows(tx, rowsOf(series), replied);
     return reached;
   });

@@ -2,6 +2,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { isAnyId, onlyRow } from '@/backend/db/queries';
 import { calendars, calendarShares, events } from '@/backend/db/schema/calendar';
 import { CALENDAR_LIMITS } from '@/constants/calendar';
+import { groupBy } from '@/domain/lists';
 import type { CalendarLook, ShareChange } from '@/types/calendar';
 import { readPeople } from '../account/people';
 import type { Actor, ServiceContext } from '../context';
@@ -13,7 +14,7 @@ import { announceCalendar, announceTo, audienceOf } from './announce';
 import { requireCalendar } from './gate';
 import { mailNotices } from './mail/delivery';
 import { recordChange } from './mail/history';
-import { eventIdOf, type EventRow } from './series/series';
+import { eventIdOf, inviteesOf } from './series/series';
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
@@ -51,7 +52,7 @@ export async function eraseCalendars(context: ServiceContext, which: SQL) {
     await tx.delete(calendars).where(isAnyId(calendars.id, ids));
     return { viewers, rows, released: await releaseUses(tx, 'event', idsOf(rows)) };
   });
-  await announceTo(context, [...viewers, ...erased.rows.flatMap((row) => row.inviteeIds)]);
+  await announceTo(context, [...viewers, ...inviteesOf(erased.rows)]);
   return erased;
 }
 
@@ -61,12 +62,9 @@ export async function deleteCalendar(context: ServiceContext, actor: Actor, id: 
   const { rows, released } = await eraseCalendars(context, eq(calendars.id, id));
   await eraseUnusedFiles(context, released);
 
-  const coming = new Map<string, EventRow[]>();
-  for (const row of rows.filter(({ spanEnd }) => spanEnd >= context.now().getTime())) {
-    coming.set(eventIdOf(row), [...(coming.get(eventIdOf(row)) ?? []), row]);
-  }
+  const coming = rows.filter(({ spanEnd }) => spanEnd >= context.now().getTime());
   const notices = [];
-  for (const was of coming.values()) {
+  for (const was of groupBy(coming, eventIdOf).values()) {
     const version = Math.max(...was.map((row) => row.version)) + 1;
     notices.push(...(await recordChange(context, actor, { was, now: [] }, version)));
   }

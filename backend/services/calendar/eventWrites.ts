@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
+import { awaitLock } from '@/backend/db/locks';
 import { events } from '@/backend/db/schema/calendar';
 import { MINUTE } from '@/constants/time';
 import type { Calendar, EventChanges, EventFields, EventRemoval, EventTarget, NewEvent } from '@/types/calendar';
@@ -21,15 +22,21 @@ import { recordChange } from './mail/history';
 import { copyReminders } from './reminders';
 import { editSeries, removeFromSeries, type Outcome } from './series/edit';
 import { syncEventFiles } from './series/files';
-import { BLANK_EVENT, nextOccurrence, occurrenceAt, resolveTarget, rowsOf, type Series } from './series/series';
+import {
+  BLANK_EVENT,
+  inviteesOf,
+  nextOccurrence,
+  occurrenceAt,
+  resolveTarget,
+  rowsOf,
+  type Series,
+} from './series/series';
 import { replaceRows } from './series/store';
 import { toPeriod } from './time/periods';
 
 export const EVENT_WRITES_PER_USER: Allowance = { name: 'event-writes', points: 600, perMs: MINUTE, inMemory: true };
 
 type Stored = { outcome: Outcome; version: number; released: string[] };
-
-const inviteesOf = (rows: Outcome['now']) => [...new Set(rows.flatMap((row) => row.inviteeIds))];
 
 function requireVersion({ event }: Series, version = event.version) {
   if (version !== event.version) throw new Refusal('CONFLICT', 'event_changed');
@@ -66,6 +73,11 @@ async function makeKnown(context: ServiceContext, actor: Actor, { outcome, versi
   return { unmailed: await mailNotices(context, actor, notices) };
 }
 
+async function requireColleagues(tx: Database, actor: Actor, inviteeIds: string[]) {
+  const invitees = await readPeople(tx, inviteeIds);
+  if (invitees.some(({ companyId }) => companyId !== actor.companyId)) throw forbidden('outsider_on_company_calendar');
+}
+
 type Edit = { series: Series; calendar: Calendar; isNew?: boolean; changes: Partial<EventFields> & EventTarget };
 
 async function applyEdit(tx: Database, actor: Actor, { series, calendar, isNew, changes }: Edit) {
@@ -77,11 +89,7 @@ async function applyEdit(tx: Database, actor: Actor, { series, calendar, isNew, 
   const fileIds = changes.attachmentIds && [...new Set(offered.map(({ fileId }) => fileId))];
 
   const edit = editSeries(series, target, scope, { ...changes, fileIds });
-  if (calendar.scope === 'company') {
-    const invitees = await readPeople(tx, inviteesOf(edit.now));
-    if (invitees.some(({ companyId }) => companyId !== actor.companyId))
-      throw forbidden('outsider_on_company_calendar');
-  }
+  if (calendar.scope === 'company') await requireColleagues(tx, actor, inviteesOf(edit.now));
   if (calendar.id !== series.event.calendarId && (await findByUid(tx, calendar.id, series.event.uid))) {
     throw badRequest('event_already_in_calendar');
   }
@@ -109,7 +117,7 @@ export const createEvent = (context: ServiceContext, actor: Actor, { timeZone, c
     const { calendarId, title } = fields;
     const calendar = await requireCalendar(tx, actor, calendarId, 'edit');
     if (clientId) {
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${clientId}))`);
+      await awaitLock(tx, `new-event.${clientId}`);
       const first = await findByUid(tx, calendarId, clientId);
       if (first) return { ...(await requireEditableEvent(tx, actor, first.id)), changes: { ...fields, ...first } };
     }

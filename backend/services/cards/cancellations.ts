@@ -4,12 +4,12 @@ import { calendars } from '@/backend/db/schema/calendar';
 import { cancelledEvents } from '@/backend/db/schema/clients';
 import { mayReadEvents } from '@/domain/calendar/access';
 import { visibleCalendars } from '../calendar/gate';
-import { rowsOf, type Series } from '../calendar/series/series';
+import { inviteesOf, rowsOf, type Series } from '../calendar/series/series';
 import type { Actor } from '../context';
 
 export async function recordCancellation(tx: Database, series: Series) {
   const { id: eventId, calendarId } = series.event;
-  const inviteeIds = [...new Set(rowsOf(series).flatMap((row) => row.inviteeIds))];
+  const inviteeIds = inviteesOf(rowsOf(series));
   await tx.insert(cancelledEvents).values({ eventId, calendarId, inviteeIds });
 }
 

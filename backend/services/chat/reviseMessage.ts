@@ -55,16 +55,15 @@ export const editMessage = (context: ServiceContext, actor: Actor, { id, text, m
     return { text: text || null, extras: { ...message.extras, mentionIds, editedAt: room.now.toISOString() } };
   });
 
-function toggled(reactions: Reaction[], emoji: string, userId: string): Reaction[] {
-  const earlier = reactions.find((reaction) => reaction.emoji === emoji);
-  if (!earlier) return [...reactions, { emoji, userIds: [userId] }];
-  const userIds = earlier.userIds.includes(userId)
-    ? earlier.userIds.filter((id) => id !== userId)
-    : [...earlier.userIds, userId];
-  return reactions
-    .map((reaction) => (reaction === earlier ? { emoji, userIds } : reaction))
-    .filter((reaction) => reaction.userIds.length > 0);
+function withReaction(reactions: Reaction[], emoji: string, userId: string): Reaction[] {
+  if (!reactions.some((reaction) => reaction.emoji === emoji)) return [...reactions, { emoji, userIds: [userId] }];
+  return reactions.map((each) => (each.emoji === emoji ? { emoji, userIds: [...each.userIds, userId] } : each));
 }
+
+const withoutReaction = (reactions: Reaction[], emoji: string, userId: string): Reaction[] =>
+  reactions
+    .map((each) => (each.emoji === emoji ? { emoji, userIds: each.userIds.filter((id) => id !== userId) } : each))
+    .filter(({ userIds }) => userIds.length > 0);
 
 export const reactToMessage = (context: ServiceContext, actor: Actor, { id, emoji, on }: ReactionChange) =>
   revise(context, actor, id, async ({ extras, deletedAt, notice }, room) => {
@@ -72,5 +71,7 @@ export const reactToMessage = (context: ServiceContext, actor: Actor, { id, emoj
     if (deletedAt || notice) throw notFound();
     const reactions = extras?.reactions ?? [];
     const isOn = reactions.some((reaction) => reaction.emoji === emoji && reaction.userIds.includes(actor.id));
-    return isOn === on ? null : { extras: { ...extras, reactions: toggled(reactions, emoji, actor.id) } };
+    if (isOn === on) return null;
+    const change = on ? withReaction : withoutReaction;
+    return { extras: { ...extras, reactions: change(reactions, emoji, actor.id) } };
   });

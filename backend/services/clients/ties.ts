@@ -1,5 +1,6 @@
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
+import { awaitLock } from '@/backend/db/locks';
 import { isAnyId } from '@/backend/db/queries';
 import { clientTies } from '@/backend/db/schema/clients';
 import { contacts } from '@/backend/db/schema/contacts';
@@ -60,7 +61,7 @@ export async function setTie(context: ServiceContext, actor: Actor, { clientId, 
   await context.limiter.spend(TIES_PER_USER, actor.id);
   const touched = await context.db.transaction(async (tx) => {
     await TYING_GATES[subject.kind](tx, actor, subject.id);
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${subject.id}))`);
+    await awaitLock(tx, `tie.${subject.id}`);
     const earlier = await visibleTies(tx, actor, isOn(subject));
     const earlierIds = earlier.map(({ id }) => id);
     await tx.delete(clientTies).where(isAnyId(clientTies.id, earlierIds));

@@ -4,7 +4,7 @@ import { companies } from '@/backend/db/schema/company';
 import { confirmPassword } from '../account/credentials';
 import { announceProfile } from '../account/profile';
 import { deleteSignIns } from '../account/signIns';
-import { signToken } from '../account/tokens';
+import { signSetupToken } from '../account/tokens';
 import { eraseCalendarsOf } from '../calendar/departures';
 import { endForbiddenLinks } from '../contacts/links';
 import { erasePrivateContacts } from '../contacts/removal';
@@ -31,7 +31,7 @@ export async function dissolveCompany(inside: ServiceContext, { id, companyId }:
 
 /** Leaves a sole member with an account and no company, and with the token to join or create another. */
 export async function deleteCompany(context: ServiceContext, caller: Caller, actor: Actor, password: string) {
-  const { setupNonce } = await confirmPassword(context, caller, actor, password);
+  const user = await confirmPassword(context, caller, actor, password);
   const released = await asAdmin(context, actor, async (inside) => {
     if ((await countOtherMembers(inside.db, actor)) > 0) throw forbidden('company_has_members');
     await inside.publisher.disconnect(await deleteSignIns(inside.db, actor.id));
@@ -39,5 +39,5 @@ export async function deleteCompany(context: ServiceContext, caller: Caller, act
   });
   await eraseUnusedFiles(context, released);
   await announceProfile(context, actor.id);
-  return { setupToken: await signToken(context, 'setup', { sub: actor.id, grant: setupNonce }) };
+  return { setupToken: await signSetupToken(context, user) };
 }

@@ -20,6 +20,11 @@ export const readCompany = async (db: Database, companyId: string): Promise<Comp
 
 export const isActiveIn = (companyId: string) => and(eq(users.companyId, companyId), isNull(users.deactivatedAt));
 
+export async function activeMemberIds(db: Database, companyId: string) {
+  const members = await db.select({ id: users.id }).from(users).where(isActiveIn(companyId));
+  return members.map(({ id }) => id);
+}
+
 /** Changes to who is in a company, and in which role, take turns. */
 export async function lockCompany(tx: Database, companyId: string) {
   await tx.select({ id: companies.id }).from(companies).where(eq(companies.id, companyId)).for('no key update');

@@ -5,6 +5,7 @@ import { DAY } from '@/constants/time';
 import type { User } from '@/types/account';
 import type { InvitationOutcome } from '@/types/company';
 import { readUser } from '../account/profile';
+import { fromNow } from '../clock';
 import type { Actor, ServiceContext } from '../context';
 import type { Allowance } from '../limiter';
 import { composeMail, sendMail } from '../mail';
@@ -46,7 +47,7 @@ export async function invite(context: ServiceContext, actor: Actor, emails: stri
 
   await context.limiter.spend(INVITATIONS_PER_COMPANY, actor.companyId, invited.length);
   const inviter = await readUser(context, actor.id);
-  const terms = { inviterEmail: inviter.email, expiresAt: new Date(context.now().getTime() + INVITATION_LIFE_MS) };
+  const terms = { inviterEmail: inviter.email, expiresAt: fromNow(context, INVITATION_LIFE_MS) };
   await asAdmin(context, actor, async (inside) => {
     await inside.db
       .insert(invitations)

@@ -2,11 +2,10 @@ import { eq } from 'drizzle-orm';
 import { getCountries, isSupportedCountry } from 'libphonenumber-js';
 import { companies } from '@/backend/db/schema/company';
 import type { CompanyDetails } from '@/types/company';
-import { activeMemberIds } from '../contacts/announce';
 import { endForbiddenLinks } from '../contacts/links';
 import type { Actor, ServiceContext } from '../context';
 import { badRequest } from '../refusal';
-import { asAdmin, countOtherMembers, readCompany, requireAdmin } from './gate';
+import { activeMemberIds, asAdmin, countOtherMembers, readCompany, requireAdmin } from './gate';
 import { recordAct } from './log';
 
 export async function readCompanyProfile({ db }: ServiceContext, actor: Actor) {

@@ -1,7 +1,7 @@
-import { inBatches } from '@/domain/contacts/batches';
 import { BLANK_DETAILS } from '@/domain/contacts/details';
 import { KnownContacts } from '@/domain/contacts/KnownContacts';
 import { outcomeOf, reviewEntry } from '@/domain/contacts/review';
+import { inBatches } from '@/domain/lists';
 import type { Entry, FileExport, FileImport, FilePreview, PreviewRow } from '@/types/contacts/files';
 import { nameSchema } from '@/types/fields';
 import { readContactFile, writeContactFile, type ReadOptions } from './formats/contactFile';

@@ -1,5 +1,6 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
+import { awaitLock } from '@/backend/db/locks';
 import { isAnyId, onlyRow } from '@/backend/db/queries';
 import { contactGroups, contacts } from '@/backend/db/schema/contacts';
 import { CONTACT_LIMITS } from '@/constants/contacts';
@@ -65,7 +66,7 @@ export async function previewFile(context: ServiceContext, actor: Actor, reading
   return JSON.parse(await runTask('preview', await gatherJob(context, actor, reading)));
 }
 
-const countOwned = (db: Database, actor: Actor) => db.$count(contacts, sql`${contacts.ownerId} = ${actor.id}`);
+const countOwned = (db: Database, actor: Actor) => db.$count(contacts, eq(contacts.ownerId, actor.id));
 
 /** Adds the file's good rows as private contacts, all of them or none. */
 export async function importFile(context: ServiceContext, actor: Actor, request: FileImport) {
@@ -76,7 +77,7 @@ export async function importFile(context: ServiceContext, actor: Actor, request:
 
   await context.db.transaction(async (tx) => {
     // An import that is tried again while the first is still running would not have seen its duplicates.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${`madang.contact-import.${actor.id}`}))`);
+    await awaitLock(tx, `contact-import.${actor.id}`);
     if ((await countOwned(tx, actor)) > ownedBefore) throw new Refusal('CONFLICT', 'contacts_added_meanwhile');
 
     const groups = groupNames.map((name) => ({ name, ownerId: actor.id }));

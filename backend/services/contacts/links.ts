@@ -1,38 +1,18 @@
-import { and, eq, isNotNull, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, not, or, sql } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
-import { blocks, users } from '@/backend/db/schema/account';
-import { companies } from '@/backend/db/schema/company';
+import { users } from '@/backend/db/schema/account';
 import { contacts } from '@/backend/db/schema/contacts';
 import { HOUR } from '@/constants/time';
 import type { Contact, LinkedProfile } from '@/types/contacts/contact';
+import { activeMemberIds } from '../company/gate';
 import type { Actor, ServiceContext } from '../context';
 import type { Allowance } from '../limiter';
 import { badRequest } from '../refusal';
-import { activeMemberIds } from './announce';
+import { CONTACT_OWNER, canBeFollowedBy, phoneShownTo, FOLLOWED, DIFFERS_FROM_PROFILE } from './linkRules';
 import { contactColumns } from './views';
 
 /** Trying to link tells whether an address has an account. */
 export const LINK_LOOK_UPS: Allowance = { name: 'link-look-ups', points: 400, perMs: HOUR };
-
-type Follower = { id: SQL | string; companyId: SQL | string };
-
-/** For a query on `contacts`: its owner, in the company that can see it. */
-const CONTACT_OWNER: Follower = {
-  id: sql`${contacts.ownerId}`,
-  companyId: sql`coalesce(${contacts.companyId}, (select company_id from ${users} owner where owner.id = ${contacts.ownerId}))`,
-};
-
-/** For a query on `users`: an active colleague or, while both companies allow it, outsider, with no block between. */
-const canBeFollowedBy = ({ id, companyId }: Follower) => sql`(${users.deactivatedAt} is null
-  and (${users.companyId} = ${companyId}
-    or (select count(*) = 2 from ${companies} c where c.id in (${users.companyId}, ${companyId}) and c.external_chat))
-  and not exists (select from ${blocks} where (blocker_id, blocked_id) in ((${users.id}, ${id}), (${id}, ${users.id}))))`;
-
-const showsPhoneTo = ({ companyId }: Follower) =>
-  sql`(${users.phoneSharedOutside} or ${users.companyId} = ${companyId})`;
-
-const phoneShownTo = (follower: Follower) =>
-  sql<string | null>`(case when ${showsPhoneTo(follower)} then ${users.phone} end)`;
 
 const { id, ownerId, companyId, name, title, phone, email, version, updatedAt } = contactColumns;
 const { linkedUserId, linkEnabled, linkedFields } = contactColumns;
@@ -40,23 +20,6 @@ const touchedColumns = {
   contact: { id, ownerId, companyId },
   fields: { name, title, phone, email, linkedUserId, linkEnabled, linkedFields, version, updatedAt },
 };
-
-/** A field that the profile fills, or has filled and now clears, follows it. Any other keeps the contact's value. */
-const FOLLOWED = {
-  name: sql`${users.displayName}`,
-  email: sql`${users.email}`,
-  title: sql`coalesce(${users.title}, case when 'title' <> all(${contacts.linkedFields}) then ${contacts.title} end)`,
-  phone: sql`coalesce(${phoneShownTo(CONTACT_OWNER)},
-    case when 'phone' <> all(${contacts.linkedFields}) or not ${showsPhoneTo(CONTACT_OWNER)} then ${contacts.phone} end)`,
-  linkedFields: sql`array_remove(array['name', 'email', case when ${users.title} is not null then 'title' end,
-    case when ${phoneShownTo(CONTACT_OWNER)} is not null then 'phone' end], null)`,
-};
-
-const DIFFERS_FROM_PROFILE = or(
-  ...Object.entries(FOLLOWED).map(
-    ([field, value]) => sql`${contacts[field as keyof typeof FOLLOWED]} is distinct from ${value}`,
-  ),
-);
 
 export const nextVersion = (now: Date) => ({ version: sql`${contacts.version} + 1`, updatedAt: now });
 

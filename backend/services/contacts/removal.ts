@@ -3,9 +3,12 @@ import type { Database } from '@/backend/db/database';
 import { isAnyId } from '@/backend/db/queries';
 import { contactGroups, contacts } from '@/backend/db/schema/contacts';
 import { DAY } from '@/constants/time';
+import { ago } from '../clock';
 import type { Actor, ServiceContext } from '../context';
 import { announceChange } from './announce';
 import { groupHolderId, isInBookOf, lockContacts, requireEditable } from './gate';
+
+const UNDO_FOR_MS = DAY;
 
 async function setDeletedAt(context: ServiceContext, actor: Actor, ids: string[], deletedAt: Date | null) {
   const touched = await context.db.transaction(async (tx) => {
@@ -23,8 +26,8 @@ export const deleteContacts = (context: ServiceContext, actor: Actor, ids: strin
 export const restoreContacts = (context: ServiceContext, actor: Actor, ids: string[]) =>
   setDeletedAt(context, actor, ids, null);
 
-export async function eraseDeletedContacts({ db, now }: ServiceContext) {
-  await db.delete(contacts).where(lt(contacts.deletedAt, new Date(now().getTime() - DAY)));
+export async function eraseDeletedContacts(context: ServiceContext) {
+  await context.db.delete(contacts).where(lt(contacts.deletedAt, ago(context, UNDO_FOR_MS)));
 }
 
 /** For the transaction that deletes an account. What it shared with the company stays. */

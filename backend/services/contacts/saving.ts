@@ -6,9 +6,8 @@ import { contacts } from '@/backend/db/schema/contacts';
 import { BLANK_DETAILS } from '@/domain/contacts/details';
 import type { Contact, ContactChanges, NewContact } from '@/types/contacts/contact';
 import { contactDetailsSchema, contactRules, type ContactDetails } from '@/types/contacts/details';
-import { errorCodeOf } from '@/types/fields';
 import type { Actor, ServiceContext } from '../context';
-import { badRequest, Refusal } from '../refusal';
+import { badRequest, parseOrRefuse, Refusal } from '../refusal';
 import { announceChange } from './announce';
 import { lockContacts, requireEditable, requireOwned } from './gate';
 import { setGroupsOf } from './groups';
@@ -18,9 +17,7 @@ import { readContact } from './views';
 
 function checkedDetails(base: ContactDetails, changes: Partial<ContactDetails>) {
   const given = Object.entries(changes).filter(([, value]) => value !== undefined);
-  const checked = contactRules.safeParse({ ...base, ...Object.fromEntries(given) });
-  if (!checked.success) throw badRequest(errorCodeOf(checked.error.issues[0]));
-  return checked.data;
+  return parseOrRefuse(contactRules, { ...base, ...Object.fromEntries(given) });
 }
 
 /** What follows the write of a contact's own row. */

@@ -1,9 +1,10 @@
 import { and, eq, isNull, lt, notExists } from 'drizzle-orm';
-import { mayErase } from '@/backend/db/backupLock';
 import type { Database } from '@/backend/db/database';
+import { mayErase } from '@/backend/db/locks';
 import { isAnyId } from '@/backend/db/queries';
 import { attachments, storedFiles } from '@/backend/db/schema/files';
 import { DAY } from '@/constants/time';
+import { ago } from '../clock';
 import type { ServiceContext } from '../context';
 import { releaseWhere } from './uses';
 
@@ -29,16 +30,15 @@ export async function eraseUnusedFiles({ db, files, log }: ServiceContext, fileI
 
 /** Removes uploads that were never used, and any bytes that a crash left behind. */
 export async function sweepFiles(context: ServiceContext) {
-  const { db, now } = context;
-  const ago = (milliseconds: number) => new Date(now().getTime() - milliseconds);
+  const { db } = context;
   const expired = await releaseWhere(
     db,
-    and(isNull(attachments.use), lt(attachments.createdAt, ago(UNUSED_UPLOAD_LIFE_MS))),
+    and(isNull(attachments.use), lt(attachments.createdAt, ago(context, UNUSED_UPLOAD_LIFE_MS))),
   );
   // A younger file without an attachment may still be on its way in.
   const strays = await db
     .select()
     .from(storedFiles)
-    .where(and(lt(storedFiles.createdAt, ago(DAY)), isUnused(db)));
+    .where(and(lt(storedFiles.createdAt, ago(context, DAY)), isUnused(db)));
   await eraseUnusedFiles(context, [...expired, ...strays.map(({ id }) => id)]);
 }

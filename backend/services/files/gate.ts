@@ -8,7 +8,7 @@ import { attachmentPath, type Attachment, type AttachmentUse, type Rendition } f
 import type { Actor, ServiceContext } from '../context';
 import type { Allowance } from '../limiter';
 import { notFound } from '../refusal';
-import { readChecks } from './readChecks';
+import { READ_CHECKS } from './readChecks';
 
 const MB_READ_PER_USER: Allowance = { name: 'megabytes-read', points: 1000, perMs: 10 * MINUTE, inMemory: true };
 
@@ -32,7 +32,7 @@ export const isUsedBy = (use: AttachmentUse, useIds: readonly string[]) =>
 /** The rows that the actor may read: their own unused uploads, and the files of whatever they can see. */
 export async function keepReadable(db: Database, actor: Actor, rows: AttachmentRow[]) {
   const readable = rows.filter((row) => row.use === null && row.ownerId === actor.id);
-  for (const [use, check] of Object.entries(readChecks())) {
+  for (const [use, check] of Object.entries(READ_CHECKS)) {
     const used = rows.filter((row) => row.use === use);
     if (used.length === 0) continue;
     const useIds = used.flatMap((row) => row.useId ?? []);

@@ -8,9 +8,9 @@ import type { Actor } from '../context';
 /** Of these messages, events or users, the ids of those whose files the actor may read now. */
 type ReadCheck = (db: Database, actor: Actor, useIds: string[]) => Promise<string[]>;
 
-/** Each area decides who reads its own files. A function, since those areas import this one in turn. */
-export const readChecks = (): Record<AttachmentUse, ReadCheck> => ({
+/** Each area decides who reads its own files. */
+export const READ_CHECKS: Record<AttachmentUse, ReadCheck> = {
   profile: keepVisibleProfiles,
   message: readableMessageIds,
   event: keepReadableEvents,
-});
+};

@@ -1,3 +1,4 @@
+import { inBatches } from '@/domain/lists';
 import type { ServiceContext } from '../context';
 import { Refusal } from '../refusal';
 
@@ -19,8 +20,7 @@ export async function sendInRounds<Letter>(
     }
   }
 
-  for (let start = 0; start < letters.length; start += MAILS_AT_ONCE) {
-    const round = letters.slice(start, start + MAILS_AT_ONCE);
+  for (const round of inBatches(letters, MAILS_AT_ONCE)) {
     await Promise.all(round.map(attempt));
     // A whole round failing means the mail server is down; nobody should wait for every time-out.
     if (round.every((letter) => unsent.has(letter))) break;

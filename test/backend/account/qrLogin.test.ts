@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { isSameNetwork, nameDevice } from '@/backend/services/account/callers';
+import { nameDevice } from '@/backend/services/account/deviceNames';
+import { isSameNetwork } from '@/backend/services/account/networks';
 import { createCompany, signIn } from '../../support/accounts';
 import { Client, until } from '../../support/client';
 import { suiteServer } from '../../support/suiteServer';

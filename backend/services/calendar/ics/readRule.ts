@@ -7,15 +7,12 @@ import { parseTime } from './readTimes';
 
 const listOf = (item: string) => new RegExp(`^${item}(,${item})*$`);
 const WEEKDAY = '(SU|MO|TU|WE|TH|FR|SA)';
-const numbers = (least: number, most: number) => ({
-  test: (list: string) =>
-    listOf('[-+]?\\d+').test(list) &&
-    // Where a part can count from the end, it has no zero.
-    list
-      .split(',')
-      .map(Number)
-      .every((each) => each >= least && each <= most && (each !== 0 || least === 0)),
-});
+
+function numbers(least: number, most: number) {
+  // Where a part can count from the end, it has no zero.
+  const isAllowed = (number: number) => number >= least && number <= most && (number !== 0 || least === 0);
+  return { test: (list: string) => listOf('[-+]?\\d+').test(list) && list.split(',').map(Number).every(isAllowed) };
+}
 
 // The library passes over a value that it does not know, and would repeat the event on the wrong days.
 const PARTS: Record<string, Pick<RegExp, 'test'>> = {
@@ -45,7 +42,9 @@ function readUntil(until: string, clock: WallClock) {
   return zoneName ? clock.toWall(wall) : wall;
 }
 
-export function readRule(rule: string, start: { wall: number; isDate: boolean }, clock: WallClock): Repetition {
+type Start = { wall: number; isDate: boolean };
+
+function readParts(rule: string) {
   const written = rule.toUpperCase().replace(/\s/g, '').split(';');
   const parts = new Map(
     written.filter((part) => part && !part.startsWith('X-')).map((part) => part.split('=') as [string, string]),
@@ -54,12 +53,21 @@ export function readRule(rule: string, start: { wall: number; isDate: boolean },
   if (!parts.has('FREQ') || [...parts].some(([name, value]) => !PARTS[name]?.test(value))) {
     throw badRequest('invalid_repeat_rule');
   }
+  return parts;
+}
+
+function requireBearablePace(parts: Map<string, string>, start: Start) {
   const isWithinTheHour = ['BYMINUTE', 'BYSECOND'].some((name) => parts.get(name)?.includes(','));
   if (isWithinTheHour || /SECONDLY|MINUTELY/.test(parts.get('FREQ') ?? '')) throw badRequest('repeats_too_often');
   if (start.isDate && parts.get('FREQ') === 'HOURLY') throw badRequest('invalid_repeat_rule');
   // A rule with a calendar of its own is walked from its first day at every read, so its steps must be few.
   const hasFewSteps = /YEARLY|MONTHLY/.test(parts.get('FREQ') ?? '') && start.wall >= Date.UTC(1900, 0);
   if (parts.has('RSCALE') && !hasFewSteps) throw badRequest('invalid_repeat_rule');
+}
+
+export function readRule(rule: string, start: Start, clock: WallClock): Repetition {
+  const parts = readParts(rule);
+  requireBearablePace(parts, start);
 
   const until = parts.get('UNTIL');
   const count = parts.has('COUNT') ? Number(parts.get('COUNT')) : null;

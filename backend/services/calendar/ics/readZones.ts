@@ -18,6 +18,8 @@ export type FindZone = (name: string | undefined) => Zone;
 
 const [OFFSETS_FROM, OFFSETS_UNTIL] = [Date.UTC(1970, 0), Date.UTC(2100, 0)];
 const MAX_OFFSETS = 1000;
+// Such as CET, EST5EDT or Japan.
+const UNMISTAKABLE_SHORT_NAME = /^(GMT|[CEWM]ET|\w+\d\w*|[A-Z][a-z]+)$/;
 
 const isIana = (name: string) => timeZoneSchema.safeParse(name).success;
 
@@ -65,7 +67,7 @@ export function zoneFinder(definitions: Block[], importerZone: string): FindZone
     const fileZone = definitions.map((block) => readDefinition(block, name)).find(Boolean);
     if (fileZone) return { timeZone: importerZone, clock: fileClock(fileZone), fileZone };
     // Last, since a short name can mean several zones. Intl takes BST for Bangladesh.
-    return /^(GMT|[CEWM]ET|\w+\d\w*|[A-Z][a-z]+)$/.test(name) && isIana(name) ? known(name) : undefined;
+    return UNMISTAKABLE_SHORT_NAME.test(name) && isIana(name) ? known(name) : undefined;
   }
 
   const found = new Map<string, Zone | undefined>([['UTC', known('UTC')]]);

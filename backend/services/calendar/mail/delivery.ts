@@ -4,6 +4,7 @@ import { DAY, HOUR } from '@/constants/time';
 import { alertKindOf, isQuiet } from '@/domain/notifications';
 import type { Unmailed } from '@/types/calendar';
 import { readUser } from '../../account/profile';
+import { fromNow } from '../../clock';
 import type { Actor, ServiceContext } from '../../context';
 import type { Allowance } from '../../limiter';
 import { sendMail } from '../../mail';
@@ -24,8 +25,18 @@ const sealTicket = (context: ServiceContext, actor: Actor, notices: RecordedNoti
   new EncryptJWT({ notices })
     .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
     .setSubject(actor.id)
-    .setExpirationTime(new Date(context.now().getTime() + TICKET_LIFE_MS))
+    .setExpirationTime(fromNow(context, TICKET_LIFE_MS))
     .encrypt(ticketKey(context));
+
+async function openTicket(context: ServiceContext, actor: Actor, ticket: string) {
+  try {
+    const expected = { subject: actor.id, currentDate: context.now() };
+    const { payload } = await jwtDecrypt<{ notices: RecordedNotice[] }>(ticket, ticketKey(context), expected);
+    return payload.notices;
+  } catch {
+    throw badRequest('resend_expired');
+  }
+}
 
 /** All of the calendar's mail leaves through here, after the commit. A failure is reported, never thrown. */
 export async function mailNotices(
@@ -60,11 +71,5 @@ export async function mailNotices(
 }
 
 export async function resendMail(context: ServiceContext, actor: Actor, ticket: string) {
-  const expected = { subject: actor.id, currentDate: context.now() };
-  const { payload } = await jwtDecrypt<{ notices: RecordedNotice[] }>(ticket, ticketKey(context), expected).catch(
-    () => {
-      throw badRequest('resend_expired');
-    },
-  );
-  return { unmailed: await mailNotices(context, actor, payload.notices) };
+  return { unmailed: await mailNotices(context, actor, await openTicket(context, actor, ticket)) };
 }

@@ -5,6 +5,7 @@ import { blocks, users } from '@/backend/db/schema/account';
 import { events } from '@/backend/db/schema/calendar';
 import { eventHistory } from '@/backend/db/schema/notifications';
 import { DAY } from '@/constants/time';
+import { ago } from '../../clock';
 import type { Actor, ServiceContext } from '../../context';
 import { invites } from '../gate';
 import type { Party } from '../ics/write';
@@ -81,6 +82,6 @@ export async function readChangedEvents(db: Database, userId: string, fromSeq: n
 export const eraseEventHistoryBy = (db: Database, userId: string) =>
   db.delete(eventHistory).where(eq(eventHistory.changedBy, userId));
 
-export async function forgetOldEventHistory({ db, now }: ServiceContext) {
-  await db.delete(eventHistory).where(lt(eventHistory.changedAt, new Date(now().getTime() - KEPT_MS)));
+export async function forgetOldEventHistory(context: ServiceContext) {
+  await context.db.delete(eventHistory).where(lt(eventHistory.changedAt, ago(context, KEPT_MS)));
 }

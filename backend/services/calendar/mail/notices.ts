@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { originalStartText } from '../occurrences';
 import type { Outcome } from '../series/edit';
-import { eventIdOf, hasSameWords, originalStartOf, rowsOf, type EventRow } from '../series/series';
+import { eventIdOf, hasSameWords, inviteesOf, originalStartOf, rowsOf, type EventRow } from '../series/series';
 import { isSamePeriod } from '../time/periods';
 
 /** One piece of news, for all who are to hear exactly that. */
@@ -51,7 +51,7 @@ export function newsBetween(was: EventRow[], now: EventRow[]): Pick<Notice, 'kin
 /** Who must be told what, after an event was made, changed or deleted. */
 export function noticesFor({ was, now, head }: Omit<Outcome, 'remaining'>, version: number) {
   const notices = new Map<string, Notice>();
-  for (const userId of new Set([...was, ...now].flatMap((row) => row.inviteeIds))) {
+  for (const userId of inviteesOf([...was, ...now])) {
     const earlierRows = partFor(userId, rowsOf(head));
     const news = newsBetween(partFor(userId, was), partFor(userId, now));
     if (!news) continue;

@@ -64,6 +64,40 @@ function carryOver({ event, exceptions }: Series, next: EventRow, repetition: Re
 export const withPeriod = (row: EventRow, period: Period): EventRow =>
   isSamePeriod(row, period) ? row : { ...row, ...period, ...NO_ANSWERS };
 
+/** How an event repeats: by the editor's choices, by an imported rule that those cannot express, or not at all. */
+type Pattern = Recurrence | 'custom' | null;
+
+type Plan = { event: EventRow; editedStart: number; move: Move };
+type Rule = Pick<Repetition, 'pattern' | 'firstWall' | 'lastWall' | 'count'>;
+
+function ruleFor({ event, editedStart, move }: Plan, recurrence: Recurrence, firstMove = move): Rule {
+  const rule = toRule(recurrence, movedWall(event, editedStart, move));
+  return { ...rule, firstWall: earliestWall(event, rule, firstMove) };
+}
+
+/** The rule of a series that moves and goes on repeating as it did. */
+function movedRule(plan: Plan, current: Pattern): Rule | null {
+  const { event, editedStart, move } = plan;
+  if (!event.repetition || !current) return null;
+  if (current === 'custom') {
+    return { ...moveCustomRule(event, event.repetition, move), firstWall: movedWall(event, event.start, move) };
+  }
+  const extended = withRoomAtTheEnd(event, current, editedStart, move);
+  const { recurrence, keepsFirstDay } = moveWithinWeek(event, extended, editedStart, move);
+  return ruleFor(plan, recurrence, keepsFirstDay ? { ...move, byDaysMs: 0 } : move);
+}
+
+function fallsOnOtherDays(plan: Plan, current: Pattern, rule: Rule, isNewlyChosen: boolean) {
+  if (current === 'custom') return isNewlyChosen;
+  return !current || ruleFor(plan, current).pattern !== rule.pattern;
+}
+
+/** The edited occurrence is all that remains, and takes the event's id. */
+function asSingleEvent(event: EventRow, target: EventRow, period: Period) {
+  const single = { ...withPeriod(target, period), id: event.id, seriesId: null, originalStart: null, repetition: null };
+  return { series: { event: single, exceptions: [] }, originalStart: period.start };
+}
+
 /**
  * Gives a whole series the time that one of its occurrences, `target`, was given, and a new `recurrence` if there is
  * one. Also says which start now names that occurrence.
@@ -72,41 +106,29 @@ export function reschedule(series: Series, target: EventRow, period: Period, rec
   const { event } = series;
   const editedStart = originalStartOf(target);
   const current = event.repetition && toRecurrence(event.repetition);
-  const wanted = recurrence === undefined ? current : recurrence;
+  const isNewlyChosen = recurrence !== undefined;
+  const keepsItsPattern = !isNewlyChosen || isDeepStrictEqual(recurrence, current);
   const keepsItsTime = isSamePeriod(target, period);
-  if (keepsItsTime && isDeepStrictEqual(wanted, current)) return { series, originalStart: editedStart };
+  if (keepsItsTime && keepsItsPattern) return { series, originalStart: editedStart };
 
   // An exception that keeps a time of its own does not pass that time on to the rest.
   const usual = plainOccurrence(event, editedStart);
   const model = keepsItsTime ? periodOf(usual) : period;
   const move = moveBetween(event, keepsItsTime ? usual : target, model);
-  const anchorWall = movedWall(event, editedStart, move);
-  const week =
-    wanted === current && current && current !== 'custom'
-      ? moveWithinWeek(event, withRoomAtTheEnd(event, current, editedStart, move), editedStart, move)
-      : undefined;
-  const rule =
-    wanted === 'custom'
-      ? event.repetition && moveCustomRule(event, event.repetition, move)
-      : wanted && toRule(week?.recurrence ?? wanted, anchorWall);
-  if (!rule) {
-    const single = { ...withPeriod(target, period), id: event.id, seriesId: null, originalStart: null };
-    return { series: { event: { ...single, repetition: null }, exceptions: [] }, originalStart: period.start };
-  }
-
-  const firstMove = week?.keepsFirstDay ? { ...move, byDaysMs: 0 } : move;
-  const firstWall = wanted === 'custom' ? movedWall(event, event.start, move) : earliestWall(event, rule, firstMove);
-  const repetition = settleRepetition({ added: [], removed: [], ...event.repetition, ...rule, firstWall }, model);
+  const plan = { event, editedStart, move };
+  const rule = isNewlyChosen ? recurrence && ruleFor(plan, recurrence) : movedRule(plan, current);
+  if (!rule) return asSingleEvent(event, target, period);
+  const repetition = settleRepetition({ added: [], removed: [], ...event.repetition, ...rule }, model);
 
   const { toInstant } = clockOf({ ...event, allDay: model.allDay });
   const start = toInstant(repetition.firstWall);
   const retimed = withPeriod(event, { allDay: model.allDay, start, end: start + lengthOf(model) });
-  const fallsOnOtherDays =
-    current !== 'custom' ? !current || toRule(current, anchorWall).pattern !== rule.pattern : wanted !== 'custom';
-  const next = { ...retimed, ...(fallsOnOtherDays && NO_ANSWERS), repetition };
+  const answers = fallsOnOtherDays(plan, current, rule, isNewlyChosen) ? NO_ANSWERS : {};
+  const next = { ...retimed, ...answers, repetition };
 
   const carried = carryOver(series, next, repetition, move);
   const exceptions = carried.exceptions.map((row) => (row.id === target.id ? withPeriod(row, period) : row));
-  const originalStart = exceptions.find((row) => row.id === target.id)?.originalStart ?? toInstant(anchorWall);
+  const editedException = exceptions.find((row) => row.id === target.id);
+  const originalStart = editedException?.originalStart ?? toInstant(movedWall(event, editedStart, move));
   return { series: { ...carried, exceptions }, originalStart };
 }

@@ -27,6 +27,7 @@ export const BLANK_EVENT = {
 };
 
 export const rowsOf = (series: Series | undefined) => (series ? [series.event, ...series.exceptions] : []);
+export const inviteesOf = (rows: Pick<EventRow, 'inviteeIds'>[]) => [...new Set(rows.flatMap((row) => row.inviteeIds))];
 export const eventIdOf = (row: EventRow) => row.seriesId ?? row.id;
 export const originalStartOf = (row: EventRow) => row.originalStart ?? row.start;
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Repetition } from '@/backend/db/schema/calendar';
 import { CALENDAR_LIMITS } from '@/constants/calendar';
 import { DAY, SECOND } from '@/constants/time';
@@ -34,6 +35,12 @@ export function toRule(recurrence: Recurrence, anchorWall: number) {
   };
 }
 
+/** Whether two lists of parts such as `BYDAY=MO,WE` differ only in the order of the parts or of their values. */
+function saysTheSame(one: string[], other: string[]) {
+  const sorted = (parts: string[]) => parts.map((part) => part.split(/[=,]/).sort().join()).sort();
+  return isDeepStrictEqual(sorted(one), sorted(other));
+}
+
 /** The editor's choices that give this rule, if any do. */
 export function toRecurrence({ pattern, firstWall, lastWall, count, added }: Repetition): Recurrence | 'custom' {
   const parts: Record<string, string> = Object.fromEntries(pattern.split(';').map((part) => part.split('=')));
@@ -55,7 +62,9 @@ export function toRecurrence({ pattern, firstWall, lastWall, count, added }: Rep
     until: lastWall === null || count ? null : isoDate(lastWall - timeOfDay),
     count,
   }));
-  const inAnyOrder = (written: string[]) => String(written.map((part) => part.split(/[=,]/).sort()).sort());
-  const wanted = inAnyOrder(Object.entries(days).map((part) => part.join('=')));
-  return candidates.find((choice) => !wanted || inAnyOrder(dayParts(choice, firstWall)) === wanted) ?? 'custom';
+  const writtenDays = Object.entries(days).map((part) => part.join('='));
+  // A rule that names no days falls on its first day's, as the first candidate does.
+  const fits = (choice: Recurrence) =>
+    writtenDays.length === 0 || saysTheSame(dayParts(choice, firstWall), writtenDays);
+  return candidates.find(fits) ?? 'custom';
 }

@@ -19,11 +19,17 @@ export function compactCards(file: Buffer) {
 function unfold(card: string) {
   const lines: { parts: string[]; isQuotedPrintable: boolean }[] = [];
   for (const text of card.split(/\r\n?|\n/)) {
-    const { parts, isQuotedPrintable } = lines.at(-1) ?? {};
-    const last = parts?.at(-1)?.trimEnd();
-    if (isQuotedPrintable && last?.endsWith('=')) parts?.splice(-1, 1, last.slice(0, -1), text);
-    else if (parts && /^[ \t]/.test(text)) parts.push(text.slice(1));
-    else if (text) lines.push({ parts: [text], isQuotedPrintable: QUOTED_PRINTABLE.test(text) });
+    const { parts = [], isQuotedPrintable = false } = lines.at(-1) ?? {};
+    const previous = parts.at(-1)?.trimEnd();
+    // Quoted-printable text goes on after a closing "=", and any other in a line that begins with a space.
+    if (isQuotedPrintable && previous?.endsWith('=')) {
+      parts.pop();
+      parts.push(previous.slice(0, -1), text);
+    } else if (parts.length > 0 && /^[ \t]/.test(text)) {
+      parts.push(text.slice(1));
+    } else if (text) {
+      lines.push({ parts: [text], isQuotedPrintable: QUOTED_PRINTABLE.test(text) });
+    }
   }
   return lines.map(({ parts }) => parts.join(''));
 }
