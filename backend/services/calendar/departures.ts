@@ -14,7 +14,7 @@ export function withoutInvitee(userId: string) {
     acceptedIds: without(events.acceptedIds),
     declinedIds: without(events.declinedIds),
     helperIds: without(events.helperIds),
-    supportRequested: sql`${events.supportRequested} and cardinality(${events.inviteeIds}) > 1`,
+    supportRequested: sql`${events.supportRequested} and cardinality(${without(events.inviteeIds)}) > 0`,
   };
 }
 

@@ -84,6 +84,19 @@ test('a successor sees a group from where they or the leaver did, and no further
   });
 });
 
+test('a handed-over request for help stands, unless the successor was the only one asked', async () => {
+  const { admin, mina, jun, hana, client } = await openPractice(server);
+  const askFor = (invitee) => addEvent(mina, { inviteeIds: [invitee.id], supportRequested: true });
+  const [toJun, toHana] = [await askFor(jun), await askFor(hana)];
+  for (const event of [toJun, toHana]) await tie(mina, 'event', event, client);
+  await jun.api.events.offerHelp.mutate({ id: toJun.id });
+  await deactivate(admin, mina, hana);
+
+  const read = ({ id }) => hana.api.events.get.query({ id });
+  expect(await read(toJun)).toMatchObject({ supportRequested: true, helperIds: [jun.id] });
+  expect(await read(toHana)).toMatchObject({ supportRequested: false, inviteeIds: [] });
+});
+
 test('a handover that fails half way changes nothing', async () => {
   const { admin, mina, hana, client, room } = await openPractice(server);
   await tie(mina, 'room', room, client);
