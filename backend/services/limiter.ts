@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import type { Pool } from 'pg';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { SECOND } from '@/constants/time';
+import { DAY, SECOND } from '@/constants/time';
 import { rateLimited } from './refusal';
 
 export type Allowance = {
@@ -11,6 +11,8 @@ export type Allowance = {
   /** Counted by each process alone, for a path too hot to ask the database. */
   inMemory?: boolean;
 };
+
+const REMEMBERED: Allowance = { name: 'remembered', points: 1, perMs: 365 * DAY };
 
 /** Counts what each key has used of an allowance. `scale` multiplies every allowance. */
 export class Limiter {
@@ -36,6 +38,15 @@ export class Limiter {
 
   async refund(allowance: Allowance, key: string) {
     await this.counterFor(allowance).reward(storedKey(allowance, key));
+  }
+
+  /** Notes for a year that the key has proved itself, so that it can be given an allowance of its own. */
+  async remember(key: string) {
+    await this.counterFor(REMEMBERED).set(storedKey(REMEMBERED, key), 1, REMEMBERED.perMs / SECOND);
+  }
+
+  async remembers(key: string) {
+    return (await this.counterFor(REMEMBERED).get(storedKey(REMEMBERED, key))) !== null;
   }
 
   private counterFor(allowance: Allowance) {

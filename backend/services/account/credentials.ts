@@ -16,7 +16,7 @@ import { deleteSignIns } from './signIns';
 export async function confirmPassword(context: ServiceContext, caller: Caller, actor: Actor, password: string) {
   const { email } = onlyRow(await context.db.select().from(users).where(eq(users.id, actor.id)));
   try {
-    return await checkCredentials(context, caller, { email, password });
+    return await checkCredentials(context, caller, { email, password }, { isSignedIn: true });
   } catch (error) {
     // Not a 401, which would tell the app that its token had run out.
     throw error instanceof Refusal && error.reason === 'invalid_credentials' ? badRequest('wrong_password') : error;

@@ -1,5 +1,6 @@
 import { BlockList, isIP } from 'node:net';
-import type { Caller } from '../context';
+import type { Caller, ServiceContext } from '../context';
+import { keyedHash } from './tokens';
 
 const PRIVATE_IPV4 = /^(10|192\.168|172\.(1[6-9]|2\d|3[01]))\./;
 const withoutIpv6Prefix = (ip: string) => ip.replace(/^::ffff:(?=\d+\.)/, '');
@@ -24,3 +25,13 @@ export function networkOf({ ip }: Caller) {
   const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
   return groups.slice(0, 4).join(':');
 }
+
+const visitKey = (context: ServiceContext, caller: Caller, userId: string) =>
+  keyedHash(context, 'network', userId, networkOf(caller));
+
+/** Call it outside any transaction, once the caller has proved to be this user. */
+export const rememberNetwork = (context: ServiceContext, caller: Caller, userId: string) =>
+  context.limiter.remember(visitKey(context, caller, userId));
+
+export const isKnownNetwork = (context: ServiceContext, caller: Caller, userId: string) =>
+  context.limiter.remembers(visitKey(context, caller, userId));

@@ -12,7 +12,7 @@ import type { Allowance } from '../limiter';
 import { mailText } from '../mail';
 import { forbidden, notFound } from '../refusal';
 import { nameDevice } from './deviceNames';
-import { isSameNetwork, networkOf } from './networks';
+import { isSameNetwork, networkOf, rememberNetwork } from './networks';
 import { mailNotice } from './notices';
 import { startSignIn } from './signIns';
 import { isSameSecret, keyedHash } from './tokens';
@@ -98,6 +98,7 @@ export async function redeemQrSession(context: ServiceContext, id: string, webNo
   if (session.state === 'pending' && session.expiresAt > context.now()) return null;
 
   const reply = await signInOnce(context, session);
+  await rememberNetwork(context, session, reply.user.id);
   const { browser, system } = nameDevice(session.userAgent);
   const device = [browser ?? mailText(reply.user.language, 'account.unknownBrowser'), system].filter(Boolean);
   mailNotice(context, reply.user, 'qrSignIn', { device: device.join(', '), ip: session.ip });

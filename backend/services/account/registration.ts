@@ -9,7 +9,7 @@ import type { Allowance } from '../limiter';
 import { composeMail, sendMail } from '../mail';
 import { badRequest, forbidden } from '../refusal';
 import { issueCode, redeemCode } from './codes';
-import { networkOf } from './networks';
+import { networkOf, rememberNetwork } from './networks';
 import { hashPassword } from './passwords';
 import { deleteSignIns } from './signIns';
 import { signSetupToken } from './tokens';
@@ -53,13 +53,14 @@ export async function createAccount(context: ServiceContext, { code, password, .
 }
 
 /** Sets the password, and ends every sign-in and setup token of the account. */
-export async function resetPassword(context: ServiceContext, { email, code, password }: PasswordReset) {
+export async function resetPassword(context: ServiceContext, caller: Caller, { email, code, password }: PasswordReset) {
   await redeemCode(context, email, 'resetPassword', code);
   const changes = { passwordHash: await hashPassword(password), setupNonce: randomUUID() };
-  const ended = await context.db.transaction(async (tx) => {
+  const { userId, ended } = await context.db.transaction(async (tx) => {
     const [user] = await tx.update(users).set(changes).where(eq(users.email, email)).returning({ id: users.id });
     if (!user) throw badRequest('invalid_code');
-    return deleteSignIns(tx, user.id);
+    return { userId: user.id, ended: await deleteSignIns(tx, user.id) };
   });
   await context.publisher.disconnect(ended);
+  await rememberNetwork(context, caller, userId);
 }

@@ -28,7 +28,7 @@ export const accountRouter = router({
   create: publicProcedure.input(newAccountSchema).mutation(({ ctx, input }) => createAccount(ctx.services, input)),
   resetPassword: publicProcedure
     .input(resetPasswordSchema)
-    .mutation(({ ctx, input }) => resetPassword(ctx.services, input)),
+    .mutation(({ ctx, input }) => resetPassword(ctx.services, ctx.caller, input)),
   me: memberProcedure.query(({ ctx }) => readUser(ctx.services, ctx.actor.id)),
   updateProfile: memberProcedure
     .input(profileChangesSchema)

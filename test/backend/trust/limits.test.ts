@@ -37,6 +37,31 @@ test('wrong passwords from one IPv6 network count together, whichever of its add
   expect(await logIn(jun.password, '2001:db8:0:1::1')).toBe(200);
 });
 
+test('guessers on many networks use up an account’s tries, and its owner still gets in', async () => {
+  // Two misses for each network, and twenty for the account.
+  const proxy = await server.addInstance({ TRUSTED_PROXIES: '127.0.0.1', RATE_LIMIT_SCALE: '0.2' });
+  const [{ email, password, accessToken, api }] = await createCompany(server, 'Daon', ['Yuna']);
+  const post = async (path, json, from, token) =>
+    (await new Client(proxy, token).post(path, json, { 'x-forwarded-for': from })).status;
+  const logIn = (password, from) => post('/auth/login', { email, password }, from);
+  const [office, hotel, train] = ['198.51.100.1', '198.51.100.2', '198.51.100.3'];
+
+  expect(await logIn(password, office)).toBe(200);
+  await times(20, (network) => logIn('wrong', `203.0.113.${network}`));
+  expect(await logIn(password, hotel)).toBe(429);
+  expect(await logIn('typo', office), 'as for an address with no account').toBe(429);
+  expect(await logIn(password, office)).toBe(200);
+
+  const change = { json: { password, newPassword: 'a newer one' } };
+  expect(await post('/api/trpc/account.changePassword', change, train, accessToken)).toBe(200);
+
+  await api.account.requestCode.mutate({ email, purpose: 'resetPassword' });
+  const reset = { json: { email, password, code: server.mail.latestCode(email) } };
+  await post('/api/trpc/account.resetPassword', reset, hotel);
+  expect(await logIn(password, hotel)).toBe(200);
+  expect(await logIn(password, '203.0.113.99')).toBe(429);
+});
+
 test('a company’s files are held to its storage, which deleting frees; it can still export, and others upload', async () => {
   const [yuna] = await createCompany(server, 'Daon', ['Yuna']);
   const post = (member) => postFile(member, 'scan.pdf', Buffer.alloc(50 * KB));
