@@ -1,4 +1,4 @@
-const { withEntitlementsPlist } = require('expo/config-plugins');
+const { withAndroidManifest, withEntitlementsPlist } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const BLUE = '#2563EB';
@@ -8,6 +8,8 @@ const PURPOSES = {
   en: {
     NSCameraUsageDescription: 'Madang uses the camera for photo attachments, your profile picture and QR login.',
     NSPhotoLibraryUsageDescription: 'Madang uses the photos that you pick as attachments and as your profile picture.',
+    NSPhotoLibraryAddUsageDescription: 'Madang adds a picture to your photos when you choose to save it there.',
+    NSLocalNetworkUsageDescription: 'Madang connects to your company’s server when that is on this network.',
     NSContactsUsageDescription: 'Madang imports the contacts that you tick, and exports yours to this phone.',
     NSLocationWhenInUseUsageDescription:
       'Madang shows the weather where you are, and records where you approve a QR login.',
@@ -15,6 +17,8 @@ const PURPOSES = {
   ko: {
     NSCameraUsageDescription: '사진 첨부, 프로필 사진, QR 로그인에 카메라를 사용합니다.',
     NSPhotoLibraryUsageDescription: '선택한 사진을 첨부 파일과 프로필 사진으로 사용합니다.',
+    NSPhotoLibraryAddUsageDescription: '저장을 선택한 사진을 사진 보관함에 추가합니다.',
+    NSLocalNetworkUsageDescription: '같은 네트워크에 있는 회사 서버에 연결합니다.',
     NSContactsUsageDescription: '선택한 연락처를 가져오고, 마당의 연락처를 휴대전화로 내보냅니다.',
     NSLocationWhenInUseUsageDescription: '현재 위치의 날씨를 보여 주고, QR 로그인을 승인한 위치를 기록합니다.',
   },
@@ -35,6 +39,21 @@ const withoutRemotePush = (config) =>
     return entitled;
   });
 
+/**
+ * Without these, Android may hold a reminder back for an hour. From version 13 it grants calendar apps the first, and
+ * version 12 needs the second.
+ */
+const withExactAlarms = (config) =>
+  withAndroidManifest(config, (declared) => {
+    const { manifest } = declared.modResults;
+    manifest['uses-permission'] = [
+      ...manifest['uses-permission'].filter(({ $ }) => !$['android:name'].endsWith('_EXACT_ALARM')),
+      { $: { 'android:name': 'android.permission.USE_EXACT_ALARM' } },
+      { $: { 'android:name': 'android.permission.SCHEDULE_EXACT_ALARM', 'android:maxSdkVersion': '32' } },
+    ];
+    return declared;
+  });
+
 /** @type {(context: import('expo/config').ConfigContext) => import('expo/config').ExpoConfig} */
 module.exports = ({ projectRoot }) => {
   // Expo resolves these against the project root, which in development is `dev/`.
@@ -47,7 +66,7 @@ module.exports = ({ projectRoot }) => {
     platforms: ['ios', 'android', 'web'],
     userInterfaceStyle: 'automatic',
     icon: image('icon'),
-    locales: { ko: { ios: PURPOSES.ko } },
+    locales: { ko: { ios: { ...PURPOSES.ko, CFBundleDisplayName: '마당' }, android: { app_name: '마당' } } },
     ios: {
       bundleIdentifier: 'app.madang',
       supportsTablet: true,
@@ -60,8 +79,6 @@ module.exports = ({ projectRoot }) => {
       package: 'app.madang',
       adaptiveIcon: { foregroundImage: image('adaptive-icon'), backgroundColor: BLUE },
       allowBackup: false,
-      // Lets the user allow reminders on the minute. USE_EXACT_ALARM needs no consent, but Google Play restricts it.
-      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     web: { output: 'single', favicon: image('favicon') },
@@ -69,10 +86,11 @@ module.exports = ({ projectRoot }) => {
       'expo-router',
       'expo-font',
       'expo-image',
-      'expo-localization',
+      ['expo-localization', { supportedLocales: Object.keys(PURPOSES), supportsRTL: false }],
       'expo-sqlite',
       'expo-web-browser',
       withoutRemotePush,
+      withExactAlarms,
       'expo-contacts',
       ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
       ['expo-image-picker', { microphonePermission: false }],

@@ -1,7 +1,11 @@
-import sharp, { type Metadata, type OutputInfo } from 'sharp';
+import { createReadStream } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+import sharp, { type Metadata } from 'sharp';
+import { takingTurns } from '@/domain/turns';
 import type { Rendition } from '@/types/files';
 import { isDiskFull } from './fileStore';
-import { takingTurns } from './turns';
+import { blankLocation, isPicture, SIGNATURE_BYTES } from './pictureLocation';
 
 const MAX_DECODED_PIXELS = 64_000_000;
 // A plain JPEG shrinks as it is read, so even a 200-megapixel photo is never whole in memory.
@@ -21,7 +25,7 @@ sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map((format) => `VipsForeignLoad${format}`) });
 sharp.cache(false);
 
-type Output = (rendition: Rendition, writeTo: (path: string) => Promise<OutputInfo>) => Promise<OutputInfo>;
+export type Output = <Result>(rendition: Rendition, writeTo: (path: string) => Promise<Result>) => Promise<Result>;
 
 const isKeptFormat = (format: string): format is keyof typeof ENCODINGS => format in ENCODINGS;
 
@@ -40,7 +44,7 @@ async function reencode(path: string, metadata: Metadata, output: Output) {
     .toFormat(format, ENCODINGS[format])
     .timeout({ seconds: 60 });
   const full = await output('full', (target) => picture.toFile(target)).catch((error: unknown) => {
-    // Taken for unreadable, the picture would be kept as it came, with its location.
+    // A full disk does not make the picture unreadable.
     if (isDiskFull(error)) throw error;
     return null;
   });
@@ -63,4 +67,14 @@ export async function redrawImage(path: string, output: Output) {
     .catch(() => null);
   if (!metadata) return null;
   return inTurn(() => reencode(path, metadata, output));
+}
+
+/** Removes the location from a picture that could not be redrawn. Any other file stays as it is. */
+export async function removeLocation(path: string, output: Output) {
+  if (!isPicture(await buffer(createReadStream(path, { end: SIGNATURE_BYTES - 1 })))) return;
+  await inTurn(async () => {
+    const picture = await readFile(path);
+    blankLocation(picture);
+    await output('full', (target) => writeFile(target, picture));
+  });
 }

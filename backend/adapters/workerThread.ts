@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { Worker } from 'node:worker_threads';
-import { takingTurns } from './turns';
+import { takingTurns } from '@/domain/turns';
 
 const inTurn = takingTurns(2);
 

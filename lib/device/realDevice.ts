@@ -1,5 +1,4 @@
 import { getRandomValues } from 'expo-crypto';
-import { addNetworkStateListener } from 'expo-network';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AppState } from 'react-native';
 import { v4 } from 'uuid';
@@ -7,6 +6,7 @@ import { systemClock } from '../clock';
 import { realAddressBook } from './addressBook/realAddressBook';
 import type { Device } from './Device';
 import { realFiles } from './files/realFiles';
+import { onNetworkChange } from './networkChanges';
 import { realPermissions } from './permissions/realPermissions';
 import { platform } from './platform';
 import { realReminders } from './reminders/realReminders';
@@ -25,10 +25,7 @@ export const realDevice: Device = {
   openInBrowser: (url) => openBrowserAsync(url),
   // Hermes has no global `crypto` for uuid to draw from.
   randomId: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
-  onNetworkChange(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => listener(isConnected === true));
-    return () => subscription.remove();
-  },
+  onNetworkChange,
   onForeground(listener) {
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
     return () => subscription.remove();

@@ -56,7 +56,7 @@ export class Account {
 
   /** Carries the bearer token whenever someone is signed in. */
   readonly transport: Transport = (path, request) => {
-    const send = this.transportTo(this.serverUrl);
+    const send = this.plainTransport(this.serverUrl);
     if (!this.tokens) return send(path, request);
     return this.withAccess((token) =>
       send(path, { ...request, headers: { ...request?.headers, authorization: `Bearer ${token}` } }),
@@ -108,7 +108,8 @@ export class Account {
     this.store.setState({ serverUrl });
   }
 
-  private transportTo(serverUrl: string): Transport {
+  /** Carries no token, and notes whether the server still serves this version of the app. */
+  private plainTransport(serverUrl: string): Transport {
     return async (path, request) => {
       const reply = await transportTo(this.device, serverUrl)(path, request);
       const isOutdated = reply.status === UPDATE_REQUIRED;
@@ -129,7 +130,7 @@ export class Account {
   }
 
   private keeperFor(user: User, serverUrl: string) {
-    const keeper = new TokenKeeper(this.device, this.transportTo(serverUrl), user.id, async () => {
+    const keeper = new TokenKeeper(this.device, this.plainTransport(serverUrl), user.id, async () => {
       await keeper.surrender();
       // The user did not choose this, so what they have not sent waits for their return.
       await this.leave(storagePrefixes(user.id).cache, { wasEnded: true });
@@ -147,11 +148,12 @@ export class Account {
   }
 
   private async leave(prefixToClear: string, { wasEnded }: { wasEnded: boolean }) {
+    const { storage, tabs, files } = this.device;
     this.tokens = null;
     this.store.setState({ user: null, wasEnded, lowerTrust: false });
-    await this.device.storage.remove(USER_KEY);
-    this.device.tabs.tell(TOPIC);
-    await Promise.all([this.device.storage.clear(prefixToClear), this.device.files.clear(prefixToClear)]);
+    await storage.remove(USER_KEY);
+    tabs.tell(TOPIC);
+    await Promise.all([storage.clear(prefixToClear), files.clear(prefixToClear), files.clearPicked?.()]);
   }
 
   /** Needs no network: whoever was signed in still is, until the server says otherwise. */

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { SECOND } from '@/constants/time';
 import type { ErrorCode } from '@/constants/translations/errors';
+import { takingTurns } from '@/domain/turns';
 import { Failure, reasonOf } from '@/lib/api/failures';
 import type { CancelTimer } from '@/lib/clock';
 import type { Device } from '@/lib/device/Device';
@@ -35,7 +36,7 @@ export class SendQueue {
   private readonly records;
   private readonly topic;
   private readonly holds = new Map<string, Hold>();
-  private lastChange: Promise<unknown> = Promise.resolve();
+  private readonly takeTurn = takingTurns(1);
   private rota: Rota | null = null;
   private isSender = false;
   private cancelReminder: CancelTimer = () => {};
@@ -228,8 +229,6 @@ export class SendQueue {
 
   /** Changes run one at a time, so that a slow disk cannot reorder them. */
   private inTurn(change: () => Promise<void>) {
-    const done = this.lastChange.then(change).finally(() => this.sendNext());
-    this.lastChange = done.catch(() => {});
-    return done;
+    return this.takeTurn(() => change().finally(() => this.sendNext()));
   }
 }

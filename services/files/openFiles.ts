@@ -61,6 +61,7 @@ export function openFiles(device: Device, account: Account, userId: string) {
     start() {
       // Whole files are held for one run of the app, or they would fill the device. Thumbnails stay.
       device.files.clear(cacheFolder('full')).catch(tolerateCacheFailure);
+      device.files.clearPicked?.().catch(tolerateCacheFailure);
       return transfers.stop;
     },
   };

@@ -73,6 +73,19 @@ describe.each([
     launch.mockResolvedValue(result());
     expect(await pick(source)).toMatchObject(files);
   });
+
+  test('when it fails', async () => {
+    ask.mockResolvedValue(GRANTED);
+    launch.mockRejectedValue(new Error('Not available'));
+    await expect(pick(source)).rejects.toThrow('Not available');
+  });
+});
+
+test('the copies that the pickers made are removed, and nothing else in the cache', async () => {
+  const files = ['DocumentPicker', 'ImagePicker', 'files'].map((folder) => new File(Paths.cache, folder, 'copy.jpg'));
+  for (const file of files) file.create({ intermediates: true });
+  await realFiles.clearPicked();
+  expect(files.map(({ exists }) => exists)).toEqual([false, false, true]);
 });
 
 test.each([
@@ -124,7 +137,7 @@ test('an upload is a form with the field "file", and a refusal comes back as a r
   ]);
 });
 
-test('saving overwrites nothing, and can be cancelled', async () => {
+test('saving overwrites nothing, can be cancelled, and passes on a failure', async () => {
   const folder = new Directory(Paths.document, 'Downloads');
   folder.create();
   const pickFolder = jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(folder);
@@ -132,8 +145,10 @@ test('saving overwrites nothing, and can be cancelled', async () => {
   const save = () => realFiles.save(fileOnPhone('ledger.txt'));
 
   expect([await save(), await save()]).toEqual([true, true]);
-  pickFolder.mockRejectedValue(new Error('Cancelled'));
+  pickFolder.mockRejectedValue(new Error('The file picker was cancelled by the user'));
   expect(await save()).toBe(false);
+  pickFolder.mockRejectedValue(new Error('No Activity found to handle Intent'));
+  await expect(save()).rejects.toThrow('No Activity');
   expect(created.mock.calls.map(([name]) => name)).toEqual(['ledger.txt', 'ledger (1).txt']);
   expect(await new File(folder, 'ledger.txt').text()).toBe('Ledger');
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
-import { takingTurns } from '@/backend/adapters/turns';
+import { takingTurns } from '@/domain/turns';
 
 // Node has four threads for hashes, tokens and files, and a rush of sign-ins must not hold them all.
 const inTurn = takingTurns(2);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql, sum } from 'drizzle-orm';
 import type { Content, FileStore } from '@/backend/adapters/fileStore';
-import { redrawImage } from '@/backend/adapters/images';
+import { redrawImage, removeLocation, type Output } from '@/backend/adapters/images';
 import { onlyRow } from '@/backend/db/queries';
 import { users } from '@/backend/db/schema/account';
 import { attachments, storedFiles } from '@/backend/db/schema/files';
@@ -21,10 +21,12 @@ export type NewFile = { name: string; mime: string; content: Content; isPhoto?: 
 
 async function writeRenditions(files: FileStore, fileId: string, { name, mime, content, isPhoto }: NewFile) {
   const sizeBytes = await files.write(fileId, 'full', content);
-  const image = await redrawImage(files.pathOf(fileId), (...output) => files.rewrite(fileId, ...output));
+  const output: Output = (rendition, writeTo) => files.rewrite(fileId, rendition, writeTo);
+  const image = await redrawImage(files.pathOf(fileId), output);
   if (image) return { kind: 'image', ...image, name: withPictureExtension(name, image.mime) } as const;
-  // Stored as it came, it would still tell where it was taken.
+  // Whoever picks a photo expects it to show, and to lose all of its metadata.
   if (isPhoto) throw badRequest('photo_unreadable');
+  await removeLocation(files.pathOf(fileId), output);
   return { kind: 'file', name, sizeBytes, mime: MIME.test(mime) ? mime : UNKNOWN_MIME } as const;
 }
 

@@ -9,7 +9,7 @@ export const files = bilingual({
     attachment_not_found: 'That file no longer exists, or is not yours to see',
     transfer_cancelled: 'The transfer was cancelled',
     file_unreadable: 'This file cannot be read on this device',
-    photo_unreadable: 'The location could not be removed from this photo. To send it as it is, attach it as a file',
+    photo_unreadable: 'This photo’s format or size cannot be shown. Attach it as a file instead',
   },
   ko: {
     file_too_large: '파일이 50MB를 초과합니다',
@@ -19,6 +19,6 @@ export const files = bilingual({
     attachment_not_found: '삭제되었거나 볼 수 없는 파일입니다',
     transfer_cancelled: '전송을 취소했습니다',
     file_unreadable: '기기에서 이 파일을 읽을 수 없습니다',
-    photo_unreadable: '이 사진에서 위치 정보를 지울 수 없습니다. 그대로 보내려면 파일로 첨부하세요',
+    photo_unreadable: '표시할 수 없는 형식이나 크기의 사진입니다. 파일로 첨부하세요',
   },
 });

@@ -16,6 +16,8 @@ export type TransferRequest = {
 export type DeviceFiles = {
   /** Asks for the source's permission, if it needs one. Empty when that is denied or the user cancels. */
   pick(source: FileSource, options: { multiple: boolean }): Promise<LocalFile[]>;
+  /** Removes the copies that picking leaves behind. Absent in a browser, which makes none. */
+  clearPicked?(): Promise<void>;
   keep(key: string, file: LocalFile): Promise<void>;
   /** The `uri` of what was kept or downloaded under the key. */
   find(key: string): Promise<string | null>;

@@ -5,6 +5,8 @@ import type { DeviceFiles } from './DeviceFiles';
 import { pickFiles } from './pickFiles';
 
 const ROOT = 'files';
+// In the cache folder, where Expo's pickers copy what is picked, and iOS's uploads put their forms together.
+const PICKED_FOLDERS = ['DocumentPicker', 'ImagePicker', 'uploads'];
 
 // The system may empty its cache folder at any time, so what exists nowhere else lies with the documents.
 const fileAt = (key: string) => new File(key.includes('/cache/') ? Paths.cache : Paths.document, ROOT, key);
@@ -13,6 +15,17 @@ function withFolder(file: File) {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
 }
+
+function removeFolder(folder: Directory) {
+  if (folder.exists) folder.delete();
+}
+
+/** Null if the user cancels, which the picker reports as an error. */
+const pickFolder = () =>
+  Directory.pickDirectoryAsync().catch((error: unknown) => {
+    if (!String(error).includes('cancelled by the user')) throw error;
+    return null;
+  });
 
 function freeNameIn(folder: Directory, name: string) {
   const taken = new Set(folder.list().map((entry) => entry.name.normalize('NFC')));
@@ -33,10 +46,11 @@ export const realFiles: DeviceFiles = {
   },
 
   async clear(prefix) {
-    for (const base of [Paths.cache, Paths.document]) {
-      const folder = new Directory(base, ROOT, prefix);
-      if (folder.exists) folder.delete();
-    }
+    for (const base of [Paths.cache, Paths.document]) removeFolder(new Directory(base, ROOT, prefix));
+  },
+
+  async clearPicked() {
+    for (const name of PICKED_FOLDERS) removeFolder(new Directory(Paths.cache, name));
   },
 
   async upload({ uri, mime }, { url, headers, signal, onProgress }) {
@@ -73,8 +87,7 @@ export const realFiles: DeviceFiles = {
   },
 
   async save({ uri, name, mime }) {
-    // The picker rejects when it is dismissed.
-    const folder = await Directory.pickDirectoryAsync().catch(() => null);
+    const folder = await pickFolder();
     if (!folder) return false;
     const copy = folder.createFile(freeNameIn(folder, name), mime);
     copy.write(await new File(uri).bytes());

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { takingTurns } from '@/domain/turns';
 import type { DeviceReminders, Reminder } from './DeviceReminders';
 
 const CHANNEL = 'reminders';
@@ -25,13 +26,8 @@ async function removeAll() {
   await Notifications.dismissAllNotificationsAsync();
 }
 
-let latest = Promise.resolve();
-
-/** One after the other, or two renewals would both leave their reminders behind. */
-function inTurn(run: () => Promise<void>) {
-  latest = latest.then(run, run);
-  return latest;
-}
+// One after the other, or two renewals would both leave their reminders behind.
+const inTurn = takingTurns(1);
 
 /** The system holds them, so they fire with the app closed and with no network. */
 export const realReminders: DeviceReminders = {

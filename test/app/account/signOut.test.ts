@@ -34,12 +34,14 @@ test.each([
 ])('a %s sign-out clears tokens, cache, downloads, reminders and the push registration', async (_name, signOut) => {
   const scene = await usedPhone();
   const { secrets, storage, files, reminders, push } = scene.phone;
+  files.clearPicked = vi.fn();
   await signOut(scene);
 
   const held = () => [...secrets.entries, ...storage.entries, ...files.contents.keys(), ...reminders.scheduled];
   await expect.poll(held, { timeout: 15_000 }).toEqual([]);
   expect(scene.app.queryClient.getQueryCache().getAll()).toEqual([]);
   expect(push.unregister).toHaveBeenCalledOnce();
+  expect(files.clearPicked).toHaveBeenCalledOnce();
 });
 
 test('closing the app keeps its reminders and its push registration', async () => {
