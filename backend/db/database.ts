@@ -12,8 +12,9 @@ export const connectionOptions = (url: string): pg.ClientConfig => ({
   connectionTimeoutMillis: 10 * SECOND,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10 * SECOND,
-  // Our statements are short, and compiling one takes far longer than running it.
-  options: '-c jit=off',
+  // Our statements are short, and compiling one takes far longer than running it. The stock cost of a page is that of
+  // a spinning disk, at which the planner would sooner read all rooms than look up one person's.
+  options: '-c jit=off -c random_page_cost=1.1',
 });
 
 // The network's codes, then PostgreSQL's for a broken connection, a shutdown or start-up, and too many connections.

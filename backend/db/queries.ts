@@ -1,9 +1,20 @@
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Placeholder, type SQLWrapper } from 'drizzle-orm';
 import pg from 'pg';
 import type { Database } from './database';
 
 /** Like `inArray`, but with one parameter however long the list is. */
-export const isAnyId = (column: SQLWrapper, ids: readonly string[]) => sql`${column} = any(${sql.param(ids)}::uuid[])`;
+export const isAnyId = (column: SQLWrapper, ids: readonly string[] | Placeholder) =>
+  sql`${column} = any(${sql.param(ids)}::uuid[])`;
+
+/** A JSON object of these columns, for a statement that returns more than one kind of row. */
+export function jsonOf(columns: Record<string, SQLWrapper>) {
+  const pairs = Object.entries(columns).map(([name, column]) => sql`'${sql.raw(name)}', ${column}`);
+  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+}
+
+/** As `toISOString` writes it. */
+export const isoText = (instant: SQLWrapper) =>
+  sql<string>`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** The row of a statement that always yields one. */
 export function onlyRow<Row>([row]: Row[]): Row {

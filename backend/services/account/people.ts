@@ -1,6 +1,6 @@
 import { and, asc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
-import { isAnyId } from '@/backend/db/queries';
+import { isAnyId, preparedOnce } from '@/backend/db/queries';
 import { blocks, users } from '@/backend/db/schema/account';
 import { companies } from '@/backend/db/schema/company';
 import { HOUR } from '@/constants/time';
@@ -41,7 +41,7 @@ const personColumns = {
   active: sql<boolean>`${isActive} and ${companies.id} is not null`,
 };
 
-const selectPeople = (db: Database, which: SQL | undefined): Promise<Person[]> =>
+const selectPeople = (db: Database, which: SQL | undefined) =>
   db
     .select(personColumns)
     .from(users)
@@ -49,9 +49,13 @@ const selectPeople = (db: Database, which: SQL | undefined): Promise<Person[]> =
     .where(which)
     .orderBy(asc(users.displayName), asc(users.id));
 
+const peopleById = preparedOnce((db) =>
+  selectPeople(db, isAnyId(users.id, sql.placeholder('ids'))).prepare('people_by_id'),
+);
+
 /** No access check: for ids that the caller's gate has already let through. */
-export const readPeople = (db: Database, ids: Iterable<string>) =>
-  selectPeople(db, isAnyId(users.id, [...new Set(ids)]));
+export const readPeople = (db: Database, ids: Iterable<string>): Promise<Person[]> =>
+  peopleById(db).execute({ ids: [...new Set(ids)] });
 
 export const listColleagues = ({ db }: ServiceContext, actor: Actor) =>
   selectPeople(db, and(eq(users.companyId, actor.companyId), isActive));

@@ -90,12 +90,14 @@ export const readableMessageIds = async (db: Database, actor: Actor, ids: string
   (await selectReadable(db, actor, ids)).map(({ id }) => id);
 
 /** Everyone who is in a room with this person, the person included. */
-export async function chatPartnerIds(db: Database, userId: string) {
+export function selectChatPartners(db: Database, userId: string | SQLWrapper) {
   const partners = alias(roomMembers, 'partners');
-  const rows = await db
+  return db
     .selectDistinct({ id: partners.userId })
     .from(roomMembers)
     .innerJoin(partners, eq(partners.roomId, roomMembers.roomId))
     .where(eq(roomMembers.userId, userId));
-  return rows.map(({ id }) => id);
 }
+
+export const chatPartnerIds = async (db: Database, userId: string) =>
+  (await selectChatPartners(db, userId)).map(({ id }) => id);

@@ -8,8 +8,9 @@ import type { Actor, ServiceContext } from '../context';
 import { requireRoom, type RoomAccess } from './gate';
 
 export type MessageRow = Omit<typeof messages.$inferSelect, 'revised'>;
+export type JsonMessageRow = Omit<MessageRow, 'sentAt' | 'deletedAt'> & { sentAt: string; deletedAt: string | null };
 
-export const toMessage = (row: MessageRow): Message => ({
+export const toMessage = (row: MessageRow | JsonMessageRow): Message => ({
   id: row.id,
   roomId: row.roomId,
   seq: row.seq,
@@ -18,7 +19,7 @@ export const toMessage = (row: MessageRow): Message => ({
   clientId: row.clientId,
   text: row.text,
   attachment: row.attachment,
-  sentAt: row.sentAt.toISOString(),
+  sentAt: typeof row.sentAt === 'string' ? row.sentAt : row.sentAt.toISOString(),
   status: row.deletedAt ? 'deleted' : 'sent',
   ...(row.notice && { notice: row.notice }),
   ...row.extras,

@@ -1,5 +1,6 @@
 import { and, desc, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
+import { isoText } from '@/backend/db/queries';
 import { roomMembers, rooms } from '@/backend/db/schema/chat';
 import { LIMITS } from '@/constants/limits';
 import type { Room, RoomsPageRequest } from '@/types/chat';
@@ -18,12 +19,12 @@ export const markColumns = {
   readOnly: sql<Room['readOnly']>`nullif(${writingBar(rooms, roomMembers.userId)}, 'not_delivered')`,
 };
 
-const roomColumns = {
+export const roomColumns = {
   ...markColumns,
   type: rooms.type,
   title: rooms.title,
   createdBy: rooms.createdBy,
-  lastMessageAt: rooms.lastMessageAt,
+  lastMessageAt: isoText(rooms.lastMessageAt),
   lastSeq: rooms.lastSeq,
   rev: rooms.rev,
   sinceSeq: roomMembers.sinceSeq,
@@ -33,15 +34,13 @@ const roomColumns = {
 };
 
 /** The actor's rooms that match, as the actor sees them, the latest first. */
-export async function readRooms(db: Database, actor: Actor, which?: SQL, limit?: number): Promise<Room[]> {
-  const query = db
+export const readRooms = (db: Database, actor: Actor, which: SQL | undefined, limit = 1): Promise<Room[]> =>
+  db
     .select(roomColumns)
     .from(rooms)
     .innerJoin(roomMembers, and(membershipOf(actor.id), which))
-    .orderBy(desc(rooms.lastMessageAt), desc(rooms.id));
-  const rows = await (limit === undefined ? query : query.limit(limit));
-  return rows.map((row) => ({ ...row, lastMessageAt: row.lastMessageAt.toISOString() }));
-}
+    .orderBy(desc(rooms.lastMessageAt), desc(rooms.id))
+    .limit(limit);
 
 export async function listRooms({ db }: ServiceContext, actor: Actor, { cursor }: RoomsPageRequest) {
   const [lastMessageAt, id] = cursor ?? [];

@@ -1,4 +1,4 @@
-import { and, inArray, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
 import { preparedOnce } from '@/backend/db/queries';
 import { messages, roomMembers, rooms } from '@/backend/db/schema/chat';
@@ -37,7 +37,7 @@ const tally = preparedOnce((db) => {
     .update(roomMembers)
     .set({ talliedOwn: ownAfterMark, talliedSeq: sql`${rooms.lastSeq}` })
     .from(rooms)
-    .where(and(membershipOf(memberId), inArray(rooms.id, backlogs)))
+    .where(and(membershipOf(memberId), sql`${roomMembers.roomId} = any(array${backlogs})`))
     .prepare('tally_backlogs');
 });
 
