@@ -1,9 +1,8 @@
 import { DAY } from '@/constants/time';
-import { mayReadEvents } from '@/domain/calendar/access';
 import type { Occurrence } from '@/types/calendar';
 import { AGENDA_DAYS, type Agenda, type AgendaRequest } from '@/types/home';
 import { listOpenInvitations } from './calendar/answers';
-import { visibleCalendars, waysToSee } from './calendar/gate';
+import { readableCalendars, waysToSee } from './calendar/gate';
 import { readOccurrences, toOccurrence } from './calendar/occurrences';
 import { ianaClock } from './calendar/time/clocks';
 import { countOtherMembers } from './company/gate';
@@ -11,7 +10,7 @@ import type { Actor, ServiceContext } from './context';
 
 /** All that the actor can read and has not declined. */
 async function readDays({ db }: ServiceContext, actor: Actor, { firstDay, timeZone }: AgendaRequest) {
-  const calendars = (await visibleCalendars(db, actor)).filter(({ access }) => mayReadEvents(access));
+  const calendars = await readableCalendars(db, actor);
   const own = calendars.filter(({ scope, ownerId }) => scope === 'company' || ownerId === actor.id);
   const midnightAfter = (days: number) => ianaClock(timeZone).toInstant(Date.parse(firstDay) + days * DAY);
   const window = { from: midnightAfter(0), to: midnightAfter(AGENDA_DAYS), timeZone };

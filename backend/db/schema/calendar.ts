@@ -14,7 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { DAY } from '@/constants/time';
 import type { ShareLevel } from '@/types/calendar';
-import { instant, randomId } from '../columns';
+import { instant, randomId, SHORT_PENDING_LIST, trigramsOf } from '../columns';
 import { users } from './account';
 import { companies } from './company';
 
@@ -75,6 +75,9 @@ const ids = () => uuid().array().notNull();
 /** Longer spans have an index of their own, so that a search for short ones can stop this far past its range. */
 export const SHORT_SPAN_MS = 7 * DAY;
 
+/** What a search reads of an event. */
+export const EVENT_TEXT = sql`title || ' ' || coalesce(location, '') || ' ' || coalesce(notes, '')`;
+
 /** An event, or an exception: a whole copy of one occurrence, which stands in for it. */
 export const events = pgTable(
   'events',
@@ -128,6 +131,7 @@ export const events = pgTable(
     index('events_with_invitees_index')
       .on(table.spanEnd)
       .where(sql`invitee_ids <> '{}'`),
+    index('events_text_index').using('gin', trigramsOf(EVENT_TEXT)).with(SHORT_PENDING_LIST),
   ],
 );
 

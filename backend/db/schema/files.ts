@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Attachment, AttachmentUse } from '@/types/files';
-import { instant, randomId } from '../columns';
+import { instant, randomId, SHORT_PENDING_LIST, trigramsOf } from '../columns';
 
 /** A row is written before its bytes and deleted after them, so the file store holds nothing that is not listed here. */
 export const storedFiles = pgTable(
@@ -43,5 +43,9 @@ export const attachments = pgTable(
     index()
       .on(table.createdAt)
       .where(sql`${table.use} is null`),
+    index('attachments_of_events_name_index')
+      .using('gin', trigramsOf(sql`name`))
+      .with(SHORT_PENDING_LIST)
+      .where(sql`use = 'event'`),
   ],
 );

@@ -51,6 +51,10 @@ export function visibleCalendars(db: Database, actor: Actor, which?: SQL): Promi
     );
 }
 
+/** Leaves out those that show the actor only when their owner is busy. */
+export const readableCalendars = async (db: Database, actor: Actor) =>
+  (await visibleCalendars(db, actor)).filter(({ access }) => mayReadEvents(access));
+
 const findCalendar = async (db: Database, actor: Actor, id: string) =>
   (await visibleCalendars(db, actor, eq(calendars.id, id))).at(0);
 
@@ -111,7 +115,7 @@ export async function requireEditableEvent(tx: Database, actor: Actor, id: strin
 
 /** Of these events and exceptions, the ids of those whose files the actor may read. */
 export async function keepReadableEvents(db: Database, actor: Actor, rowIds: string[]) {
-  const readable = (await visibleCalendars(db, actor)).filter(({ access }) => mayReadEvents(access));
+  const readable = await readableCalendars(db, actor);
   const rows = await db
     .select({ id: events.id })
     .from(events)

@@ -1,10 +1,10 @@
-import { and, asc, desc, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, gte, lt, not, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
 import { isAnyId } from '@/backend/db/queries';
 import { events } from '@/backend/db/schema/calendar';
-import { mayReadEvents } from '@/domain/calendar/access';
+import type { Calendar } from '@/types/calendar';
 import type { Actor } from '../context';
-import { visibleCalendars, waysToSee } from './gate';
+import { invites } from './gate';
 import { toOccurrence } from './occurrences';
 import { nearestOccurrence, type EventRow } from './series/series';
 import { withExceptions } from './series/store';
@@ -13,25 +13,37 @@ import { ianaClock } from './time/clocks';
 // A running series sorts by its first start, so more rows are read than shown.
 const COMING_ROWS = 200;
 
-type Wanted = { which: SQL | undefined; now: Date; timeZone: string; limit: number };
+export type Outlook = { now: Date; timeZone: string; limit: number };
+type Choice = { calendars: Calendar[]; which: SQL | undefined };
 
-/** Of the chosen events that the actor may read, the next and the latest past ones. A series counts once. */
-export async function nearestOccurrences(db: Database, actor: Actor, { which, now, timeZone, limit }: Wanted) {
-  const readable = (await visibleCalendars(db, actor)).filter(({ access }) => mayReadEvents(access));
+/** The first rows in this order. Each calendar is read apart, so that its index can stop at the count. */
+function firstRows(db: Database, actor: Actor, { calendars, which }: Choice, order: SQL, count: number) {
+  const firstAmong = (some: SQL) =>
+    sql`(select id, series_id, span_start, span_end from ${events} where ${and(some, which)} order by ${order} limit ${count})`;
+  const calendarIds = sql.param(calendars.map(({ id }) => id));
+  return db
+    .select({ id: sql<string>`id`, seriesId: sql<string | null>`series_id` })
+    .from(
+      sql`(
+        select found.* from unnest(${calendarIds}::uuid[]) readable, lateral ${firstAmong(sql`calendar_id = readable`)} found
+        union ${firstAmong(invites(actor.id))}
+      ) found`,
+    )
+    .orderBy(order)
+    .limit(count);
+}
+
+/** Of the chosen events in these calendars or inviting the actor, the next and the latest past. A series counts once. */
+export async function nearestOccurrences(db: Database, actor: Actor, wanted: Choice & Outlook) {
+  const { calendars, which, now, timeZone, limit } = wanted;
   // An all-day event is over when its last day is, by the viewer's own clock.
   const [instant, wall] = [now.getTime(), ianaClock(timeZone).toWall(now.getTime())];
   const isOver = sql`(${events.spanEnd} < case when ${events.allDay} then ${wall}::bigint else ${instant}::bigint end)`;
+  const isComing = and(gte(events.spanEnd, Math.min(instant, wall)), not(isOver));
+  const isPast = and(lt(events.spanEnd, Math.max(instant, wall)), isOver);
 
-  const selectRows = (when: SQL, order: SQL, count: number) =>
-    db
-      .select({ id: events.id, seriesId: events.seriesId })
-      .from(events)
-      .where(and(or(...waysToSee(readable, actor)), when, which))
-      .orderBy(order)
-      .limit(count);
-  const isComing = sql`${events.spanEnd} >= ${Math.min(instant, wall)} and ${not(isOver)}`;
-  const coming = await selectRows(isComing, asc(events.spanStart), COMING_ROWS);
-  const past = await selectRows(isOver, desc(events.spanEnd), limit);
+  const coming = await firstRows(db, actor, { calendars, which: and(isComing, which) }, sql`span_start`, COMING_ROWS);
+  const past = await firstRows(db, actor, { calendars, which: and(isPast, which) }, sql`span_end desc`, limit);
 
   const eventIds = [...coming, ...past].map(({ id, seriesId }) => seriesId ?? id);
   const allSeries = await withExceptions(db, await db.select().from(events).where(isAnyId(events.id, eventIds)));

@@ -8,7 +8,7 @@ import { mayReadEvents } from '@/domain/calendar/access';
 import type { Calendar, DueReminder } from '@/types/calendar';
 import type { Actor, ServiceContext } from '../context';
 import { announceTo } from './announce';
-import { waysToSee, requireCalendar, requireEvent, visibleCalendars } from './gate';
+import { waysToSee, requireCalendar, requireEvent, readableCalendars } from './gate';
 import { originalStartText, readOccurrences } from './occurrences';
 import { eventIdOf, type EventRow } from './series/series';
 import { ianaClock, isoInstant } from './time/clocks';
@@ -68,7 +68,7 @@ export async function copyReminders(tx: Database, fromEventId: string, eventId: 
 /** The actor's nearest reminders, for their device to schedule. */
 export async function listDueReminders({ db, now }: ServiceContext, actor: Actor, timeZone: string) {
   const from = now().getTime();
-  const readable = (await visibleCalendars(db, actor)).filter(({ access }) => mayReadEvents(access));
+  const readable = await readableCalendars(db, actor);
   const reminding = readable.filter(({ reminderMinutes }) => reminderMinutes !== null);
   const byCalendar = new Map(reminding.map(({ id, reminderMinutes }) => [id, reminderMinutes]));
   // An exception can have been moved past the end of its series.

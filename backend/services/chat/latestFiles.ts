@@ -1,19 +1,17 @@
-import { and, desc, eq, gt, isNotNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
 import { isAnyId } from '@/backend/db/queries';
 import { messages, roomMembers } from '@/backend/db/schema/chat';
 import type { Actor } from '../context';
 import { toMessage } from './messageViews';
 
-type Wanted = { roomIds?: string[]; which?: SQL; limit: number };
-
-/** The newest messages with a file that the actor may see, across some or all of their rooms. */
-export async function latestFiles(db: Database, actor: Actor, { roomIds, which, limit }: Wanted) {
+/** The newest messages with a file that the actor may see, across these rooms. */
+export async function latestFiles(db: Database, actor: Actor, roomIds: string[], limit: number) {
   const isVisible = and(eq(messages.roomId, roomMembers.roomId), gt(messages.seq, roomMembers.sinceSeq));
   const latest = db
     .select()
     .from(messages)
-    .where(and(isVisible, isNotNull(messages.attachment), which))
+    .where(and(isVisible, isNotNull(messages.attachment)))
     .orderBy(desc(messages.seq))
     .limit(limit)
     .as('latest');
@@ -21,7 +19,7 @@ export async function latestFiles(db: Database, actor: Actor, { roomIds, which, 
     .select()
     .from(roomMembers)
     .crossJoinLateral(latest)
-    .where(and(eq(roomMembers.userId, actor.id), roomIds && isAnyId(roomMembers.roomId, roomIds)))
+    .where(and(eq(roomMembers.userId, actor.id), isAnyId(roomMembers.roomId, roomIds)))
     .orderBy(desc(latest.sentAt), desc(latest.seq))
     .limit(limit);
   return rows.map((row) => toMessage(row.latest));

@@ -4,6 +4,7 @@ import { events } from '@/backend/db/schema/calendar';
 import { roomMembers, rooms } from '@/backend/db/schema/chat';
 import { contacts } from '@/backend/db/schema/contacts';
 import type { ClientPage, ClientPageRequest } from '@/types/clients';
+import { readableCalendars } from '../calendar/gate';
 import { nearestOccurrences } from '../calendar/nearest';
 import { membershipOf } from '../chat/gate';
 import { latestFiles } from '../chat/latestFiles';
@@ -32,13 +33,14 @@ export const readClientPage = ({ db, now }: ServiceContext, actor: Actor, { clie
       .where(isTied(tx, 'room', rooms.id, thisClient))
       .orderBy(desc(rooms.lastMessageAt));
     const roomIds = tiedRooms.map(({ id }) => id);
+    const calendars = await readableCalendars(tx, actor);
     const which = or(isTied(tx, 'event', events.id, thisClient), isTied(tx, 'event', events.seriesId, thisClient));
 
     return {
       keeper: await readKeeper(tx, client),
       personIds: people.map(({ id }) => id),
       roomIds,
-      files: await latestFiles(tx, actor, { roomIds, limit: SHOWN.files }),
-      ...(await nearestOccurrences(tx, actor, { which, now: now(), timeZone, limit: SHOWN.events })),
+      files: await latestFiles(tx, actor, roomIds, SHOWN.files),
+      ...(await nearestOccurrences(tx, actor, { calendars, which, now: now(), timeZone, limit: SHOWN.events })),
     };
   }, SNAPSHOT);

@@ -4,10 +4,10 @@ import { messages } from '@/backend/db/schema/chat';
 import { CELLS, searchProgress, searchSegments, searchShards, SLOTS } from '@/backend/db/schema/search';
 import { SECOND } from '@/constants/time';
 import type { ServiceContext } from '../context';
+import { FILE_NAME, WHOLE_MESSAGE } from './fields';
 import { SHARD_BYTES } from './filter';
 import { planIndexing, sizeOf, type IndexPlan } from './indexPlans';
-import { IS_IN_SPAN, SEARCHED_TEXT, spanRows } from './matching';
-import { buildSegment, type BuiltSegment, type Entry, type Span } from './segments';
+import { buildSegment, IS_IN_SPAN, type BuiltSegment, type Entry, type Span } from './segments';
 
 export const INDEX_EVERY_MS = 3 * SECOND;
 // A backlog is worked off over many runs, so that a server which is stopping never waits long for one.
@@ -17,9 +17,12 @@ const BATCH_MESSAGES = 2000;
 async function buildSegments(db: Database, spans: Span[]) {
   const { rows } = await db.execute<Span & { entries: Entry[] | null }>(sql`
     select span.*, (
-      select json_agg(json_build_array(seq, (date_part('epoch', sent_at) * 1000)::bigint, ${SEARCHED_TEXT}) order by seq)
+      select json_agg(json_build_array(
+        seq, (date_part('epoch', sent_at) * 1000)::bigint, ${WHOLE_MESSAGE.text}, ${FILE_NAME.text}
+      ) order by seq)
       from ${messages} where ${IS_IN_SPAN}
-    ) as entries from ${spanRows(spans)}
+    ) as entries
+    from json_to_recordset(${JSON.stringify(spans)}::json) as span("roomId" uuid, "afterSeq" int, "lastSeq" int)
   `);
   const built: BuiltSegment[] = [];
   for (const { entries, ...span } of rows) if (entries) built.push(await buildSegment(span, entries));

@@ -1,51 +1,89 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, desc, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
 import { messages, roomMembers } from '@/backend/db/schema/chat';
 import { searchProgress } from '@/backend/db/schema/search';
+import { termsOf } from '@/domain/search/terms';
 import type { SearchRequest } from '@/types/search';
-import type { Span } from './segments';
+import { toMessage } from '../chat/messageViews';
+import type { Actor } from '../context';
+import { cellsOf, maskFor, segmentsUpTo } from './candidates';
+import type { Field } from './fields';
+import { gramsCovering } from './grams';
+import { hasEveryTerm } from './letterCase';
+import { IS_IN_SPAN } from './segments';
 
-export const HITS_PER_PAGE = 20;
+// More grams than these rule out too little to pay for reading them.
+const MAX_GRAMS = 6;
+// Segments are unpacked in rounds: how many each skips, and takes. The first fills most pages.
+const ROUNDS = sql`(values (0, 24), (24, 200), (224, 1600), (1824, null)) round(skipped, taken)`;
 
-/** One person's search, as the index and the database take it. */
-export type Search = Omit<SearchRequest, 'query'> & { userId: string; grams: number[]; patterns: string[] };
+const NEWEST_FIRST = sql`order by sent_at desc, room_id desc, seq desc`;
 
-export const SEARCHED_TEXT = sql`concat_ws(' ', text, attachment ->> 'name')`;
-export const IS_IN_SPAN = sql`room_id = span."roomId" and seq > span."afterSeq" and seq <= span."lastSeq"`;
+type Search = SearchRequest & { field: Field; limit: number };
 
-export const spanRows = (spans: Span[]) =>
-  sql`json_to_recordset(${JSON.stringify(spans)}::json) as span("roomId" uuid, "afterSeq" int, "lastSeq" int)`;
+/**
+ * The newest messages that the actor may see whose field has every word of the query, in one statement. PostgreSQL
+ * works a materialized step out only as far as it is read, so a page that fills early leaves most of the index alone.
+ */
+export async function findMessages(db: Database, actor: Actor, { query, roomId, cursor, field, limit }: Search) {
+  const terms = termsOf(query);
+  const grams = terms.flatMap((term) => gramsCovering(term, field.seed)).slice(0, MAX_GRAMS);
+  const latest = cursor ? Date.parse(cursor[0]) : Number.MAX_SAFE_INTEGER;
+  const isOlder = cursor
+    ? sql`(sent_at, room_id, seq) < (${cursor[0]}::timestamptz, ${cursor[1]}::uuid, ${cursor[2]}::int)`
+    : undefined;
+  const isMatch = and(hasEveryTerm(field.text, terms), isOlder);
 
-/** The rooms searched, each with the `since_seq` after which this person may see it. All else starts from these. */
-export const placesOf = ({ userId, roomId }: Search) =>
-  sql`(select room_id, since_seq from ${roomMembers} where user_id = ${userId} ${sql`and room_id = ${roomId}`.if(roomId)}) place`;
-
-/** The newest matches, one more than a page, among the messages that `within` picks for each row of `source`. */
-function selectMatches(db: Database, { patterns, cursor }: Search, source: SQL, within: SQL[]) {
-  const isMatch = and(
-    ...patterns.map((pattern) => sql`${SEARCHED_TEXT} ~ ${pattern}`),
-    cursor
-      ? sql`(sent_at, room_id, seq) < (${cursor[0]}::timestamptz, ${cursor[1]}::uuid, ${cursor[2]}::int)`
-      : undefined,
-  );
   // `offset 0` keeps the planner from trading these index reads for a scan of all messages.
-  const reads = within.map(
-    (condition) => sql`(select id, sent_at, room_id, seq from ${messages} where ${condition} and ${isMatch} offset 0)`,
-  );
-  return db.select().from(messages).where(sql`id = any(array(
-    select hit.id from ${source} cross join lateral (${sql.join(reads, sql` union all `)}) hit
-    order by hit.sent_at desc, hit.room_id desc, hit.seq desc limit ${HITS_PER_PAGE + 1}
-  ))`);
+  const matchesAmong = (some: SQL) =>
+    sql`(select id, sent_at, room_id, seq from ${messages} where ${some} and ${isMatch} offset 0)`;
+  const matchesInSpan = matchesAmong(sql`${IS_IN_SPAN} and seq > span.since_seq`);
+  const isNewerThanIndex = sql`room_id = place.room_id and seq > greatest(place.since_seq, progress.seq)`;
+  // `+ 0` leaves the index by `rev` as the only one that fits.
+  const isChangedSinceIndexed = sql`room_id = place.room_id and revised and rev > progress.rev
+    and seq + 0 between place.since_seq + 1 and progress.seq`;
+
+  const hitIds = sql`
+    with place as materialized (
+      select room_id, since_seq from ${roomMembers} where user_id = ${actor.id} ${sql`and room_id = ${roomId}`.if(roomId)}
+    ),
+    segment as materialized (${segmentsUpTo(latest)}),
+    probed as materialized (select *, ${maskFor(grams)} as mask from segment),
+
+    -- A page of hits that are about the newest.
+    sampled as materialized (
+      select hit.* from ${ROUNDS},
+        lateral (${cellsOf(sql`select * from probed offset skipped limit taken`, latest)} order by newest desc) span,
+        lateral ${matchesInSpan} hit
+      limit ${limit}
+    ),
+    known as materialized (
+      select * from sampled
+      union
+      select hit.* from place left join ${searchProgress} progress using (room_id),
+        lateral (${matchesAmong(isNewerThanIndex)} union all ${matchesAmong(isChangedSinceIndexed)}) hit
+    ),
+
+    -- No older message can be on the page. A sample that fell short has read every cell, and sets no bound.
+    bound as materialized (
+      select floor(extract(epoch from sent_at) * 1000)::bigint from known
+      where (select count(*) from sampled) = ${limit} ${NEWEST_FIRST} offset ${limit - 1} limit 1
+    ),
+    recent as (
+      select * from probed where newest >= (table bound)
+      limit (select count(*) from segment where newest >= (table bound))
+    )
+
+    select id from (
+      select * from known
+      union
+      select hit.* from (${cellsOf(sql`table recent`, latest)} and newest >= (table bound)) span, lateral ${matchesInSpan} hit
+    ) hit ${NEWEST_FIRST} limit ${limit}`;
+
+  const rows = await db
+    .select()
+    .from(messages)
+    .where(sql`id = any(array(${hitIds}))`)
+    .orderBy(desc(messages.sentAt), desc(messages.roomId), desc(messages.seq));
+  return rows.map(toMessage);
 }
-
-/** Checks what the index proposes against the messages as they are now. */
-export const matchesIn = (db: Database, search: Search, spans: Span[]) =>
-  selectMatches(db, search, spanRows(spans), [IS_IN_SPAN]);
-
-/** Reads what the index does not know yet: each room's newest messages, and those changed since it was made. */
-export const unindexedMatches = (db: Database, search: Search) =>
-  selectMatches(db, search, sql`${placesOf(search)} left join ${searchProgress} progress using (room_id)`, [
-    sql`room_id = place.room_id and seq > greatest(place.since_seq, progress.seq)`,
-    // `+ 0` leaves the index by `rev` as the only one that fits.
-    sql`room_id = place.room_id and revised and rev > progress.rev and seq + 0 between place.since_seq + 1 and progress.seq`,
-  ]);

@@ -1,18 +1,23 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { sql } from 'drizzle-orm';
 import { CELLS } from '@/backend/db/schema/search';
+import { FILE_NAME, WHOLE_MESSAGE } from './fields';
 import { emptyFilter, markCell, SHARD_BYTES } from './filter';
 import { gramsIn } from './grams';
 
 /** A room's messages after one `seq`, up to and including another. */
 export type Span = { roomId: string; afterSeq: number; lastSeq: number };
 /** No message of the span was sent outside these times. */
-export type DatedSpan = Span & { oldest: number; newest: number };
+type DatedSpan = Span & { oldest: number; newest: number };
 
-export type Entry = [seq: number, sentAt: number, text: string];
+export const IS_IN_SPAN = sql`room_id = span."roomId" and seq > span."afterSeq" and seq <= span."lastSeq"`;
+
+export type Entry = [seq: number, sentAt: number, text: string, fileName: string | null];
 
 // A cell is stored as three 16-bit numbers: its last `seq`, and its two times in steps through the segment's period.
 const CELL_BYTES = 6;
-const stepOf = ({ oldest, newest }: DatedSpan) => Math.max(1, Math.ceil((newest - oldest) / 0xffff));
+const STEPS = 0xffff;
+const stepOf = ({ oldest, newest }: DatedSpan) => Math.max(1, Math.ceil((newest - oldest) / STEPS));
 
 const GRAMS_BETWEEN_PAUSES = 30_000;
 
@@ -45,21 +50,24 @@ function packCells(segment: DatedSpan, cells: Entry[][]) {
   return packed;
 }
 
-/** The cells for which the mask has a "1". */
-export function unpackCells(segment: DatedSpan, packed: Buffer, mask: string) {
-  const cells: DatedSpan[] = [];
-  const step = stepOf(segment);
-  let { afterSeq } = segment;
-  for (let at = 0; at < packed.length; at += CELL_BYTES) {
-    const lastSeq = segment.afterSeq + packed.readUInt16BE(at);
-    if (mask[at / CELL_BYTES] === '1') {
-      const oldest = segment.oldest + packed.readUInt16BE(at + 2) * step;
-      const newest = segment.oldest + packed.readUInt16BE(at + 4) * step;
-      cells.push({ roomId: segment.roomId, afterSeq, lastSeq, oldest, newest });
-    }
-    afterSeq = lastSeq;
-  }
-  return cells;
+const packedNumber = (offset: number) =>
+  `(get_byte(cells, cell * ${CELL_BYTES} + ${offset}) * 256 + get_byte(cells, cell * ${CELL_BYTES} + ${offset + 1}))`;
+const STEP = `greatest(1, (newest - oldest + ${STEPS - 1}) / ${STEPS})`;
+
+/** For a query on a segment: how many cells it has, and the columns of the one whose number is `cell`. */
+export const CELL_COUNT = sql.raw(`length(cells) / ${CELL_BYTES}`);
+export const CELL_SPAN = sql.raw(`
+  room_id as "roomId", since_seq,
+  after_seq + case when cell = 0 then 0 else ${packedNumber(-CELL_BYTES)} end as "afterSeq",
+  after_seq + ${packedNumber(0)} as "lastSeq",
+  oldest + ${packedNumber(2)} * ${STEP} as oldest,
+  oldest + ${packedNumber(4)} * ${STEP} as newest`);
+
+function gramsOf(entries: Entry[]) {
+  const texts = entries.map(([, , text]) => text);
+  const fileNames = entries.flatMap(([, , , fileName]) => fileName ?? []);
+  const grams = gramsIn(texts.join(' '), WHOLE_MESSAGE.seed);
+  return new Int32Array(fileNames.length > 0 ? grams.concat(gramsIn(fileNames.join(' '), FILE_NAME.seed)) : grams);
 }
 
 /** Indexes the messages of a span, pausing often so that no send waits for it. */
@@ -73,7 +81,7 @@ export async function buildSegment(span: Span, entries: Entry[]) {
 
   const gramsByCell: Int32Array[] = [];
   for (const cell of cells) {
-    const grams = gramsIn(cell.map(([, , text]) => text).join(' '));
+    const grams = gramsOf(cell);
     gramsByCell.push(grams);
     if (isPauseDue(grams)) await letOthersRun();
   }

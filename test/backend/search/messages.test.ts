@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { messages, rooms } from '@/backend/db/schema/chat';
 import { jobs } from '@/backend/jobs';
 import { runJob } from '@/backend/jobs/scheduler';
-import { Candidates } from '@/backend/services/search/Candidates';
+import { cellsOf, maskFor } from '@/backend/services/search/candidates';
+import { FILE_NAME, WHOLE_MESSAGE } from '@/backend/services/search/fields';
 import { gramsCovering } from '@/backend/services/search/grams';
 import { MIN_SEGMENT, planIndexing } from '@/backend/services/search/indexPlans';
 import { searchMessages } from '@/backend/services/search/searchMessages';
@@ -12,6 +13,7 @@ import { proseWriter } from '@/bench/support/prose';
 import { MINUTE } from '@/constants/time';
 import { createCompany, createRoom } from '../../support/accounts';
 import { refusalOf, until } from '../../support/client';
+import { searchFor } from '../../support/clients';
 import { upload } from '../../support/files';
 import { countQueries } from '../../support/queryCount';
 import { suiteServer } from '../../support/suiteServer';
@@ -38,6 +40,12 @@ async function searchAll(member, query, roomId) {
 }
 
 const textsFound = async (...search) => (await searchAll(...search)).map((hit) => hit.text ?? hit.attachment.name);
+
+async function countCells(room, word, { seed }) {
+  const mask = maskFor(gramsCovering(word, seed));
+  const segments = sql`select *, 0 as since_seq, ${mask} as mask from search_segments segment where room_id = ${room.id}`;
+  return (await db.execute(cellsOf(segments, Number.MAX_SAFE_INTEGER))).rowCount;
+}
 
 async function openGroup() {
   const [ana, ben, cho] = await createCompany(server, 'Acme', ['Ana', 'Ben', 'Cho']);
@@ -74,6 +82,8 @@ test('any part of a word or file name is found, the same before and after it is 
     for (const [queries, texts] of expected) {
       for (const query of queries) expect(await textsFound(ben, query), query).toEqual(texts);
     }
+    expect((await searchFor(ben, '견적 xls')).files).toMatchObject([{ attachment: { name: '3분기_견적서.XLSX' } }]);
+    expect((await searchFor(ben, '계약')).files).toEqual([]);
   }
 
   await expectEachFound();
@@ -104,22 +114,23 @@ test('people find only what they may see', async () => {
 });
 
 test('edited and deleted words are never found again, and leave the index', async () => {
-  const { ana, say, bury } = await openGroup();
+  const { ana, room, say, bury } = await openGroup();
   const edited = await say('walrus');
   const deleted = await say('penguin', { attachmentId: (await upload(ana, 'narwhal.pdf')).id });
   await bury();
   const words = ['walrus', 'penguin', 'narwhal', 'otter'];
   const hitCounts = () => Promise.all(words.map(async (word) => (await searchAll(ana, word)).length));
-  const cellsFor = (word) => new Candidates(db, { userId: ana.id, grams: gramsCovering(word) }).take(10, 0);
-  const cellCounts = () => Promise.all(words.map(async (word) => (await cellsFor(word)).length));
-  expect(await cellCounts()).toEqual([1, 1, 1, 0]);
+  const cellCounts = (field) => Promise.all(words.map((word) => countCells(room, word, field)));
+  expect(await cellCounts(WHOLE_MESSAGE)).toEqual([1, 1, 1, 0]);
+  expect(await cellCounts(FILE_NAME)).toEqual([0, 0, 1, 0]);
 
   await ana.api.messages.edit.mutate({ id: edited.id, text: 'otter' });
   await ana.api.messages.delete.mutate({ id: deleted.id });
   expect(await hitCounts()).toEqual([0, 0, 0, 1]);
   await indexEverything();
   expect(await hitCounts()).toEqual([0, 0, 0, 1]);
-  expect(await cellCounts()).toEqual([0, 0, 0, 1]);
+  expect(await cellCounts(WHOLE_MESSAGE)).toEqual([0, 0, 0, 1]);
+  expect(await cellCounts(FILE_NAME)).toEqual([0, 0, 0, 0]);
 });
 
 test('page by page, a search equals reading every message, however the rooms grew', async () => {
@@ -160,7 +171,7 @@ test('page by page, a search equals reading every message, however the rooms gre
   }
 });
 
-test('the worst search reads every cell in a bounded number of statements', async () => {
+test('the worst search reads every cell in as few statements as any other', async () => {
   const { ana, ben, cho } = await openGroup();
   const CELLS_PER_ROOM = 128;
   const lastSeq = 2 * CELLS_PER_ROOM;
@@ -185,7 +196,7 @@ test('the worst search reads every cell in a bounded number of statements', asyn
 
   expect(await textsFound(ana, 'ox up')).toEqual(['ox up']);
   const { DATABASE_URL } = server.context.settings;
-  expect(await countQueries(DATABASE_URL, searchMessages, ana, { query: 'ox up' })).toBeLessThanOrEqual(13);
+  expect(await countQueries(DATABASE_URL, searchMessages, ana, { query: 'ox up' })).toBe(2);
 }, 120_000);
 
 test('a bad search is refused with its reason', async () => {

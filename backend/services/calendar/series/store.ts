@@ -16,7 +16,7 @@ function toStored(row: EventRow) {
 export async function withExceptions(db: Database, rows: EventRow[]): Promise<Series[]> {
   const byId = new Map(rows.map((event): [string, Series] => [event.id, { event, exceptions: [] }]));
   const repeating = rows.filter((row) => row.repetition).map((row) => row.id);
-  const exceptions = repeating.length ? await db.select().from(events).where(isAnyId(events.seriesId, repeating)) : [];
+  const exceptions = await db.select().from(events).where(isAnyId(events.seriesId, repeating));
   for (const exception of exceptions) byId.get(exception.seriesId ?? '')?.exceptions.push(exception);
   return [...byId.values()];
 }
