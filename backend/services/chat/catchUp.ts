@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
-import { takingTurns } from '@/backend/adapters/turns';
 import type { Database } from '@/backend/db/database';
 import { onlyRow } from '@/backend/db/queries';
+import { takingTurns } from '@/domain/turns';
 import type { CatchUp, CatchUpRequest } from '@/types/chat';
 import { readPeople } from '../account/people';
 import type { Actor, ServiceContext } from '../context';
