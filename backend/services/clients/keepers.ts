@@ -13,13 +13,15 @@ import type { Actor, ServiceContext } from '../context';
 import { badRequest, notFound } from '../refusal';
 import { requireClient } from './gate';
 
-export async function readKeeper(db: Database, { id, ownerId, shared }: Contact) {
+/** A client can outlive its company, so only someone in the company that shares it now counts. */
+export async function readKeeper(db: Database, { id, ownerId, companyId }: Contact) {
   const [named] = await db
-    .select({ id: users.id })
+    .select({ id: users.id, companyId: users.companyId })
     .from(clientKeepers)
     .innerJoin(users, and(eq(users.id, clientKeepers.userId), isNull(users.deletedAt)))
     .where(eq(clientKeepers.clientId, id));
-  return onlyRow(await readPeople(db, [shared && named ? named.id : ownerId]));
+  const keeperId = companyId && named?.companyId === companyId ? named.id : ownerId;
+  return onlyRow(await readPeople(db, [keeperId]));
 }
 
 export async function setKeeper(context: ServiceContext, actor: Actor, { clientId, userId }: KeeperChange) {

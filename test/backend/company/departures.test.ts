@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { DAY } from '@/constants/time';
 import { createCompany, createRoom, signIn } from '../../support/accounts';
 import { Client, refusalOf } from '../../support/client';
+import { addClient, pageOf } from '../../support/clients';
 import { cameraPhoto, countStoredFiles, upload } from '../../support/files';
 import { suiteServer } from '../../support/suiteServer';
 
@@ -101,7 +102,8 @@ test('only a sole member deletes the company, and takes their own chats and cont
   const room = await createRoom(mina, [sora]);
   const filesBefore = await countStoredFiles(server);
   await addEvent(mina, { attachmentIds: [(await upload(mina)).id] });
-  await mina.api.contacts.create.mutate({ type: 'person', name: 'Mina’s client', shared: true });
+  const client = await addClient(mina, 'Mina’s client');
+  await mina.api.clients.setKeeper.mutate({ clientId: client.id, userId: jun.id });
   await jun.api.contacts.create.mutate({ type: 'person', name: 'Jun’s friend' });
   await linkTo(sora, mina);
   const deleteCompany = () => mina.api.company.delete.mutate({ password: mina.password });
@@ -123,6 +125,8 @@ test('only a sole member deletes the company, and takes their own chats and cont
   expect(moved.user).toMatchObject({ companyName: 'Daon Foods', role: 'member' });
   expect((await moved.api.rooms.list.query({})).items).toMatchObject([{ id: room.id }]);
   expect(await contactsOf(moved)).toMatchObject([{ name: 'Mina’s client', companyId: null }]);
+  await moved.api.contacts.share.mutate({ ids: [client.id], shared: true });
+  expect((await pageOf(sora, client)).keeper.id, 'not her former colleague').toBe(mina.id);
 });
 
 test('the last member’s account takes the company with it', async () => {
