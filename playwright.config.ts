@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './test/support/chromium';
+import { chromiumOptions } from './test/support/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -10,6 +10,6 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromium(), args: ['--disable-background-networking'] },
+    launchOptions: chromiumOptions(),
   },
 });

@@ -35,9 +35,10 @@ async function transfer(direction: typeof backUp, folder: string | undefined) {
   log.info({ folder }, 'Done');
 }
 
-function run(command: string | undefined, folder: string | undefined) {
+async function run(command: string | undefined, folder: string | undefined) {
   if (command === 'backup') return transfer(backUp, folder);
   if (command === 'restore') return transfer(restore, folder);
+  if (command) throw new Error(`"${command}" is neither backup nor restore`);
   return serve();
 }
 

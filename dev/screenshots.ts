@@ -6,7 +6,7 @@ import { siteRoutes } from '@/backend/http/site';
 import { startServer } from '@/backend/server';
 import { readSettings } from '@/backend/settings';
 import { runCommand } from '@/scripts/runCommand';
-import { findChromium } from '@/test/support/chromium';
+import { chromiumOptions } from '@/test/support/chromium';
 import { createInstallation } from '@/test/support/installation';
 import { prepareDevDatabase } from './database';
 import { freePort } from './ports';
@@ -60,7 +60,7 @@ async function takeScreenshots(browser: Browser, baseURL: string) {
 
 runCommand(async () => {
   await mkdir(FOLDER, { recursive: true });
-  const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-background-networking'] });
+  const browser = await chromium.launch(chromiumOptions());
   const installation = await createInstallation();
   const settings = installation.settingsFor(await freePort());
   await prepareDevDatabase(settings.DATABASE_URL);

@@ -9,3 +9,5 @@ export function findChromium() {
   if (!found) throw new Error('Cannot find Chromium: put it on PATH, or give its path as CHROMIUM_PATH.');
   return found;
 }
+
+export const chromiumOptions = () => ({ executablePath: findChromium(), args: ['--disable-background-networking'] });
