@@ -4,12 +4,11 @@ import { announceTyping } from '@/backend/services/chat/typing';
 import type { ServiceContext } from '@/backend/services/context';
 import { refusalFor } from '@/backend/services/faults';
 import type { Allowance } from '@/backend/services/limiter';
-import { badRequest, type RefusalKind } from '@/backend/services/refusal';
+import { parseOrRefuse, type RefusalKind } from '@/backend/services/refusal';
 import { SECOND } from '@/constants/time';
 import { parseJson } from '@/domain/json';
 import { clientFrameSchema, type ClientFrame, type ServerEvent } from '@/types/events';
 import { sendHeaderSchema } from '@/types/events/chat';
-import { errorCodeOf } from '@/types/fields';
 import type { Connection } from './Connection';
 
 const FRAMES_PER_USER: Allowance = { name: 'frames', points: 600, perMs: 10 * SECOND, inMemory: true };
@@ -45,9 +44,7 @@ export function createFrameHandler(context: ServiceContext, writer: MessageWrite
     const json = parseJson(text);
     try {
       await context.limiter.spend(FRAMES_PER_USER, connection.actor.id);
-      const frame = clientFrameSchema.safeParse(json);
-      if (!frame.success) throw badRequest(errorCodeOf(frame.error.issues[0]));
-      await act(connection, frame.data);
+      await act(connection, parseOrRefuse(clientFrameSchema, json));
     } catch (error) {
       connection.send(explain(error, json));
     }

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { CHANNEL, listenForNotifications } from '@/backend/db/notifications';
 import { readRelayedMessages } from '@/backend/services/chat/relayedMessages';
 import type { Publisher, ServiceContext } from '@/backend/services/context';
+import { inBatches } from '@/domain/lists';
 import type { ServerEvent } from '@/types/events';
 import type { Hub } from './Hub';
 
@@ -22,11 +23,8 @@ export async function startPublisher(
   const processId = randomUUID();
 
   async function tellOthers(subject: Subject, ids: readonly string[]) {
-    const payloads: string[] = [];
-    for (let start = 0; start < ids.length; start += IDS_PER_NOTICE) {
-      const notice: Notice = { ...subject, from: processId, ids: ids.slice(start, start + IDS_PER_NOTICE) };
-      payloads.push(JSON.stringify(notice));
-    }
+    const notices = inBatches(ids, IDS_PER_NOTICE).map((some): Notice => ({ ...subject, from: processId, ids: some }));
+    const payloads = notices.map((notice) => JSON.stringify(notice));
     if (payloads.length === 0) return;
     try {
       await db.execute(sql`select pg_notify(${CHANNEL}, payload) from unnest(${sql.param(payloads)}::text[]) payload`);

@@ -30,13 +30,16 @@ export const users = pgTable(
   (table) => [index().on(table.companyId)],
 );
 
+export const userReference = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
 export const signIns = pgTable(
   'sign_ins',
   {
     id: randomId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userReference(),
     // Refresh tokens are derived from these two and the server's secret; none is stored.
     salt: uuid().notNull().defaultRandom(),
     generation: integer().notNull().default(0),
@@ -63,12 +66,8 @@ export const mailedCodes = pgTable(
 export const blocks = pgTable(
   'blocks',
   {
-    blockerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    blockedId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    blockerId: userReference(),
+    blockedId: userReference(),
   },
   (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] })],
 );

@@ -15,16 +15,14 @@ import {
 import { DAY } from '@/constants/time';
 import type { ShareLevel } from '@/types/calendar';
 import { instant, randomId, SHORT_PENDING_LIST, trigramsOf } from '../columns';
-import { users } from './account';
-import { companies } from './company';
+import { userReference, users } from './account';
+import { companyReference } from './company';
 
 export const calendars = pgTable(
   'calendars',
   {
     id: randomId(),
-    companyId: uuid()
-      .notNull()
-      .references(() => companies.id, { onDelete: 'cascade' }),
+    companyId: companyReference(),
     // Null for the company calendar.
     ownerId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     name: text(),
@@ -40,14 +38,9 @@ const calendarId = () =>
     .notNull()
     .references(() => calendars.id, { onDelete: 'cascade' });
 
-const userId = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
-
 export const calendarShares = pgTable(
   'calendar_shares',
-  { calendarId: calendarId(), userId: userId(), access: text().$type<ShareLevel>().notNull() },
+  { calendarId: calendarId(), userId: userReference(), access: text().$type<ShareLevel>().notNull() },
   (table) => [primaryKey({ columns: [table.calendarId, table.userId] }), index().on(table.userId)],
 );
 
@@ -137,7 +130,7 @@ export const events = pgTable(
 
 export const calendarReminders = pgTable(
   'calendar_reminders',
-  { userId: userId(), calendarId: calendarId(), minutes: integer().notNull() },
+  { userId: userReference(), calendarId: calendarId(), minutes: integer().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.calendarId] })],
 );
 
@@ -147,7 +140,7 @@ export const eventReminders = pgTable(
     eventId: uuid()
       .notNull()
       .references(() => events.id, { onDelete: 'cascade' }),
-    userId: userId(),
+    userId: userReference(),
     // Null turns the calendar's reminder off for this event.
     minutes: integer(),
   },

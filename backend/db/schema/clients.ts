@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { randomId } from '../columns';
-import { users } from './account';
+import { userReference } from './account';
 import { calendars, events } from './calendar';
 import { rooms } from './chat';
 import { contacts } from './contacts';
@@ -32,9 +32,7 @@ export const clientKeepers = pgTable(
   'client_keepers',
   {
     clientId: contactId().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userReference(),
   },
   (table) => [index().on(table.userId)],
 );

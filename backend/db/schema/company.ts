@@ -11,12 +11,15 @@ export const companies = pgTable('companies', {
   externalChat: boolean().notNull().default(true),
 });
 
+export const companyReference = () =>
+  uuid()
+    .notNull()
+    .references(() => companies.id, { onDelete: 'cascade' });
+
 export const invitations = pgTable(
   'invitations',
   {
-    companyId: uuid()
-      .notNull()
-      .references(() => companies.id, { onDelete: 'cascade' }),
+    companyId: companyReference(),
     email: text().notNull(),
     // Company names are self-declared, so the invited person is shown the verified address behind the invitation.
     inviterEmail: text().notNull(),

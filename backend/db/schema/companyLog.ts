@@ -2,16 +2,14 @@ import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core
 import type { ActKind } from '@/types/company';
 import { instant } from '../columns';
 import { users } from './account';
-import { companies } from './company';
+import { companyReference } from './company';
 
 // People are kept by id, so that a deleted account's name leaves the log too.
 export const loggedActs = pgTable(
   'logged_acts',
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
-    companyId: uuid()
-      .notNull()
-      .references(() => companies.id, { onDelete: 'cascade' }),
+    companyId: companyReference(),
     kind: text().$type<ActKind>().notNull(),
     actorId: uuid()
       .notNull()

@@ -3,19 +3,14 @@ import { index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'dr
 import type { LinkedField } from '@/types/contacts/contact';
 import type { ContactType } from '@/types/contacts/details';
 import { instant, randomId } from '../columns';
-import { users } from './account';
+import { userReference, users } from './account';
 import { companies } from './company';
-
-const ownerId = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
 
 export const contacts = pgTable(
   'contacts',
   {
     id: randomId(),
-    ownerId: ownerId(),
+    ownerId: userReference(),
     // Set while the contact is shared with the company.
     companyId: uuid().references(() => companies.id, { onDelete: 'set null' }),
     type: text().$type<ContactType>().notNull(),
@@ -56,7 +51,7 @@ export const contactGroups = pgTable(
   'contact_groups',
   {
     id: randomId(),
-    ownerId: ownerId(),
+    ownerId: userReference(),
     // Null for a personal group.
     companyId: uuid().references(() => companies.id, { onDelete: 'cascade' }),
     name: text().notNull(),

@@ -1,14 +1,9 @@
 import { bigint, bigserial, integer, jsonb, pgTable, uuid } from 'drizzle-orm/pg-core';
 import type { NotificationChanges } from '@/types/notifications';
 import { instant } from '../columns';
-import { users } from './account';
+import { userReference } from './account';
 import type { events } from './calendar';
 import { rooms } from './chat';
-
-const userReference = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
 
 export const notificationSettings = pgTable('notification_settings', {
   userId: userReference().primaryKey(),

@@ -33,12 +33,18 @@ function firstRows(db: Database, actor: Actor, { calendars, which }: Choice, ord
     .limit(count);
 }
 
+/** An all-day event is over when its last day is, by the viewer's own clock. */
+export function presentIn(timeZone: string, now: Date) {
+  const instant = now.getTime();
+  const wall = ianaClock(timeZone).toWall(instant);
+  const isOver = sql`(${events.spanEnd} < case when ${events.allDay} then ${wall}::bigint else ${instant}::bigint end)`;
+  return { instant, wall, isOver };
+}
+
 /** Of the chosen events in these calendars or inviting the actor, the next and the latest past. A series counts once. */
 export async function nearestOccurrences(db: Database, actor: Actor, wanted: Choice & Outlook) {
   const { calendars, which, now, timeZone, limit } = wanted;
-  // An all-day event is over when its last day is, by the viewer's own clock.
-  const [instant, wall] = [now.getTime(), ianaClock(timeZone).toWall(now.getTime())];
-  const isOver = sql`(${events.spanEnd} < case when ${events.allDay} then ${wall}::bigint else ${instant}::bigint end)`;
+  const { instant, wall, isOver } = presentIn(timeZone, now);
   const isComing = and(gte(events.spanEnd, Math.min(instant, wall)), not(isOver));
   const isPast = and(lt(events.spanEnd, Math.max(instant, wall)), isOver);
 

@@ -5,6 +5,7 @@ import { LIMITS } from '@/constants/limits';
 import { revisionsOf, type HistoryPage, type HistoryPageRequest, type Message, type QuoteRequest } from '@/types/chat';
 import { readPeople } from '../account/people';
 import type { Actor, ServiceContext } from '../context';
+import { cutPage } from '../pages';
 import { requireRoom, type RoomAccess } from './gate';
 
 export type MessageRow = Omit<typeof messages.$inferSelect, 'revised'>;
@@ -66,8 +67,8 @@ export async function listFiles({ db }: ServiceContext, actor: Actor, { roomId, 
   const access = await requireRoom(db, actor, roomId);
   const withFile = and(isNotNull(messages.attachment), lt(messages.seq, cursor ?? access.room.lastSeq + 1));
   const found = await selectVisible(db, access, withFile).limit(LIMITS.messagesPerPage + 1);
-  const firstLeftOut = found[LIMITS.messagesPerPage];
-  return toPage(db, access, found.slice(0, LIMITS.messagesPerPage), firstLeftOut ? String(firstLeftOut.seq + 1) : null);
+  const { items, nextCursor } = cutPage(found, LIMITS.messagesPerPage, (last) => String(last.seq));
+  return toPage(db, access, items, nextCursor);
 }
 
 /** A page with the message that a reply quotes. It is empty when that is not the actor's to see. */

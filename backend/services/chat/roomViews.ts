@@ -4,8 +4,8 @@ import { isoText } from '@/backend/db/queries';
 import { roomMembers, rooms } from '@/backend/db/schema/chat';
 import { LIMITS } from '@/constants/limits';
 import type { Room, RoomsPageRequest } from '@/types/chat';
-import type { Page } from '@/types/fields';
 import type { Actor, ServiceContext } from '../context';
+import { cutPage } from '../pages';
 import { memberIdsColumn, membershipOf, writingBar } from './gate';
 import { tallyBacklogs, unreadCountColumn } from './unread';
 
@@ -48,7 +48,5 @@ export async function listRooms({ db }: ServiceContext, actor: Actor, { cursor }
   const isListed = sql`${roomMembers.hiddenAtSeq} is distinct from ${rooms.lastSeq}`;
   await tallyBacklogs(db, actor.id);
   const found = await readRooms(db, actor, and(isListed, older), LIMITS.roomsPerPage + 1);
-  const items = found.slice(0, LIMITS.roomsPerPage);
-  const last = found.length > items.length ? items.at(-1) : undefined;
-  return { items, nextCursor: last ? `${last.lastMessageAt}/${last.id}` : null } satisfies Page<Room>;
+  return cutPage(found, LIMITS.roomsPerPage, (last) => `${last.lastMessageAt}/${last.id}`);
 }

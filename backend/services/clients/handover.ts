@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, isNull, not, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, not, or, sql } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
 import { isAnyId, onlyRow } from '@/backend/db/queries';
 import { calendars, events } from '@/backend/db/schema/calendar';
@@ -9,7 +9,7 @@ import type { HandoverCounts } from '@/types/clients';
 import type { Member } from '@/types/company';
 import { announceCalendar, announceRows } from '../calendar/announce';
 import { withoutInvitee } from '../calendar/departures';
-import { ianaClock } from '../calendar/time/clocks';
+import { presentIn } from '../calendar/nearest';
 import { membershipOf } from '../chat/gate';
 import { passPlaceTo } from '../chat/groups';
 import { withLockedRoom } from '../chat/LockedRoom';
@@ -34,12 +34,8 @@ const tiedGroups = (db: Database, leaver: Member) =>
     .orderBy(rooms.id);
 
 async function tiedFutureEvents({ db, now }: ServiceContext, leaver: Member) {
-  const instant = now().getTime();
-  const wall = ianaClock((await readCompany(db, leaver.companyId)).timeZone).toWall(instant);
-  const isComing = gte(
-    events.spanEnd,
-    sql`case when ${events.allDay} then ${wall}::bigint else ${instant}::bigint end`,
-  );
+  const { timeZone } = await readCompany(db, leaver.companyId);
+  const isComing = not(presentIn(timeZone, now()).isOver);
   return db
     .select({ id: events.id, calendar: calendars })
     .from(events)

@@ -5,6 +5,7 @@ import { loggedActs } from '@/backend/db/schema/companyLog';
 import type { ActKind, LoggedAct } from '@/types/company';
 import type { Page } from '@/types/fields';
 import type { Actor, ServiceContext } from '../context';
+import { cutPage } from '../pages';
 import { requireAdmin } from './gate';
 
 const ACTS_PER_PAGE = 50;
@@ -29,8 +30,8 @@ export async function readLog({ db }: ServiceContext, actor: Actor, cursor?: str
     .where(and(eq(loggedActs.companyId, actor.companyId), cursor ? lt(id, Number(cursor)) : undefined))
     .orderBy(desc(id))
     .limit(ACTS_PER_PAGE + 1);
-  const items = found.slice(0, ACTS_PER_PAGE).map((act) => ({ ...act, at: act.at.toISOString() }));
-  return { items, nextCursor: found.length > items.length ? String(items.at(-1)?.id) : null };
+  const acts = found.map((act) => ({ ...act, at: act.at.toISOString() }));
+  return cutPage(acts, ACTS_PER_PAGE, (last) => String(last.id));
 }
 
 /** For a deleted account: the lines about its invitation stay, without its address. */

@@ -5,6 +5,7 @@ import { CONTACT_LIMITS } from '@/constants/contacts';
 import type { Contact } from '@/types/contacts/contact';
 import type { Page } from '@/types/fields';
 import type { Actor, ServiceContext } from '../context';
+import { cutPage } from '../pages';
 import { notFound } from '../refusal';
 import { isContactVisibleTo, isGroupVisibleTo } from './gate';
 
@@ -44,6 +45,5 @@ export async function listContacts(
   const found = await selectContacts(db, actor, cursor ? gt(contacts.id, cursor) : undefined)
     .orderBy(contacts.id)
     .limit(CONTACT_LIMITS.perPage + 1);
-  const items = found.slice(0, CONTACT_LIMITS.perPage);
-  return { items, nextCursor: found.length > items.length ? (items.at(-1)?.id ?? null) : null };
+  return cutPage(found, CONTACT_LIMITS.perPage, (last) => last.id);
 }

@@ -4,6 +4,7 @@ import { readPeople } from '../account/people';
 import { requireRoom } from '../chat/gate';
 import type { Actor, ServiceContext } from '../context';
 import type { Allowance } from '../limiter';
+import { cutPage } from '../pages';
 import { WHOLE_MESSAGE } from './fields';
 import { findMessages } from './matching';
 
@@ -20,12 +21,7 @@ export async function searchMessages(
   if (request.roomId) await requireRoom(db, actor, request.roomId);
   const hits = await findMessages(db, actor, { ...request, field: WHOLE_MESSAGE, limit: HITS_PER_PAGE + 1 });
 
-  const items = hits.slice(0, HITS_PER_PAGE);
-  const last = hits.length > HITS_PER_PAGE ? items.at(-1) : undefined;
-  const senderIds = items.map(({ senderId }) => senderId);
-  return {
-    items,
-    nextCursor: last ? `${last.sentAt}/${last.roomId}/${last.seq}` : null,
-    people: await readPeople(db, senderIds),
-  };
+  const page = cutPage(hits, HITS_PER_PAGE, (last) => `${last.sentAt}/${last.roomId}/${last.seq}`);
+  const senderIds = page.items.map(({ senderId }) => senderId);
+  return { ...page, people: await readPeople(db, senderIds) };
 }
