@@ -72,6 +72,19 @@ test('a file keeps its place among texts and its Korean name, and a replay adds 
   expect((await server.context.db.execute(sql`select from attachments where name = '계약서.pdf'`)).rowCount).toBe(1);
 });
 
+test('a room’s files come in pages, each file once', async () => {
+  const { roomId, minaLine } = await setUp();
+  const { id: attachmentId } = await upload(mina);
+  for (let count = 0; count < 52; count++) await minaLine.say(roomId, undefined, { attachmentId });
+
+  const first = await jun.api.messages.files.query({ roomId });
+  expect(first.items).toHaveLength(50);
+  expect(await jun.api.messages.files.query({ roomId, cursor: first.nextCursor })).toMatchObject({
+    items: [{ seq: 2 }, { seq: 1 }],
+    nextCursor: null,
+  });
+});
+
 test('a file can be passed on only by someone who may read it, and then outlives the first message', async () => {
   const { roomId, minaLine, junLine } = await setUp();
   const { id: attachmentId } = await upload(mina);
