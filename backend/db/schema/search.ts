@@ -1,4 +1,4 @@
-import { bigint, bit, customType, index, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { bigint, bit, boolean, customType, index, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { rooms } from './chat';
 
 // Together these make a shard just small enough for PostgreSQL to keep in its row, uncompressed.
@@ -15,6 +15,8 @@ export const searchProgress = pgTable('search_progress', {
   seq: integer().notNull(),
   rev: integer().notNull(),
   revisions: integer().notNull(),
+  // Set when the room had fallen silent, and was put into as few segments as can be.
+  compacted: boolean().notNull().default(false),
 });
 
 /** A run of one room's messages, divided into cells. Times are in milliseconds. */

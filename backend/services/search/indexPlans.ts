@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { messages, rooms } from '@/backend/db/schema/chat';
 import { searchProgress, searchSegments } from '@/backend/db/schema/search';
-import { SECOND } from '@/constants/time';
+import { DAY, SECOND } from '@/constants/time';
 import { revisionsOf } from '@/types/chat';
 import type { ServiceContext } from '../context';
 import type { Span } from './segments';
@@ -14,9 +14,18 @@ const MAX_SEGMENT = 2048;
 const MERGE_RATIO = 1.5;
 // A busy room waits for a pause or a full segment, so at the peak each message is indexed only once.
 const PAUSE_MS = 2 * SECOND;
+// Most of a person's rooms fall silent in time. Merged into the fewest segments, they add little to a search.
+export const DORMANT_AFTER_MS = 7 * DAY;
 
 type HeldSegment = Span & { id: number; isStale: boolean };
-type DueRoom = { roomId: string; lastSeq: number; rev: number; indexedSeq: number; segments: HeldSegment[] };
+type DueRoom = {
+  roomId: string;
+  lastSeq: number;
+  rev: number;
+  indexedSeq: number;
+  isDormant: boolean;
+  segments: HeldSegment[];
+};
 
 export type IndexPlan = {
   progress: typeof searchProgress.$inferSelect;
@@ -28,13 +37,14 @@ export type IndexPlan = {
 export const sizeOf = ({ afterSeq, lastSeq }: Span) => lastSeq - afterSeq;
 
 function planFor(room: DueRoom): IndexPlan {
-  const { roomId, indexedSeq, segments } = room;
-  const isGrowing = room.lastSeq - indexedSeq >= MIN_SEGMENT;
+  const { roomId, indexedSeq, isDormant, segments } = room;
+  const isGrowing = isDormant || room.lastSeq - indexedSeq >= MIN_SEGMENT;
   const seq = isGrowing ? Math.min(room.lastSeq, indexedSeq + MAX_SEGMENT) : indexedSeq;
 
   const growth = { roomId, afterSeq: indexedSeq, lastSeq: seq };
   for (const earlier of segments.toReversed()) {
-    if (sizeOf(earlier) > MERGE_RATIO * sizeOf(growth) || seq - earlier.afterSeq > MAX_SEGMENT) break;
+    const isWorthMerging = isDormant || sizeOf(earlier) <= MERGE_RATIO * sizeOf(growth);
+    if (!isWorthMerging || seq - earlier.afterSeq > MAX_SEGMENT) break;
     growth.afterSeq = earlier.afterSeq;
   }
 
@@ -42,18 +52,20 @@ function planFor(room: DueRoom): IndexPlan {
   const stale = segments.filter(({ afterSeq, isStale }) => isStale && afterSeq < growth.afterSeq);
   const rebuilt = stale.map(({ afterSeq, lastSeq }) => ({ roomId, afterSeq, lastSeq }));
   return {
-    progress: { roomId, seq, rev: room.rev, revisions: revisionsOf(room) },
+    progress: { roomId, seq, rev: room.rev, revisions: revisionsOf(room), compacted: isDormant },
     spans: isGrowing ? [...rebuilt, growth] : rebuilt,
     replacedIds: [...stale, ...merged].map(({ id }) => id),
     leavesBacklog: room.lastSeq - seq >= MIN_SEGMENT,
   };
 }
 
-/** The next step for each room that has enough new messages, or a change among those already indexed. */
+/** The next step for each room that has enough new messages or a change among those indexed, or has fallen silent. */
 export async function planIndexing({ db, now }: ServiceContext) {
   const pausedBefore = new Date(now().getTime() - PAUSE_MS);
+  const isDormant = sql`room.last_message_at < ${new Date(now().getTime() - DORMANT_AFTER_MS)}`;
   const { rows } = await db.execute<DueRoom>(sql`
-    select room.id as "roomId", room.last_seq as "lastSeq", room.rev, coalesce(progress.seq, 0) as "indexedSeq", (
+    select room.id as "roomId", room.last_seq as "lastSeq", room.rev, coalesce(progress.seq, 0) as "indexedSeq",
+      ${isDormant} as "isDormant", (
       with reworded as materialized (
         select seq from ${messages}
         where room_id = room.id and revised and rev > progress.rev and (deleted_at is not null or extras ? 'editedAt')
@@ -69,6 +81,7 @@ export async function planIndexing({ db, now }: ServiceContext) {
     where room.last_seq - coalesce(progress.seq, 0) >=
         case when room.last_message_at < ${pausedBefore} then ${MIN_SEGMENT}::int else ${MAX_SEGMENT} end
       or room.rev - room.last_seq <> progress.revisions
+      or ${isDormant} and (room.last_seq > progress.seq or not progress.compacted)
   `);
   return rows.map(planFor);
 }

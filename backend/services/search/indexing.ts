@@ -60,7 +60,12 @@ async function carryOut(db: Database, plans: IndexPlan[]) {
       .values(plans.map(({ progress }) => progress))
       .onConflictDoUpdate({
         target: searchProgress.roomId,
-        set: { seq: sql`excluded.seq`, rev: sql`excluded.rev`, revisions: sql`excluded.revisions` },
+        set: {
+          seq: sql`excluded.seq`,
+          rev: sql`excluded.rev`,
+          revisions: sql`excluded.revisions`,
+          compacted: sql`excluded.compacted`,
+        },
       });
   });
 }

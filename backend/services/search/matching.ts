@@ -1,6 +1,6 @@
 import { and, desc, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
-import { messages, roomMembers } from '@/backend/db/schema/chat';
+import { messages, roomMembers, rooms } from '@/backend/db/schema/chat';
 import { searchProgress } from '@/backend/db/schema/search';
 import { termsOf } from '@/domain/search/terms';
 import type { SearchRequest } from '@/types/search';
@@ -60,8 +60,10 @@ export async function findMessages(db: Database, actor: Actor, { query, roomId, 
     known as materialized (
       select * from sampled
       union
-      select hit.* from place left join ${searchProgress} progress using (room_id),
+      select hit.* from place join ${rooms} room on room.id = place.room_id
+        left join ${searchProgress} progress using (room_id),
         lateral (${matchesAmong(isNewerThanIndex)} union all ${matchesAmong(isChangedSinceIndexed)}) hit
+      where (room.last_seq, room.rev) is distinct from (progress.seq, progress.rev)
     ),
 
     -- No older message can be on the page. A sample that fell short has read every cell, and sets no bound.

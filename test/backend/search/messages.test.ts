@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { messages, rooms } from '@/backend/db/schema/chat';
+import { searchSegments } from '@/backend/db/schema/search';
 import { jobs } from '@/backend/jobs';
 import { runJob } from '@/backend/jobs/scheduler';
 import { cellsOf, maskFor } from '@/backend/services/search/candidates';
 import { FILE_NAME, WHOLE_MESSAGE } from '@/backend/services/search/fields';
 import { gramsCovering } from '@/backend/services/search/grams';
-import { MIN_SEGMENT, planIndexing } from '@/backend/services/search/indexPlans';
+import { DORMANT_AFTER_MS, MIN_SEGMENT, planIndexing } from '@/backend/services/search/indexPlans';
 import { searchMessages } from '@/backend/services/search/searchMessages';
 import { proseWriter } from '@/bench/support/prose';
 import { MINUTE } from '@/constants/time';
@@ -21,12 +22,11 @@ import { suiteServer } from '../../support/suiteServer';
 const server = await suiteServer({ RATE_LIMIT_SCALE: '100' });
 const { db } = server.context;
 const indexJob = jobs.find(({ name }) => name === 'index-messages');
-const afterAPause = { ...server.context, now: () => new Date(Date.now() + MINUTE) };
 
-const indexEverything = () =>
-  until('the index', () =>
-    runJob(afterAPause, indexJob).then(async () => (await planIndexing(afterAPause)).length === 0),
-  );
+function indexEverything(silenceMs = MINUTE) {
+  const later = { ...server.context, now: () => new Date(Date.now() + silenceMs) };
+  return until('the index', () => runJob(later, indexJob).then(async () => (await planIndexing(later)).length === 0));
+}
 
 async function searchAll(member, query, roomId) {
   const found = [];
@@ -133,7 +133,7 @@ test('edited and deleted words are never found again, and leave the index', asyn
   expect(await cellCounts(FILE_NAME)).toEqual([0, 0, 0, 0]);
 });
 
-test('page by page, a search equals reading every message, however the rooms grew', async () => {
+test('page by page, a search equals reading every message, however the rooms grew and after they fall silent', async () => {
   const { ana, ben, cho, room } = await openGroup();
   const roomIds = [room.id, (await createRoom(ana, [ben])).id, (await createRoom(ana, [cho])).id];
   const prose = proseWriter();
@@ -159,16 +159,28 @@ test('page by page, a search equals reading every message, however the rooms gre
   }
 
   written.sort((a, b) => b.sentAt - a.sentAt || b.roomId.localeCompare(a.roomId) || b.seq - a.seq);
-  for (const [query, roomId] of [['계약'], ['invoice'], ['po-12'], ['the meeting'], ['tractform'], ['견', room.id]]) {
-    const matching = written
-      .filter((row) => !roomId || row.roomId === roomId)
-      .filter(({ text }) => query.split(' ').every((word) => text.toLowerCase().includes(word)));
-    expect(matching.length, query).toBeGreaterThan(0);
-    expect(
-      (await searchAll(ana, query, roomId)).map(({ id }) => id),
-      query,
-    ).toEqual(matching.map(({ id }) => id));
+  async function expectEachFound() {
+    for (const [query, roomId] of [['계약'], ['invoice'], ['po-12'], ['the meeting'], ['tractform'], ['견', room.id]]) {
+      const matching = written
+        .filter((row) => !roomId || row.roomId === roomId)
+        .filter(({ text }) => query.split(' ').every((word) => text.toLowerCase().includes(word)));
+      expect(matching.length, query).toBeGreaterThan(0);
+      expect(
+        (await searchAll(ana, query, roomId)).map(({ id }) => id),
+        query,
+      ).toEqual(matching.map(({ id }) => id));
+    }
   }
+
+  await expectEachFound();
+  await indexEverything(DORMANT_AFTER_MS + MINUTE);
+  const segments = await db
+    .select()
+    .from(searchSegments)
+    .where(eq(searchSegments.roomId, room.id))
+    .orderBy(searchSegments.lastSeq);
+  expect(segments).toMatchObject([{ afterSeq: 0 }, { lastSeq }]);
+  await expectEachFound();
 });
 
 test('the worst search reads every cell in as few statements as any other', async () => {

@@ -1,0 +1,1 @@
+ALTER TABLE "search_progress" ADD COLUMN "compacted" boolean DEFAULT false NOT NULL;
