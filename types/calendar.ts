@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { CALENDAR_LIMITS, REMINDER_MINUTES } from '@/constants/calendar';
+import { TEXT_ENCODINGS } from '@/constants/files';
 import { ACCENTS } from '@/constants/tokens';
 import type { ErrorCode } from '@/constants/translations/errors';
 import { personSchema } from './account';
@@ -183,8 +184,15 @@ export const dueReminderSchema = occurrenceSchema
   .extend({ remindAt: z.string() });
 export type DueReminder = z.infer<typeof dueReminderSchema>;
 
-export const calendarImportSchema = calendarIdSchema.extend({ attachmentId: idSchema, timeZone: timeZoneSchema });
+export const calendarImportSchema = calendarIdSchema.extend({
+  attachmentId: idSchema,
+  timeZone: timeZoneSchema,
+  encoding: z.enum(TEXT_ENCODINGS).optional(),
+});
 export type CalendarImport = z.infer<typeof calendarImportSchema>;
+
+/** Some of a file's titles, as they read in one encoding. */
+export type Reading = { encoding: (typeof TEXT_ENCODINGS)[number]; sample: string };
 
 export type UnreadEvent = { title: string; reason: ErrorCode };
 export type ImportReport = { imported: number; alreadyThere: number; skipped: number; problems: UnreadEvent[] };

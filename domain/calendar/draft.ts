@@ -51,11 +51,23 @@ export const draftOf = (event: CalendarEvent): EventDraft => ({
   attachments: event.attachments,
 });
 
-/** One occurrence, to be saved anew by `userId`. It invites neither them nor anyone who has left. */
+/** A copy repeats by this device's clock, on which the event can fall on another weekday than in its own zone. */
+function repetitionOfCopy({ recurrence, originalStart, patternDay }: CalendarEvent) {
+  if (!recurrence || recurrence === 'custom') return null;
+  const shift = moment(dayOf(originalStart)).diff(patternDay, 'days');
+  return { ...recurrence, weekdays: recurrence.weekdays.map((weekday) => (weekday + shift + 7) % 7).sort() };
+}
+
+/** The event from this occurrence on, to be saved anew by `userId`. It invites neither them nor anyone who has left. */
 export function copyOf(event: CalendarEvent, userId: string): EventDraft {
   const draft = draftOf(event);
   const invitees = draft.invitees.filter(({ id, active }) => active && id !== userId);
-  return { ...draft, recurrence: null, invitees, supportRequested: draft.supportRequested && invitees.length > 0 };
+  return {
+    ...draft,
+    recurrence: repetitionOfCopy(event),
+    invitees,
+    supportRequested: draft.supportRequested && invitees.length > 0,
+  };
 }
 
 /** An event that ends at midnight does not gain the day that begins then. */

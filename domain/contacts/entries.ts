@@ -16,6 +16,9 @@ const SOME_BUSINESS = /^(company|org|business)$/i;
 // The middle two digits of a Korean business number are 81 to 88 for a corporation.
 const SOLE_TRADERS_NUMBER = /^\d{3}[\s-]?(?!8[1-8])\d{2}[\s-]?\d{5}$/;
 
+// A cell that was wrapped by hand, or pasted from a web page.
+const LAYOUT_SPACE = /[\r\n\u00A0]+/g;
+
 const cleaned = (values: string[] = []) => values.map((value) => value.trim().normalize('NFC')).filter(Boolean);
 
 function nameFromParts(family: string | null, given: string | null, middle: string | null) {
@@ -37,12 +40,13 @@ function typeOf(stated: string[], details: Omit<ContactDetails, 'type'>): Contac
 }
 
 export function detailsOfEntry(entry: Entry): ContactDetails {
-  const joined = (role: ColumnRole, separator = ' / ') =>
+  const joined = (role: ColumnRole, separator: string) =>
     (entry[role] && [...new Set(cleaned(entry[role]))].join(separator)) || null;
+  const oneLine = (role: ColumnRole) => joined(role, ' / ')?.replace(LAYOUT_SPACE, ' ') ?? null;
   const [phone = null, ...morePhones] = cleaned(entry.phone);
   const [email = null, ...moreEmails] = cleaned(entry.email);
-  const orgName = joined('orgName');
-  const name = joined('name') ?? nameFromParts(joined('familyName'), joined('givenName'), joined('middleName'));
+  const orgName = oneLine('orgName');
+  const name = oneLine('name') ?? nameFromParts(oneLine('familyName'), oneLine('givenName'), oneLine('middleName'));
 
   const details = {
     name: name || (orgName ?? ''),
@@ -51,10 +55,10 @@ export function detailsOfEntry(entry: Entry): ContactDetails {
     morePhones,
     moreEmails,
     orgName,
-    title: joined('title'),
-    businessNumber: joined('businessNumber'),
-    representative: joined('representative'),
-    industry: joined('industry'),
+    title: oneLine('title'),
+    businessNumber: oneLine('businessNumber'),
+    representative: oneLine('representative'),
+    industry: oneLine('industry'),
     address: joined('address', entry.address?.some((part) => HANGUL.test(part)) ? ' ' : ', '),
     memo: joined('memo', '\n'),
   };

@@ -1,3 +1,5 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import { Banner } from '@/components/design-system/Banner';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { copyOf } from '@/domain/calendar/draft';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -12,5 +14,9 @@ export function DuplicateEventScreen() {
   const { query, event } = useRoutedEvent();
   const exits = useEditorExits(() => '/calendar');
   if (!event) return <WaitingScreen title={t('calendar.newEvent')} query={query} />;
-  return <NewEventEditor prefill={copyOf(event, user.id)} {...exits} />;
+
+  const note = event.recurrence === 'custom' && (
+    <Banner tone="external" icon={Repeat} message={t('calendar.repeat.notCopied')} />
+  );
+  return <NewEventEditor prefill={copyOf(event, user.id)} aboveTimes={note} {...exits} />;
 }

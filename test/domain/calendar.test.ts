@@ -75,6 +75,14 @@ test('an event that ends at midnight is one day long when it is made all-day', (
   expect(['2041-03-10T23:00', '2041-03-10T23:30'].map(lastDayFrom)).toEqual(['2041-03-10', '2041-03-11']);
 });
 
+test('a copy repeats at the same moments, also where they fall on other weekdays', () => {
+  const seenOnSaturday = { ...timed('Sync', '09T16:00', '09T17:00'), people: [], inviteeIds: [] };
+  const series = { ...seenOnSaturday, originalStart: seenOnSaturday.start, patternDay: '2041-03-10' };
+  const copied = (recurrence) => copyOf({ ...series, recurrence }, 'jun').recurrence;
+  expect(copied({ frequency: 'weekly', weekdays: [0, 3] })).toEqual({ frequency: 'weekly', weekdays: [2, 6] });
+  expect(copied('custom')).toBeNull();
+});
+
 test('a copy invites neither its maker nor anyone who has left', () => {
   const people = ['jun', 'hana', 'sora'].map((id) => ({ id, active: id !== 'hana' }));
   const copyInviting = (...inviteeIds) =>

@@ -179,6 +179,8 @@ test('a series is made, edited once, duplicated and cut short', async ({ server,
   await button(page, 'Save').click();
   await button(page, 'This event').click();
   await button(page, 'Duplicate').click();
+  await button(page, 'Repeat, Every day, 4 times').click();
+  await button(page, 'Stop repeating').click();
   await button(page, 'Save').click();
   await expect(event(page, 'Retro')).toHaveCount(2);
 

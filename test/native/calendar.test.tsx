@@ -61,7 +61,8 @@ test('a repeating event puts its nearest reminders on the phone, and signing out
   await press('All events');
   await eventually(() => expect(phone.reminders.scheduled[59].title).toBe('Huddle'));
   await press('Duplicate');
-  await expectShown('Does not repeat');
+  await expectShown('New event');
+  await expectShown('Every day');
 
   await services.account.signOut();
   await eventually(() => expect(phone.reminders.scheduled).toEqual([]));

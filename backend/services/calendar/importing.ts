@@ -22,12 +22,12 @@ const inWorker = heavyWork<CalendarFileTasks>('calendarFiles');
 export async function importCalendarFile(
   context: ServiceContext,
   actor: Actor,
-  { calendarId, attachmentId, timeZone }: CalendarImport,
+  { calendarId, attachmentId, ...reading }: CalendarImport,
 ): Promise<ImportReport> {
   await requireCalendar(context.db, actor, calendarId, 'edit');
   await context.limiter.spend(IMPORTS_PER_USER, actor.id);
   const { bytes } = await readAttachment(context, actor, attachmentId);
-  const { batches, problems } = await inWorker('read', { bytes, timeZone, calendarId, createdBy: actor.id });
+  const { batches, problems } = await inWorker('read', { ...reading, bytes, calendarId, createdBy: actor.id });
 
   const added = new Set<string>();
   let read = 0;

@@ -90,6 +90,7 @@ export const calendar = bilingual({
       never: 'Does not repeat',
       stop: 'Stop repeating',
       custom: 'Repeats by an imported rule',
+      notCopied: 'The original repeats by an imported rule, which cannot be copied. Choose how this one repeats.',
       frequencies: { daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
       intervals: {
         daily: 'Every how many days',
@@ -186,6 +187,7 @@ export const calendar = bilingual({
       import: 'Import an .ics file',
       importDetail: 'From Google, Outlook, Apple or NAVER. Nobody is emailed.',
       export: 'Export as an .ics file',
+      whichReading: 'Which of these reads right?',
       imported: { one: '1 event imported', other: '%{count} events imported' },
       alreadyThere: { one: '1 was already in this calendar', other: '%{count} were already in this calendar' },
       skipped: '%{count} could not be read',
@@ -280,6 +282,7 @@ export const calendar = bilingual({
       never: '반복 안 함',
       stop: '반복 해제',
       custom: '가져온 규칙에 따라 반복',
+      notCopied: '파일에서 가져온 반복 규칙은 복제되지 않습니다. 반복을 새로 선택하세요.',
       frequencies: { daily: '매일', weekly: '매주', monthly: '매월', yearly: '매년' },
       intervals: {
         daily: '반복 간격(일)',
@@ -363,6 +366,7 @@ export const calendar = bilingual({
       import: '.ics 파일 가져오기',
       importDetail: 'Google, Outlook, Apple, 네이버 파일을 가져옵니다. 메일은 보내지 않습니다.',
       export: '.ics 파일로 내보내기',
+      whichReading: '어느 것이 바르게 보이나요?',
       imported: '일정 %{count}개를 가져왔습니다',
       alreadyThere: '%{count}개는 이미 이 캘린더에 있습니다',
       skipped: '%{count}개는 읽을 수 없습니다',

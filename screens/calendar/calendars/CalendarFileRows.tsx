@@ -1,11 +1,10 @@
+import { isTRPCClientError } from '@trpc/client';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
-import { AppText } from '@/components/design-system/AppText';
-import { Button } from '@/components/design-system/Button';
+import type { ApiRouter } from '@/backend/trpc/router';
 import { IconDisc } from '@/components/design-system/IconDisc';
 import { Row } from '@/components/design-system/Row';
 import { RowGroup } from '@/components/design-system/RowGroup';
-import { Sheet } from '@/components/design-system/Sheet';
 import { Spinner } from '@/components/design-system/Spinner';
 import { AttachmentRow } from '@/components/files/AttachmentRow';
 import { FileRow } from '@/components/files/FileRow';
@@ -16,35 +15,15 @@ import { useCalendarAction } from '@/hooks/calendar/useCalendarAction';
 import { usePickFiles } from '@/hooks/files/usePickFiles';
 import { useUploads } from '@/hooks/files/useUploads';
 import { useTranslate } from '@/hooks/useTranslate';
-import { titleOf } from '@/lib/calendar/wording';
 import { deviceTimeZone } from '@/lib/dates';
-import type { Calendar, ImportReport } from '@/types/calendar';
+import type { Calendar, CalendarImport, Reading } from '@/types/calendar';
+import { ReadingSheet, ReportSheet } from './ImportSheets';
 
-type ReportSheetProps = { report: ImportReport; onClose(): void };
-
-function ReportSheet({ report: { imported, alreadyThere, skipped, problems }, onClose }: ReportSheetProps) {
-  const t = useTranslate();
-  return (
-    <Sheet
-      title={t('calendar.files.imported', { count: imported })}
-      onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} />}
-    >
-      {alreadyThere > 0 && (
-        <AppText tone="secondary" className="px-4 pb-2">
-          {t('calendar.files.alreadyThere', { count: alreadyThere })}
-        </AppText>
-      )}
-      {skipped > 0 && (
-        <AppText variant="label" tone="bad" className="px-4">
-          {t('calendar.files.skipped', { count: skipped })}
-        </AppText>
-      )}
-      {problems.map((problem, index) => (
-        <Row key={index} label={titleOf(t, problem)} detail={t(`errors.${problem.reason}`)} />
-      ))}
-    </Sheet>
-  );
+/** A refusal that comes with ways to read the file is a question, not a failure. */
+function toQuestion(error: unknown) {
+  const readings = isTRPCClientError<ApiRouter>(error) && error.data?.details?.readings;
+  if (!readings) throw error;
+  return { readings: readings as Reading[] };
 }
 
 type CalendarFileRowsProps = { calendar: Calendar };
@@ -54,15 +33,15 @@ export function CalendarFileRows({ calendar: { id: calendarId, access } }: Calen
   const { importFile, exportFile } = useServices().api.calendars;
   const { downloads } = useWorkspace().files;
   const pick = usePickFiles();
-  const importing = useCalendarAction((attachmentId: string) =>
-    importFile.mutate({ calendarId, attachmentId, timeZone: deviceTimeZone() }),
+  const importing = useCalendarAction((file: Pick<CalendarImport, 'attachmentId' | 'encoding'>) =>
+    importFile.mutate({ ...file, calendarId, timeZone: deviceTimeZone() }).catch(toQuestion),
   );
   const exporting = useCalendarAction(async () => {
     const file = await exportFile.mutate({ calendarId });
     void downloads.deliver(file, 'save');
     return file;
   });
-  const { uploads, add: upload } = useUploads(({ id }) => importing.mutate(id));
+  const { uploads, add: upload } = useUploads(({ id }) => importing.mutate({ attachmentId: id }));
   const whileBusy = ({ isPending }: { isPending: boolean }) => ({
     disabled: isPending,
     trailing: isPending ? <Spinner tone="link" /> : null,
@@ -91,7 +70,16 @@ export function CalendarFileRows({ calendar: { id: calendarId, access } }: Calen
         />
         {exporting.data && <AttachmentRow attachment={exporting.data} />}
       </RowGroup>
-      {importing.data && <ReportSheet report={importing.data} onClose={importing.reset} />}
+      {importing.data &&
+        ('readings' in importing.data ? (
+          <ReadingSheet
+            readings={importing.data.readings}
+            onChoose={({ encoding }) => importing.mutate({ ...importing.variables, encoding })}
+            onClose={importing.reset}
+          />
+        ) : (
+          <ReportSheet report={importing.data} onClose={importing.reset} />
+        ))}
     </>
   );
 }

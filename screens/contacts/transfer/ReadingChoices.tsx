@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { Row } from '@/components/design-system/Row';
 import { RowGroup } from '@/components/design-system/RowGroup';
 import { OptionSheet } from '@/components/pickers/OptionSheet';
+import { TEXT_ENCODINGS } from '@/constants/files';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { FileLayout, FileReading } from '@/types/contacts/files';
 
-const ENCODINGS = ['UTF-8', 'EUC-KR', 'UTF-16LE', 'windows-1252', 'Shift_JIS', 'GB18030', 'Big5'];
+const ENCODINGS = [...TEXT_ENCODINGS, 'UTF-16LE'];
 
 type ReadingChoicesProps = { layout: FileLayout; onChange(choice: Partial<FileReading>): void; onMapColumns(): void };
 

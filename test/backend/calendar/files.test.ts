@@ -6,6 +6,7 @@ import { readCalendarFile } from '@/backend/services/calendar/ics/read';
 import { DAY } from '@/constants/time';
 import { addEvent, createTeam, exportText, icsOf, importText, listEvents, share } from '../../support/calendar';
 import { refusalOf } from '../../support/client';
+import { upload } from '../../support/files';
 import { suiteServer } from '../../support/suiteServer';
 
 // Far from every viewer's zone.
@@ -25,7 +26,7 @@ async function occurrencesIn(member, { from, to, viewerZone }) {
 
 const inOrder = (occurrences) => occurrences.map((each) => JSON.stringify(each)).sort();
 const withoutStamps = (ics) => ics.replace(/^(DTSTAMP|SEQUENCE|X-WR-CALNAME)[;:].*\r\n/gm, '');
-const read = (bytes) => readCalendarFile({ bytes, timeZone: 'UTC', calendarId: '', createdBy: '' });
+const read = (bytes, encoding) => readCalendarFile({ bytes, encoding, timeZone: 'UTC', calendarId: '', createdBy: '' });
 const titlesIn = (bytes) => read(bytes).found.map(({ event }) => event.title);
 const startsOf = async (...asked) => (await listEvents(...asked)).map(({ title, start }) => `${title} ${start}`);
 
@@ -187,9 +188,27 @@ test.each(['Café', 'Mina’s review', '👩\u200D💻 ऊर्जा'])('%s st
   }
 });
 
-test('text that is not in Unicode is never garbled, and spoils only its own event', () => {
+test.each([
+  ['EUC-KR', '똠방 연차'],
+  ['windows-1252', 'Réunion d’équipe'],
+  ['Shift_JIS', '予定表'],
+])('a file in %s waits for its user to choose the reading, and then comes in whole', async (encoding, title) => {
+  const [mina] = await createTeam(server, ['Mina Kim']);
+  const text = icsOf(['SUMMARY:Rent due', 'DTSTART:20410304'], [`SUMMARY:${title}`, 'DTSTART:20410305']);
+  const { id: attachmentId } = await upload(mina, 'old.ics', iconv.encode(text, encoding));
+  const file = { calendarId: mina.calendarId, attachmentId, timeZone: 'UTC' };
+
+  await expect(mina.api.calendars.importFile.mutate(file)).rejects.toMatchObject({
+    data: { details: { readings: expect.arrayContaining([{ encoding, sample: title }]) } },
+  });
+  expect(await listEvents(mina)).toEqual([]);
+  await mina.api.calendars.importFile.mutate({ ...file, encoding });
+  expect(await listEvents(mina)).toMatchObject([{ title: 'Rent due' }, { title }]);
+});
+
+test('text in another encoding than the chosen one spoils only its own event', () => {
   const text = icsOf(['SUMMARY:Rent due', 'DTSTART:20410304'], ['SUMMARY:월말 정산', 'DTSTART:20410305']);
-  expect(read(iconv.encode(text, 'cp949'))).toMatchObject({
+  expect(read(iconv.encode(text, 'cp949'), 'UTF-8')).toMatchObject({
     found: [{ event: { title: 'Rent due' } }],
     problems: [{ title: '20410305', reason: 'event_not_unicode' }],
   });

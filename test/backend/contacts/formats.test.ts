@@ -70,6 +70,11 @@ test('a fax number is known by its label, wherever that column stands', async ()
   expect(await rowsOf(list)).toMatchObject([{ phones: ['555-0102'] }]);
 });
 
+test('a name that was wrapped in its cell, or pasted from a web page, comes in as it would be typed', async () => {
+  const list = 'Name,Company\nSøren\u00A0Halvgaard,"Nordlys\r\nEmballage"';
+  expect(await rowsOf(list)).toMatchObject([{ name: 'Søren Halvgaard', orgName: 'Nordlys Emballage' }]);
+});
+
 test('a list of businesses comes in as businesses', async () => {
   const list =
     '상호,대표자,사업자등록번호,업태,종목,대표 전화\n다온푸드,강유나,214-88-00001,도매,식품,15880108\n오베이커리,오성민,105-12-00002,,,25550109';

@@ -2,7 +2,8 @@ import { isUtf8 } from 'node:buffer';
 import chardet from 'chardet';
 import ICAL from 'ical.js';
 import iconv from 'iconv-lite';
-import { badRequest } from '../../refusal';
+import { badRequest, Refusal } from '../../refusal';
+import { readingsOf, UNREADABLE_CHARACTER } from './readings';
 
 /** One component of a file, still as text, so that a broken one spoils no other. */
 export type Block = { kind: string; lines: string[]; isWhole: boolean; isGarbled: boolean };
@@ -19,21 +20,17 @@ function toUtf8(file: Uint8Array) {
   return encoding?.startsWith('UTF-16') ? Buffer.from(iconv.decode(bytes, encoding)) : bytes;
 }
 
-function toLines(file: Uint8Array) {
-  // A fold can fall inside a character, so bytes are unfolded before they are decoded.
-  const bytes = Buffer.from(toUtf8(file).toString('latin1').replace(FOLD, ''), 'latin1');
-  const text = bytes.toString();
+function toLines(text: string) {
   if (text.startsWith('PK\x03\x04')) throw badRequest('calendar_file_zipped');
 
   const lines = text.split(/[\r\n]+/).map((line) => line.trim());
   const has = (start: RegExp) => lines.some((line) => start.test(line));
   // Version 1.0 is vCalendar, whose rules and texts are written another way.
   if (!has(/^BEGIN:\s*V(CALENDAR|EVENT)/i) || has(/^VERSION:1\./i)) throw badRequest('not_a_calendar_file');
-  return { lines, isUnicode: isUtf8(bytes) };
+  return lines;
 }
 
-export function splitIntoBlocks(file: Uint8Array) {
-  const { lines, isUnicode } = toLines(file);
+function toBlocks(lines: string[], isUnicode: boolean) {
   const blocks: Block[] = [];
   let open: Block | undefined;
   for (const line of lines) {
@@ -44,9 +41,20 @@ export function splitIntoBlocks(file: Uint8Array) {
     } else if (edge && open) {
       open.isWhole = true;
       open = undefined;
-    } else if (open && !isUnicode && line.includes('\uFFFD')) open.isGarbled = true;
+    } else if (open && !isUnicode && line.includes(UNREADABLE_CHARACTER)) open.isGarbled = true;
     else if (line) open?.lines.push(line);
   }
+  return blocks;
+}
+
+export function splitIntoBlocks(file: Uint8Array, encoding?: string) {
+  // A fold can fall inside a character, so bytes are unfolded before they are decoded.
+  const bytes = Buffer.from(toUtf8(file).toString('latin1').replace(FOLD, ''), 'latin1');
+  const blocks = toBlocks(toLines(iconv.decode(bytes, encoding ?? 'UTF-8')), isUtf8(bytes));
+
+  const isInDoubt = !encoding && blocks.some(({ isWhole, isGarbled }) => isWhole && isGarbled);
+  const readings = isInDoubt ? readingsOf(bytes) : [];
+  if (readings.length > 0) throw new Refusal('BAD_REQUEST', 'calendar_file_not_unicode', { readings });
   return blocks;
 }
 

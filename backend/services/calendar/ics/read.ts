@@ -12,7 +12,7 @@ import { occurrenceNamedBy, readSchedule } from './readSchedule';
 import { readTimes } from './readTimes';
 import { zoneFinder, type FindZone } from './readZones';
 
-type Source = { bytes: Uint8Array; timeZone: string; calendarId: string; createdBy: string };
+type Source = { bytes: Uint8Array; encoding?: string; timeZone: string; calendarId: string; createdBy: string };
 type Reader = Pick<Source, 'calendarId' | 'createdBy'> & { findZone: FindZone; problems: UnreadEvent[] };
 
 /** `fileUid` differs from the event's own where several of a file's events share one. */
@@ -132,8 +132,8 @@ function readGroup(reader: Reader, entries: Entry[]): Series[] {
 }
 
 /** Reads an iCalendar file into rows for a calendar. Attendees and alarms are left behind. */
-export function readCalendarFile({ bytes, timeZone, ...home }: Source) {
-  const blocks = splitIntoBlocks(bytes);
+export function readCalendarFile({ bytes, encoding, timeZone, ...home }: Source) {
+  const blocks = splitIntoBlocks(bytes, encoding);
   const isZone = ({ kind }: Block) => kind === 'VTIMEZONE';
   const reader: Reader = { ...home, findZone: zoneFinder(blocks.filter(isZone), timeZone), problems: [] };
 
