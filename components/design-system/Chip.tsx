@@ -14,7 +14,7 @@ type ChipProps = Omit<TouchableProps, 'children'> & {
 export function Chip({ text, chosen, icon, ...props }: ChipProps) {
   const tone = chosen ? 'link' : 'secondary';
   return (
-    <Touchable className="min-h-11 min-w-11 max-w-full justify-center" {...props}>
+    <Touchable className="min-h-11 min-w-11 max-w-60 justify-center" {...props}>
       <View
         className={classes(
           'min-h-8 flex-row items-center justify-center gap-1 rounded-chip border px-3',

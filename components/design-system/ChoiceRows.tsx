@@ -12,13 +12,7 @@ function ChoiceRow({ checked, onChange, ...props }: ChoiceRowProps & Pick<RowPro
     haptic('select');
     onChange(!checked);
   }
-  // React Native for Web presses only buttons with the space bar.
-  const onKeyDown = (event: KeyboardEvent) => {
-    if (event.key !== ' ' || props.disabled) return;
-    event.preventDefault();
-    toggle();
-  };
-  return <Row aria-checked={checked} onPress={toggle} {...{ onKeyDown }} {...props} />;
+  return <Row aria-checked={checked} onPress={toggle} {...props} />;
 }
 
 export function CheckRow(props: ChoiceRowProps) {

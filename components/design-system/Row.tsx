@@ -8,6 +8,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export type RowProps = Omit<TouchableProps, 'children'> & {
   detail?: string | null;
+  /** For a detail that is someone's data, which may be cut short, rather than an explanation. */
+  terse?: boolean;
   tone?: Tone;
   /** A disc, an avatar or a tick box. */
   leading?: ReactNode;
@@ -17,7 +19,7 @@ export type RowProps = Omit<TouchableProps, 'children'> & {
   trailing?: ReactNode;
 };
 
-export function Row({ detail, tone, leading, tag, trailing, className, ...props }: RowProps) {
+export function Row({ detail, terse, tone, leading, tag, trailing, className, ...props }: RowProps) {
   const layout = classes('min-h-14 flex-row items-center gap-3 px-4 py-3', className);
   const content = (
     <>
@@ -30,7 +32,7 @@ export function Row({ detail, tone, leading, tag, trailing, className, ...props 
           {tag}
         </View>
         {!!detail && (
-          <AppText variant="detail" tone="secondary" numberOfLines={3}>
+          <AppText variant="detail" tone="secondary" numberOfLines={terse ? 1 : 3}>
             {detail}
           </AppText>
         )}
@@ -42,7 +44,7 @@ export function Row({ detail, tone, leading, tag, trailing, className, ...props 
   if (!props.onPress) return <View className={layout}>{content}</View>;
   return (
     <Touchable
-      className={classes(layout, 'web:hover:bg-page')}
+      className={classes(layout, 'web:hover:bg-card-fade')}
       {...props}
       label={[props.label, detail].filter(Boolean).join(', ')}
     >

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { Pressable, type PressableProps, type View } from 'react-native';
+import { Pressable, type GestureResponderEvent, type PressableProps, type View } from 'react-native';
 import { classes } from '@/lib/classes';
 
 export type TouchableProps = PressableProps & {
@@ -10,11 +10,19 @@ export type TouchableProps = PressableProps & {
 
 /** Whatever can be pressed. It always has a role and a label, and shows the press. */
 export function Touchable({ label, role = 'button', className, ...props }: TouchableProps) {
+  // React Native for Web presses only buttons with the space bar, and not what is ticked or chosen.
+  function onKeyDown(event: KeyboardEvent & GestureResponderEvent) {
+    if (event.key !== ' ' || props['aria-checked'] === undefined || props.disabled) return;
+    event.preventDefault();
+    props.onPress?.(event);
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       className={classes('active:opacity-70 web:-outline-offset-2', props.disabled && 'opacity-50', className)}
+      {...{ onKeyDown }}
       {...props}
     />
   );

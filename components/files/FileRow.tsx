@@ -31,14 +31,14 @@ export function FileRow({ file, detail, leading, actions, transfer, onCancel, on
   const percent = transfer && !failure ? Math.floor((transfer.progress ?? 0) * 100) : undefined;
 
   return (
-    <View className="py-2.5 pl-3 pr-1">
+    <View className="py-2.5 pl-4 pr-1">
       <View className="min-h-11 flex-row items-center">
         {leading ?? <IconDisc icon={FileText} tone={failure ? 'bad' : 'link'} />}
         <View className="ml-3 mr-2 flex-1">
           <AppText variant="label" numberOfLines={2}>
             {name}
           </AppText>
-          <AppText variant="detail" tone="secondary">
+          <AppText variant="detail" tone="secondary" numberOfLines={2}>
             {[formatSize(file.sizeBytes), percent === undefined ? detail : `${percent}%`].filter(Boolean).join(' · ')}
           </AppText>
           {percent !== undefined && (
