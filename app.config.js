@@ -83,7 +83,7 @@ module.exports = ({ projectRoot }) => {
     },
     web: { output: 'single', favicon: image('favicon') },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       'expo-font',
       'expo-image',
       ['expo-localization', { supportedLocales: Object.keys(PURPOSES), supportsRTL: false }],

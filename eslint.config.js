@@ -19,6 +19,25 @@ const zones = [
   { target: ['backend/http', 'backend/trpc'], from: 'backend/db' },
 ];
 
+const DEV_FLAG = { name: '__DEV__', message: 'The dev entry hands things in.' };
+
+// The type checker and Jest know all of these, and a phone does not.
+const NOT_ON_PHONES = 'A phone’s JavaScript engine lacks this. Use it only in a .web file.';
+const GLOBALS_NOT_ON_PHONES = [
+  ...['window', 'document', 'navigator', 'location', 'history', 'matchMedia', 'getComputedStyle', 'Notification'],
+  ...['localStorage', 'sessionStorage', 'indexedDB', 'crypto', 'BroadcastChannel', 'MessageChannel', 'Worker'],
+  ...['ResizeObserver', 'IntersectionObserver', 'Buffer', 'Iterator', 'FinalizationRegistry'],
+];
+const PROPERTIES_NOT_ON_PHONES = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  { property: 'fromAsync' },
+  { property: 'throwIfAborted' },
+  { object: 'RegExp', property: 'escape' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+];
+const SITE_ONLY = ['**/*.web.*', '**/browser*', 'screens/company/**'];
+
 const under = (folders) => folders.map((folder) => `${folder}/**/*.{ts,tsx}`);
 
 module.exports = defineConfig([
@@ -28,7 +47,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: { project: __dirname } } },
     rules: {
       'no-console': 'error',
-      'no-restricted-globals': ['error', { name: '__DEV__', message: 'The dev entry hands things in.' }],
+      'no-restricted-globals': ['error', DEV_FLAG],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
       // These parse every imported module again to find what the type checker already does.
       'import/namespace': 'off',
@@ -58,6 +77,21 @@ module.exports = defineConfig([
         },
       ],
       'react/jsx-no-literals': 'error',
+    },
+  },
+  {
+    files: under(LAYERS),
+    ignores: SITE_ONLY,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        DEV_FLAG,
+        ...GLOBALS_NOT_ON_PHONES.map((name) => ({ name, message: NOT_ON_PHONES })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...PROPERTIES_NOT_ON_PHONES.map((use) => ({ ...use, message: NOT_ON_PHONES })),
+      ],
     },
   },
   { files: TOOLING.map((folder) => `${folder}/**`), rules: { 'no-console': 'off' } },

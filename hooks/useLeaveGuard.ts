@@ -1,7 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
 import { guardBrowserExits } from '@/lib/browserExits';
 import type { Translate } from '@/lib/i18n';
 import { askToConfirm } from '@/stores/overlays';
@@ -26,7 +25,7 @@ export function useLeaveGuard(hasChanges: boolean) {
   });
 
   useEffect(() => {
-    if (Platform.OS !== 'web' || !hasChanges) return;
+    if (!hasChanges) return;
     return guardBrowserExits({
       applies: () => !isLifted.current && navigation.isFocused(),
       confirm: () => confirmDiscard(t),

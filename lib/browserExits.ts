@@ -1,21 +1,8 @@
 import type { Unsubscribe } from './Signal';
 
-type Guard = { applies(): boolean; confirm(): Promise<boolean> };
+export type ExitGuard = { applies(): boolean; confirm(): Promise<boolean> };
 
-/** Asks before the page is closed or reloaded, and before Back or Forward, which the router takes without asking. */
-export function guardBrowserExits({ applies, confirm }: Guard): Unsubscribe {
-  const listening = new AbortController();
-  const { signal } = listening;
-
-  async function holdBack(event: NavigateEvent) {
-    const { navigationType, cancelable, info, destination } = event;
-    if (navigationType !== 'traverse' || !cancelable || info === 'confirmed' || !applies()) return;
-    event.preventDefault();
-    if (await confirm()) window.navigation.traverseTo(destination.key, { info: 'confirmed' });
-  }
-
-  window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
-  // Older browsers have no way to stop Back.
-  window.navigation?.addEventListener('navigate', holdBack, { signal });
-  return () => listening.abort();
+/** On a phone, every way out of a screen passes through the router. */
+export function guardBrowserExits(_guard: ExitGuard): Unsubscribe {
+  return () => {};
 }

@@ -10,8 +10,9 @@ export const menuTriggers = (open: () => void) => ({
 
   onContextMenu(event: MouseEvent<Element>) {
     const target = event.target as Element;
-    // Links, selected text and dialogs keep the browser's own menu.
-    if (!event.currentTarget.contains(target) || target.closest('a') || window.getSelection()?.toString()) return;
+    const hasSelection = !!target.ownerDocument.getSelection()?.toString();
+    // Dialogs, links and selected text keep the browser's own menu.
+    if (!event.currentTarget.contains(target) || target.closest('a') || hasSelection) return;
     event.preventDefault();
     open();
   },

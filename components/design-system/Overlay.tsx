@@ -1,20 +1,17 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useBackButton } from '@/hooks/useBackButton';
+import { coverScreens } from '@/stores/overlays';
 
 export type OverlayProps = { label: string; onClose(): void; children: ReactNode };
 
-/** Covers the whole app. Its children are drawn at the root, so they see the root's contexts and not the screen's. */
-export function Overlay({ label, onClose, children }: OverlayProps) {
-  const closeOnBack = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-
+function Cover({ label, onClose, children }: OverlayProps) {
+  useBackButton(onClose);
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', closeOnBack);
-    return () => subscription.remove();
+    return coverScreens();
   }, []);
 
   return (
@@ -24,4 +21,10 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       </View>
     </Portal>
   );
+}
+
+/** Covers the whole app. Its children are drawn at the root, so they see the root's contexts and not the screen's. */
+export function Overlay(props: OverlayProps) {
+  // A link or a notification can open another screen at any time. The overlay then waits for its own to return.
+  return useIsFocused() && <Cover {...props} />;
 }

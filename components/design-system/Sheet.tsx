@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { AboveKeyboard } from './keyboard';
+import { AboveKeyboard, SheetScroller } from './keyboard';
 import { Overlay } from './Overlay';
 import { Rise } from './Rise';
 
@@ -62,9 +62,9 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
               {holdsList ? (
                 <View className="flex-1">{children}</View>
               ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="pb-2">
+                <SheetScroller keyboardShouldPersistTaps="handled" contentContainerClassName="pb-2">
                   {children}
-                </ScrollView>
+                </SheetScroller>
               )}
               {footer && <View className="gap-3 p-4">{footer}</View>}
             </View>

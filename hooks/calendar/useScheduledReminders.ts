@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { eventPath } from '@/domain/calendar/paths';
@@ -9,6 +8,7 @@ import type { Reminder } from '@/lib/device/reminders/DeviceReminders';
 import type { Translate } from '@/lib/i18n';
 import { showToast } from '@/stores/overlays';
 import type { DueReminder } from '@/types/calendar';
+import { useOpenInTab } from '../useOpenInTab';
 import { usePermission } from '../usePermission';
 import { useTranslate } from '../useTranslate';
 
@@ -21,7 +21,7 @@ function inWords(t: Translate, due: DueReminder): Reminder {
 /** Keeps the device's reminders equal to the user's nearest. */
 export function useScheduledReminders() {
   const t = useTranslate();
-  const router = useRouter();
+  const open = useOpenInTab();
   const { trpc, device } = useServices();
   const { isAllowed } = usePermission('notifications');
   const { data: nearest } = useQuery(trpc.events.reminders.queryOptions({ timeZone: deviceTimeZone() }));
@@ -37,7 +37,6 @@ export function useScheduledReminders() {
     if (nearest) schedule(nearest);
   }, [nearest, isAllowed, t]);
 
-  const open = (path: string) => router.navigate(path, { withAnchor: true });
   const onOpen = useEffectEvent(open);
   const onDue = useEffectEvent((due: Reminder[]) =>
     showToast({

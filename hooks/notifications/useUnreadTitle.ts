@@ -1,18 +1,2 @@
-import { useEffect } from 'react';
-import { Platform } from 'react-native';
-import { countUnreadMessages } from '@/stores/chat/state';
-import { useChat } from '../chat/useChat';
-
-/** Puts the count of the Chats badge before the title of a browser's tab. */
-export function useUnreadTitle() {
-  const count = useChat(countUnreadMessages);
-
-  useEffect(() => {
-    if (Platform.OS !== 'web' || count === 0) return;
-    const plainTitle = document.title;
-    document.title = `(${count}) ${plainTitle}`;
-    return () => {
-      document.title = plainTitle;
-    };
-  }, [count]);
-}
+/** Only a browser has a tab with a title. */
+export function useUnreadTitle() {}

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AnswerButtons, HelpButton } from '@/components/calendar/AnswerButtons';
 import { OccurrenceCard } from '@/components/calendar/OccurrenceCard';
 import { EmptyState } from '@/components/design-system/EmptyState';
@@ -18,6 +19,7 @@ import { InnerScreen, WaitingScreen } from './InnerScreen';
 
 export function InvitationsScreen() {
   const t = useTranslate();
+  const { bottom } = useSafeAreaInsets();
   const router = useRouter();
   const now = useNow();
   const query = useQuery(useServices().trpc.events.invitations.queryOptions());
@@ -51,7 +53,7 @@ export function InvitationsScreen() {
           data={query.data}
           keyExtractor={keyOf}
           renderItem={renderInvitation}
-          contentContainerStyle={{ paddingVertical: 16 }}
+          contentContainerStyle={{ paddingTop: 16, paddingBottom: 16 + bottom }}
         />
       )}
     </InnerScreen>

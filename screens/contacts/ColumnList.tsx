@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/design-system/AppText';
 import { LongList } from '@/components/design-system/LongList';
 import { GroupedItem } from '@/components/design-system/RowGroup';
@@ -18,6 +19,7 @@ type ColumnListProps<Item> = {
 /** A long card of rows at a readable width, below a header that scrolls with it. */
 export function ColumnList<Item>({ header, items, keyOf, renderRow }: ColumnListProps<Item>) {
   const t = useTranslate();
+  const { bottom } = useSafeAreaInsets();
   return (
     <LongList
       data={items}
@@ -35,7 +37,7 @@ export function ColumnList<Item>({ header, items, keyOf, renderRow }: ColumnList
           {t('common.noMatches')}
         </AppText>
       }
-      contentContainerStyle={{ paddingVertical: 16 }}
+      contentContainerStyle={{ paddingTop: 16, paddingBottom: 16 + bottom }}
     />
   );
 }

@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { usePathname, useRouter } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { isQuiet } from '@/domain/notifications';
 import { useUnreadTitle } from '@/hooks/notifications/useUnreadTitle';
+import { useIncomingLinks } from '@/hooks/useIncomingLinks';
+import { useOpenInTab } from '@/hooks/useOpenInTab';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { PushNotification } from '@/lib/device/DevicePush';
 import { showToast } from '@/stores/overlays';
@@ -19,7 +21,7 @@ function previewOf(text: string) {
 
 function usePushNotifications() {
   const t = useTranslate();
-  const router = useRouter();
+  const openInTab = useOpenInTab();
   const openPath = usePathname();
   const { device, trpc } = useServices();
   const { chat } = useWorkspace();
@@ -27,7 +29,7 @@ function usePushNotifications() {
 
   const receive = useEffectEvent(async (notification: PushNotification) => {
     const path = pathOf(notification);
-    const open = () => router.navigate(path, { withAnchor: true });
+    const open = () => openInTab(path);
     if (notification.wasTapped) return open();
     if ('message' in notification) {
       if (path === openPath) return;
@@ -45,13 +47,14 @@ function usePushNotifications() {
   useEffect(() => device.push?.onNotification((notification) => void receive(notification)), [device]);
 }
 
-/** Whatever tab is open, shows pushes and the unread count, and follows settings changed on another device. */
+/** Whatever tab is open, opens links, shows pushes and the unread count, and follows settings changed elsewhere. */
 export function NotificationKeeper() {
   const { trpc, queryClient } = useServices();
   const { socket } = useWorkspace();
 
   useUnreadTitle();
   usePushNotifications();
+  useIncomingLinks();
   useEffect(
     () =>
       socket.events.listen(({ type }) => {

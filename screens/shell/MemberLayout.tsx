@@ -10,6 +10,7 @@ import { NotificationKeeper } from '../notifications/NotificationKeeper';
 import { OneSearchHost } from '../search/OneSearchHost';
 import { TabNavigation } from './TabNavigation';
 import { TABS } from './tabs';
+import { TabScene } from './TabScene';
 import { UpdateRequiredScreen } from './UpdateRequiredScreen';
 
 /** Signed out, every address shows sign-in in place, so a pasted link still lands where it should afterwards. */
@@ -31,6 +32,7 @@ export function MemberLayout() {
         key={user.id}
         backBehavior="history"
         tabBar={(props) => <TabNavigation {...props} />}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
       >
         {TABS.map(({ route }) => (

@@ -2,7 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -15,10 +15,21 @@ import { useServices } from '@/contexts/ServicesContext';
 import { UserContext, WorkspaceContext } from '@/contexts/WorkspaceContext';
 import { useSignInState } from '@/hooks/account/useSignInState';
 import { useBundledFonts } from '@/hooks/useBundledFonts';
-import { useDocumentLook } from '@/hooks/useDocumentLook';
 import { useLastPresent } from '@/hooks/useLastPresent';
+import { useSystemLook } from '@/hooks/useSystemLook';
+import { useOverlays } from '@/stores/overlays';
 
 void SplashScreen.preventAutoHideAsync();
+
+/** Android's screen reader knows no modal views, and would read on beneath a sheet. */
+function BeneathOverlays({ children }: { children: ReactNode }) {
+  const isCovered = useOverlays(({ coverCount }) => coverCount > 0);
+  return (
+    <View aria-hidden={isCovered} collapsable={false} className="flex-1">
+      {children}
+    </View>
+  );
+}
 
 function Frame() {
   const { isDark, colors, variables } = usePalette();
@@ -28,7 +39,7 @@ function Frame() {
   const user = useLastPresent(signIn.user);
   const workspace = useLastPresent(useStore(useServices().current).workspace);
   const isReady = useBundledFonts() && signIn.restored;
-  useDocumentLook();
+  useSystemLook();
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -43,7 +54,7 @@ function Frame() {
           <View className="flex-1" style={variables}>
             <View className="flex-1 bg-page" style={{ paddingLeft: left, paddingRight: right }}>
               <PortalProvider>
-                {isReady && <PlainStack />}
+                <BeneathOverlays>{isReady && <PlainStack />}</BeneathOverlays>
                 <QuestionHost />
               </PortalProvider>
               <ToastHost />

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import { Platform } from 'react-native';
 import { EmptyState } from '@/components/design-system/EmptyState';
@@ -13,7 +14,7 @@ export function UpdateRequiredScreen() {
         icon={CircleArrowUp}
         title={t('errors.app_outdated')}
         message={t(isSite ? 'common.update.onSite' : 'common.update.onPhone')}
-        action={isSite ? { label: t('common.update.reload'), onPress: () => window.location.reload() } : undefined}
+        action={isSite ? { label: t('common.update.reload'), onPress: () => reloadAppAsync() } : undefined}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { catalogFor } from '@/constants/translations';
 import { useOverlays } from '@/stores/overlays';
 import { addressOf, NOT_FOUND_ROUTE, ROUTES } from '../support/routes';
 import { eventually, openPhoneApp, server } from './support/phoneApp';
+import { browserOnlyFaults } from './support/phoneStyles';
 
 const NOT_ON_PHONES = [NOT_FOUND_ROUTE, '/admin', '/reset-password', '/set-up', '/sign-up'];
 const { common } = catalogFor('en');
@@ -26,4 +27,5 @@ test.each(ROUTES)('%s renders', async (route) => {
     screen.queryByText(text),
   );
   expect(apologies).toEqual(NOT_ON_PHONES.includes(route) ? [common.missingPage.title] : []);
+  expect(browserOnlyFaults()).toEqual([]);
 });

@@ -5,6 +5,8 @@ import { AppTextInput } from '@/components/design-system/AppTextInput';
 import { Overlay } from '@/components/design-system/Overlay';
 import { PaletteProvider } from '@/contexts/PaletteContext';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 function DigitsOverlay({ onCommit }) {
   const [digits, setDigits] = useState('');
   useLayoutEffect(() => void (digits && onCommit()), [digits, onCommit]);

@@ -3,7 +3,7 @@ import { sep } from 'node:path';
 
 /** Every route in `app/`, such as `/chats/[roomId]`, so that a new one is tested without being listed. */
 export const ROUTES = readdirSync('app', { recursive: true })
-  .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+  .filter((file) => file.endsWith('.tsx') && !/(_layout|\+native-intent)\.tsx$/.test(file))
   .map((file) => file.replace(/\.tsx$/, '').split(sep))
   .map((segments) => `/${segments.filter((segment) => segment !== 'index' && !segment.startsWith('(')).join('/')}`)
   .sort();

@@ -1,6 +1,7 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { CompactBar } from '@/components/design-system/CompactBar';
 import { EmptyState } from '@/components/design-system/EmptyState';
@@ -17,6 +18,7 @@ type UnknownRoomProps = { roomId: string };
 /** The address names a room that the device does not hold. It may be new, so the server is asked before saying so. */
 export function UnknownRoom({ roomId }: UnknownRoomProps) {
   const t = useTranslate();
+  const { bottom } = useSafeAreaInsets();
   const goBack = useGoBack('/chats');
   const { sync } = useWorkspace().chat;
   const { error } = useStore(sync.status);
@@ -41,7 +43,7 @@ export function UnknownRoom({ roomId }: UnknownRoomProps) {
         <AwaitingRooms />
       )}
       {unsent.length > 0 && (
-        <ScrollView>
+        <ScrollView contentContainerStyle={{ paddingBottom: bottom }}>
           {unsent.map((message) => (
             <UnsentRow key={message.clientId} unsent={message} />
           ))}

@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useContactActions } from '@/hooks/contacts/useContactActions';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useTranslate } from '@/hooks/useTranslate';
 import { askToConfirm } from '@/stores/overlays';
 import type { Contact } from '@/types/contacts/contact';
@@ -22,6 +23,7 @@ export function SelectionBar({ contacts, onDone }: SelectionBarProps) {
   const count = contacts.length;
   const areShared = count > 0 && contacts.every(({ shared }) => shared);
   const finish = (worked: boolean) => worked && onDone();
+  useBackButton(onDone);
 
   async function confirmSharing() {
     const title = t('contacts.selection.shareQuestion', { count });

@@ -5,6 +5,7 @@ import { CompactBar } from '@/components/design-system/CompactBar';
 import { RowGroup } from '@/components/design-system/RowGroup';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/design-system/Screen';
 import { SelectField } from '@/components/form/SelectField';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useTranslate } from '@/hooks/useTranslate';
 import { COLUMN_ROLES, type ColumnRole, type FileLayout, type FileReading } from '@/types/contacts/files';
 
@@ -17,6 +18,7 @@ type ColumnMappingProps = { layout: FileLayout; onApply(choice: Partial<FileRead
 /** Lets the user say which column is which. */
 export function ColumnMapping({ layout: { columns, hasHeadings }, onApply, onClose }: ColumnMappingProps) {
   const t = useTranslate();
+  useBackButton(onClose);
   const form = useFormik<Mapping>({
     initialValues: { hasHeadings, roles: columns.map(({ role }) => role ?? LEFT_OUT) },
     onSubmit(mapping) {

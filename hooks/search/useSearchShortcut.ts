@@ -1,0 +1,2 @@
+/** Only a browser has keyboard shortcuts. */
+export function useSearchShortcut() {}
