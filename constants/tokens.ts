@@ -73,3 +73,6 @@ export const ACCENT_INKS = {
 
 /** From this width, the tabs become a rail and lists keep their detail beside them. */
 export const WIDE_FROM = 900;
+
+/** How far text follows a phone's large text setting. Less where words have little room, and would break apart. */
+export const TEXT_GROWTH = { full: 2, limited: 1.5, slight: 1.3 };

@@ -1,4 +1,5 @@
 import { Platform, Text, type TextProps } from 'react-native';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { classes } from '@/lib/classes';
 
 // A phone has a font file for each weight; the web has one variable font.
@@ -19,6 +20,12 @@ const VARIANTS = {
   section: ['text-caption uppercase tracking-wide', 'semibold'],
   tag: ['text-tag', 'bold'],
 } as const;
+
+const GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = {
+  title: TEXT_GROWTH.slight,
+  lead: TEXT_GROWTH.limited,
+  tag: TEXT_GROWTH.limited,
+};
 
 const TONES = {
   main: 'text-main',
@@ -42,10 +49,11 @@ export function textClasses({ variant = 'body', tone = 'main', weight }: AppText
   return classes(size, WEIGHTS[weight ?? usualWeight], TONES[tone]);
 }
 
-export function AppText({ variant, tone, weight, className, ...props }: AppTextProps) {
+export function AppText({ variant = 'body', tone, weight, className, ...props }: AppTextProps) {
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={GROWTH[variant] ?? TEXT_GROWTH.full}
       className={classes(textClasses({ variant, tone, weight }), 'web:break-keep', className)}
       {...props}
     />

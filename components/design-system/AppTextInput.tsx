@@ -1,11 +1,15 @@
 import { startTransition, useOptimistic, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { usePalette } from '@/contexts/PaletteContext';
 import { classes } from '@/lib/classes';
 import { textClasses } from './AppText';
 
 // Once bundled, Tailwind's grey for placeholders also colours an empty input itself, and so its caret.
 const KEEPS_COLOR_WHEN_EMPTY = 'web:placeholder-shown:text-main';
+
+// Given a line height, iOS draws the text of a one-line input below its middle.
+const ONE_LINE = Platform.select({ ios: { lineHeight: undefined } });
 
 export type AppTextInputProps = TextInputProps & { label: string; ref?: Ref<TextInput> };
 
@@ -27,6 +31,8 @@ export function AppTextInput({ label, className, value, onChangeText, ...props }
       onChangeText={type}
       placeholderTextColor={colors.secondary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={TEXT_GROWTH.full}
+      style={props.multiline ? undefined : ONE_LINE}
       className={classes(
         textClasses({ variant: 'control' }),
         'min-w-0 web:outline-none',

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { classes } from '@/lib/classes';
 import { AppText } from './AppText';
 import { Glyph, type Icon } from './Glyph';
@@ -21,7 +22,7 @@ export function Banner({ icon, message, tone = 'secondary', flush, action }: Ban
       className={classes('flex-row items-center gap-2', flush ? 'px-4' : 'rounded-control px-3 py-1', washOf(tone))}
     >
       <Glyph icon={icon} tone={tone} size={16} />
-      <AppText variant="detail" tone={tone} className="flex-1 py-2">
+      <AppText variant="detail" tone={tone} maxFontSizeMultiplier={TEXT_GROWTH.limited} className="flex-1 py-2">
         {message}
       </AppText>
       {action}

@@ -1,3 +1,4 @@
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { classes } from '@/lib/classes';
 import { AppText } from './AppText';
 import { Glyph, type Icon } from './Glyph';
@@ -30,6 +31,7 @@ export function Button({ kind = 'filled', icon, busy, className, onPress, ...pro
         variant={kind === 'link' ? 'label' : 'control'}
         weight="semibold"
         tone={tone}
+        maxFontSizeMultiplier={TEXT_GROWTH.limited}
         className="shrink text-center"
       >
         {props.label}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { classes } from '@/lib/classes';
 import { AppText } from './AppText';
 
@@ -15,7 +16,7 @@ export function CountBadge({ count, urgent }: CountBadgeProps) {
         urgent ? 'bg-filled-bad' : 'bg-filled',
       )}
     >
-      <AppText variant="tag" tone="on-filled" maxFontSizeMultiplier={1.3}>
+      <AppText variant="tag" tone="on-filled" maxFontSizeMultiplier={TEXT_GROWTH.slight}>
         {count > LARGEST_SHOWN ? `${LARGEST_SHOWN}+` : count}
       </AppText>
     </View>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { classes } from '@/lib/classes';
 import { haptic } from '@/lib/haptics';
 import { AppText } from './AppText';
@@ -32,6 +33,7 @@ export function Segments<Value extends string>({ label, options, value, onChange
                 variant="detail"
                 weight="semibold"
                 tone={isChosen ? 'link' : 'secondary'}
+                maxFontSizeMultiplier={TEXT_GROWTH.slight}
                 className="text-center"
               >
                 {option.label}

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { View } from 'react-native';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { dayOf, isInMonthOf, weeksOfMonth, type Day } from '@/domain/calendar/days';
 import { useWeekStart } from '@/hooks/calendar/useWeekStart';
 import { useNow } from '@/hooks/useNow';
@@ -66,7 +67,7 @@ export function MonthGrid({ month, chosen, onChoose, colorsOn }: MonthGridProps)
         <AppText
           tone={isChosen ? 'on-filled' : usualTone}
           weight={isChosen || isToday ? 'bold' : 'regular'}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={TEXT_GROWTH.limited}
         >
           {moment(day).date()}
         </AppText>

@@ -3,6 +3,7 @@ import { AppText } from '@/components/design-system/AppText';
 import { Glyph } from '@/components/design-system/Glyph';
 import type { MenuItem } from '@/components/design-system/MenuSheet';
 import { Touchable } from '@/components/design-system/Touchable';
+import { TEXT_GROWTH } from '@/constants/tokens';
 
 type ActionTilesProps = { actions: Omit<MenuItem, 'detail'>[] };
 
@@ -19,7 +20,13 @@ export function ActionTiles({ actions }: ActionTilesProps) {
           className="min-h-14 flex-1 items-center justify-center gap-1 rounded-card bg-card px-1 py-2 web:hover:bg-wash"
         >
           <Glyph icon={icon} tone={destructive ? 'bad' : 'link'} />
-          <AppText variant="detail" weight="semibold" tone={destructive ? 'bad' : 'link'} className="text-center">
+          <AppText
+            variant="detail"
+            weight="semibold"
+            tone={destructive ? 'bad' : 'link'}
+            maxFontSizeMultiplier={TEXT_GROWTH.slight}
+            className="text-center"
+          >
             {label}
           </AppText>
         </Touchable>

@@ -5,6 +5,7 @@ import { AppText } from '@/components/design-system/AppText';
 import { Glyph } from '@/components/design-system/Glyph';
 import type { MenuItem } from '@/components/design-system/MenuSheet';
 import { Touchable } from '@/components/design-system/Touchable';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { classes } from '@/lib/classes';
 
 declare module 'react-native-swipe-list-view' {
@@ -42,7 +43,13 @@ export function Swipeable({ actions, isSwiped, onSwipe, children }: SwipeablePro
       style={{ width: BUTTON_SPAN }}
     >
       <Glyph icon={icon} tone="on-filled" />
-      <AppText variant="caption" weight="semibold" tone="on-filled" className="text-center">
+      <AppText
+        variant="caption"
+        weight="semibold"
+        tone="on-filled"
+        maxFontSizeMultiplier={TEXT_GROWTH.slight}
+        className="text-center"
+      >
         {label}
       </AppText>
     </Touchable>
