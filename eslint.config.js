@@ -5,7 +5,7 @@ const expo = require('eslint-config-expo/flat');
 const APP_LAYERS = ['app', 'screens', 'components', 'hooks', 'contexts', 'services', 'stores', 'lib'];
 const SHARED_LAYERS = ['domain', 'types', 'constants'];
 const LAYERS = [...APP_LAYERS, ...SHARED_LAYERS];
-const BACKEND_ENTRANCES = ['backend/http', 'backend/trpc', 'backend/realtime', 'backend/jobs'];
+const BACKEND_ENTRANCES = ['backend/http', 'backend/trpc', 'backend/realtime', 'backend/jobs', 'backend/workers'];
 const TOOLING = ['dev', 'test', 'bench', 'scripts'];
 
 const zones = [

@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { LANGUAGES } from '@/constants/translations/bilingual';
+import { LANGUAGES, type Language } from '@/constants/translations/bilingual';
 import { translators } from '@/lib/i18n';
 import { usePreferences } from '@/stores/preferences';
 
@@ -14,8 +14,13 @@ const useSystemLanguage = create(readSystemLanguage);
 // Android changes its language without restarting the app.
 AppState.addEventListener('change', () => useSystemLanguage.setState(readSystemLanguage()));
 
+const translatorFor = (chosen: Language | 'system', system: Language) =>
+  translators[chosen === 'system' ? system : chosen];
+
 export function useTranslate() {
-  const systemLanguage = useSystemLanguage();
   const chosen = usePreferences((preferences) => preferences.language);
-  return translators[chosen === 'system' ? systemLanguage : chosen];
+  return translatorFor(chosen, useSystemLanguage());
 }
+
+/** For code that runs outside a render. */
+export const currentTranslator = () => translatorFor(usePreferences.getState().language, useSystemLanguage.getState());

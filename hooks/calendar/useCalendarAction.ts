@@ -1,16 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import { refreshCalendar } from '@/services/calendar/refresh';
-import { showToast } from '@/stores/overlays';
-import { useTranslate } from '../useTranslate';
+import { showFailure } from '../showFailure';
 
 /** A change made outside a form: the screens follow it, and a failure is shown. */
 export function useCalendarAction<Input = void, Result = unknown>(change: (input: Input) => Promise<Result>) {
-  const t = useTranslate();
   const services = useServices();
   return useMutation({
     mutationFn: (input: Input) => change(input),
-    onError: (error) => showToast({ tone: 'bad', message: t.failure(error) }),
+    onError: showFailure,
     onSettled: () => refreshCalendar(services),
   });
 }

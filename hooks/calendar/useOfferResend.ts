@@ -1,6 +1,7 @@
 import { useServices } from '@/contexts/ServicesContext';
 import { askToConfirm, showToast } from '@/stores/overlays';
 import type { Unmailed } from '@/types/calendar';
+import { showFailure } from '../showFailure';
 import { useTranslate } from '../useTranslate';
 
 /** Says whose mail did not go out, and offers to send it again for as long as any fails. */
@@ -15,7 +16,7 @@ export function useOfferResend() {
       return;
 
     const outcome = await api.events.resendMail.mutate({ ticket: unmailed.ticket }).catch((error: unknown) => {
-      showToast({ tone: 'bad', message: t.failure(error) });
+      showFailure(error);
       return { unmailed };
     });
     if (outcome.unmailed) return offerResend(outcome.unmailed);

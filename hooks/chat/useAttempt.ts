@@ -1,14 +1,12 @@
-import { showToast } from '@/stores/overlays';
-import { useTranslate } from '../useTranslate';
+import { showFailure } from '../showFailure';
 
-/** For an action with no form to show its failure in: that comes as a toast. Resolves with whether it worked. */
+/** Shows the action's failure, and resolves with whether it worked. */
 export function useAttempt() {
-  const t = useTranslate();
   return (action: Promise<unknown>) =>
     action.then(
       () => true,
       (error: unknown) => {
-        showToast({ tone: 'bad', message: t.failure(error) });
+        showFailure(error);
         return false;
       },
     );

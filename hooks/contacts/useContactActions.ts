@@ -5,6 +5,7 @@ import { mayEditContact } from '@/domain/contacts/details';
 import { inBatches } from '@/domain/lists';
 import { showToast } from '@/stores/overlays';
 import type { Contact, ContactGroup } from '@/types/contacts/contact';
+import { showFailure } from '../showFailure';
 import { useTranslate } from '../useTranslate';
 
 type Action = {
@@ -38,7 +39,7 @@ export function useContactActions() {
       });
       return true;
     } catch (error) {
-      showToast({ tone: 'bad', message: t.failure(error) });
+      showFailure(error);
       return false;
     } finally {
       void refresh();

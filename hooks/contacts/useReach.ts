@@ -4,6 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { Translate } from '@/lib/i18n';
 import { showToast } from '@/stores/overlays';
 import { useStartChat } from '../chat/useStartChat';
+import { showFailure } from '../showFailure';
 import { useOpenInTab } from '../useOpenInTab';
 import { useTranslate } from '../useTranslate';
 
@@ -44,7 +45,7 @@ export function useReach() {
         if (!userId) return showToast({ message: t('contacts.reach.notMember', { email }) });
         openInTab(`/chats/${await startChat({ memberIds: [userId] })}`);
       } catch (error) {
-        showToast({ tone: 'bad', message: t.failure(error) });
+        showFailure(error);
       }
     },
   };

@@ -1,12 +1,10 @@
 import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
-import { showToast } from '@/stores/overlays';
 import type { NotificationChanges, NotificationSettings } from '@/types/notifications';
-import { useTranslate } from '../useTranslate';
+import { showFailure } from '../showFailure';
 
 /** A change shows at once. If it cannot be saved, it is taken back and the reason is shown. */
 export function useNotificationSettings() {
-  const t = useTranslate();
   const { trpc, queryClient } = useServices();
   const { settings: reading, changeSettings: changing } = trpc.notifications;
   const { data: saved, error, refetch } = useQuery(reading.queryOptions());
@@ -16,7 +14,7 @@ export function useNotificationSettings() {
       // One after the other, so that the last press is the one that holds.
       scope: { id: 'notification-settings' },
       onSuccess: (settings) => void queryClient.setQueryData(reading.queryKey(), settings),
-      onError: (failure) => showToast({ tone: 'bad', message: t.failure(failure) }),
+      onError: showFailure,
     }),
   );
   const unsaved = useMutationState({

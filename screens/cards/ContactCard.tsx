@@ -9,10 +9,10 @@ import { Tag } from '@/components/design-system/Tag';
 import { useServices } from '@/contexts/ServicesContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { cardFieldsOf, cardOf } from '@/domain/cards';
+import { showFailure } from '@/hooks/showFailure';
 import { useOpenInTab } from '@/hooks/useOpenInTab';
 import { useRefetchOn } from '@/hooks/useRefetchOn';
 import { useTranslate } from '@/hooks/useTranslate';
-import { showToast } from '@/stores/overlays';
 import type { CardContact } from '@/types/cards';
 import { labelOf } from '../contacts/wording';
 import { fieldText } from './fieldText';
@@ -28,7 +28,7 @@ function Saving({ contact }: { contact: CardContact }) {
   const saving = useMutation({
     mutationFn: () => api.contacts.create.mutate(contact),
     onSuccess: (saved) => put(saved),
-    onError: (error) => showToast({ tone: 'bad', message: t.failure(error) }),
+    onError: showFailure,
   });
 
   if (saving.data)

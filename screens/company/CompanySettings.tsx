@@ -7,8 +7,9 @@ import { ScreenBody } from '@/components/design-system/Screen';
 import { SectionLabel } from '@/components/design-system/SectionLabel';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { useServices } from '@/contexts/ServicesContext';
+import { showFailure } from '@/hooks/showFailure';
 import { useTranslate } from '@/hooks/useTranslate';
-import { askToConfirm, showToast } from '@/stores/overlays';
+import { askToConfirm } from '@/stores/overlays';
 import { CompanyProfileForm } from './CompanyProfileForm';
 import { DeleteCompany } from './DeleteCompany';
 
@@ -19,7 +20,7 @@ export function CompanySettings() {
   const setExternalChat = useMutation(
     trpc.company.setExternalChat.mutationOptions({
       onSuccess: () => profile.refetch(),
-      onError: (error) => showToast({ tone: 'bad', message: t.failure(error) }),
+      onError: showFailure,
     }),
   );
 

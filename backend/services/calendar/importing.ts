@@ -1,13 +1,13 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { calendars, events } from '@/backend/db/schema/calendar';
 import { HOUR } from '@/constants/time';
-import type { CalendarFileTasks } from '@/backend/workers/calendarFiles';
 import type { CalendarImport, ImportReport } from '@/types/calendar';
 import type { Actor, ServiceContext } from '../context';
 import { readAttachment } from '../files/gate';
 import { heavyWork } from '../heavyWork';
 import type { Allowance } from '../limiter';
 import { announceCalendar } from './announce';
+import type { fileTasks } from './fileTasks';
 import { requireCalendar } from './gate';
 import type { ReadSeries } from './ics/read';
 import { rowsOf } from './series/series';
@@ -16,7 +16,7 @@ import { insertRows } from './series/store';
 const IMPORTS_PER_USER: Allowance = { name: 'calendar-imports', points: 100, perMs: HOUR };
 const PROBLEMS_NAMED = 200;
 
-const inWorker = heavyWork<CalendarFileTasks>('calendarFiles');
+const inWorker = heavyWork<typeof fileTasks>('calendar');
 
 /** Adds the file's events that the calendar does not have yet, going by UID. It invites and mails nobody. */
 export async function importCalendarFile(

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/design-system/Button';
 import { EmailField } from '@/components/form/EmailField';
 import { useServices } from '@/contexts/ServicesContext';
+import { showFailure } from '@/hooks/showFailure';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useTranslate } from '@/hooks/useTranslate';
 import { showToast } from '@/stores/overlays';
@@ -43,7 +44,7 @@ function ProofStep({ wanted, onClose }: EmailSheetProps & { wanted: Credentials 
   const resend = useMutation(
     trpc.account.requestEmailChange.mutationOptions({
       onSuccess: () => showToast({ tone: 'good', message: t('account.code.resent') }),
-      onError: (error) => showToast({ tone: 'bad', message: t.failure(error) }),
+      onError: showFailure,
     }),
   );
   const form = useSchemaForm({

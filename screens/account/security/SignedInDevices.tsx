@@ -9,10 +9,11 @@ import { RowGroup } from '@/components/design-system/RowGroup';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { Tag } from '@/components/design-system/Tag';
 import { useServices } from '@/contexts/ServicesContext';
+import { showFailure } from '@/hooks/showFailure';
 import { useNow } from '@/hooks/useNow';
 import { useTranslate } from '@/hooks/useTranslate';
 import { shortStamp } from '@/lib/dates';
-import { askToConfirm, showToast } from '@/stores/overlays';
+import { askToConfirm } from '@/stores/overlays';
 import { describeDevice } from '../deviceName';
 
 const isPhoneSystem = (system: string | null) => system === 'iOS' || system === 'Android';
@@ -24,7 +25,7 @@ export function SignedInDevices() {
   const devices = useQuery(trpc.account.devices.queryOptions(undefined, { staleTime: 0 }));
   const signOut = useMutation(
     trpc.account.signOutDevice.mutationOptions({
-      onError: (error) => showToast({ tone: 'bad', message: t.failure(error) }),
+      onError: showFailure,
       onSettled: () => devices.refetch(),
     }),
   );

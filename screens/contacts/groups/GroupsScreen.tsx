@@ -15,9 +15,10 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useUser, useWorkspace } from '@/contexts/WorkspaceContext';
 import { mayManageGroup } from '@/domain/contacts/details';
 import { useContactBook } from '@/hooks/contacts/useContactBook';
+import { showFailure } from '@/hooks/showFailure';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useTranslate } from '@/hooks/useTranslate';
-import { askToConfirm, showToast } from '@/stores/overlays';
+import { askToConfirm } from '@/stores/overlays';
 import { contactGroupSchema, type ContactGroup } from '@/types/contacts/contact';
 import { Awaiting } from '../Awaiting';
 import { GroupSheet } from './GroupSheet';
@@ -39,9 +40,7 @@ export function GroupsScreen() {
       message: t('contacts.groups.contactsStay'),
     };
     if (!(await askToConfirm({ ...question, confirmLabel: t('common.delete'), destructive: true }))) return;
-    await api.contactGroups.delete
-      .mutate({ id })
-      .then(refresh, (error: unknown) => showToast({ tone: 'bad', message: t.failure(error) }));
+    await api.contactGroups.delete.mutate({ id }).then(refresh, showFailure);
   }
 
   function renderGroup(group: ContactGroup) {

@@ -1,9 +1,9 @@
 import { hash, randomUUID } from 'node:crypto';
 import type ICAL from 'ical.js';
 import type * as z from 'zod';
+import { groupBy } from '@/domain/lists';
 import { eventFieldsSchema, type UnreadEvent } from '@/types/calendar';
-import { errorCodeOf } from '@/types/fields';
-import { badRequest, Refusal } from '../../refusal';
+import { badRequest, parseOrRefuse, Refusal } from '../../refusal';
 import { editSeries, removeFromSeries } from '../series/edit';
 import { BLANK_EVENT, plainOccurrence, withException, type EventRow, type Series } from '../series/series';
 import { toEventTimes } from '../time/periods';
@@ -57,9 +57,7 @@ type Entry = ReturnType<typeof readEntry>;
 function readRow({ calendarId, createdBy, findZone }: Reader, { component, rule, uid }: Entry): EventRow {
   function checked<Value>(schema: z.ZodType<Value>, name: string) {
     const text = textOf(component, name);
-    const result = text ? schema.safeParse(text) : undefined;
-    if (result?.error) throw badRequest(errorCodeOf(result.error.issues[0]));
-    return result?.data ?? null;
+    return text ? parseOrRefuse(schema, text) : null;
   }
   const { title, location, notes } = eventFieldsSchema.shape;
   return {
@@ -137,11 +135,10 @@ export function readCalendarFile({ bytes, encoding, timeZone, ...home }: Source)
   const isZone = ({ kind }: Block) => kind === 'VTIMEZONE';
   const reader: Reader = { ...home, findZone: zoneFinder(blocks.filter(isZone), timeZone), problems: [] };
 
-  const byUid = new Map<string, Entry[]>();
-  for (const block of blocks.filter((each) => !isZone(each))) {
-    const entry = attempt(reader, block, () => readEntry(block));
-    if (entry && !byUid.get(entry.uid)?.push(entry)) byUid.set(entry.uid, [entry]);
-  }
+  const readable = blocks
+    .filter((block) => !isZone(block))
+    .flatMap((block) => attempt(reader, block, () => readEntry(block)) ?? []);
+  const byUid = groupBy(readable, ({ uid }) => uid);
   const found = [...byUid].flatMap(([fileUid, entries]) =>
     readGroup(reader, entries).map((series): ReadSeries => ({ ...series, fileUid })),
   );
