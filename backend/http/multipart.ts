@@ -51,6 +51,7 @@ export function receiveFile(request: IncomingMessage) {
 
 /** Discards the rest of an upload that has failed on our side, so that its sender gets to read why. */
 export async function hearOut(request: IncomingMessage) {
-  if (Number(request.headers['content-length']) <= MAX_HEARD_BYTES)
+  if (Number(request.headers['content-length']) <= MAX_HEARD_BYTES) {
     await new Promise((resolve) => finished(request.unpipe().resume(), resolve));
+  }
 }

@@ -107,8 +107,9 @@ export async function addChats(present: ServiceContext) {
         replyToId: quotesLast ? id : undefined,
         mentionIds: mentions && [(await actAs(context, mentions)).id],
       });
-      for (const liker of likedBy)
+      for (const liker of likedBy) {
         await reactToMessage(context, await actAs(context, liker), { id, emoji: '👍', on: true });
+      }
       await markRead(context, sender, room.id);
     }
   }

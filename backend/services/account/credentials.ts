@@ -29,8 +29,9 @@ export async function changePassword(context: ServiceContext, caller: Caller, ac
   const passwordHash = await hashPassword(change.newPassword);
   const ended = await context.db.transaction(async (tx) => {
     const stillTheSame = and(eq(users.id, user.id), eq(users.passwordHash, user.passwordHash));
-    if (!(await tx.update(users).set({ passwordHash }).where(stillTheSame)).rowCount)
+    if (!(await tx.update(users).set({ passwordHash }).where(stillTheSame)).rowCount) {
       throw badRequest('wrong_password');
+    }
     return deleteSignIns(tx, user.id, ne(signIns.id, actor.signInId));
   });
   await context.publisher.disconnect(ended);

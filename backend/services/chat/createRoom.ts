@@ -36,13 +36,15 @@ export async function createRoom(context: ServiceContext, actor: Actor, request:
       .values({ ...kind, createdBy: actor.id, lastMessageAt: now })
       .onConflictDoNothing({ target: rooms.pairKey })
       .returning();
-    if (room)
+    if (room) {
       await tx.insert(roomMembers).values(memberIds.map((userId) => ({ roomId: room.id, userId, joinedAt: now })));
+    }
     return room;
   });
 
-  if (created)
+  if (created) {
     await context.publisher.publish(memberIds, { type: 'room.updated', roomId: created.id, rev: created.rev });
+  }
   const room = onlyRow(await readRooms(db, actor, created ? eq(rooms.id, created.id) : eq(rooms.pairKey, pairKey)));
   return room.hiddenAtSeq === null ? room : { ...room, ...(await revealRoom(context, actor, room.id)) };
 }

@@ -29,8 +29,9 @@ export async function setKeeper(context: ServiceContext, actor: Actor, { clientI
   const client = await requireClient(db, actor, clientId);
   requireEditable(actor, [client]);
   if (!client.shared) throw badRequest('client_not_shared');
-  if (!(await db.$count(users, and(eq(users.id, userId), isActiveIn(actor.companyId)))))
+  if (!(await db.$count(users, and(eq(users.id, userId), isActiveIn(actor.companyId))))) {
     throw notFound('person_not_found');
+  }
 
   await db
     .insert(clientKeepers)

@@ -79,8 +79,9 @@ const leave = (tx: Database, groupIds: string[], contactIds: string[]) =>
     .where(and(isAnyId(groupedContacts.groupId, groupIds), isAnyId(groupedContacts.contactId, contactIds)));
 
 function requireSharedForCompanyGroups(groups: Holding[], joining: Holding[]) {
-  if (groups.some(({ companyId }) => companyId) && joining.some(({ companyId }) => !companyId))
+  if (groups.some(({ companyId }) => companyId) && joining.some(({ companyId }) => !companyId)) {
     throw badRequest('contact_not_shared');
+  }
 }
 
 export const addToGroup = (context: ServiceContext, actor: Actor, groupId: string, ids: string[]) =>

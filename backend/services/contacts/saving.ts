@@ -49,8 +49,9 @@ async function edit(tx: Database, actor: Actor, before: Contact, changes: Contac
   const details = checkedDetails(before, changes);
   const { shared = before.shared, linkEnabled = before.linkEnabled && details.type === 'person' } = changes;
   const staysLinked = before.linkEnabled && linkEnabled && details.type === 'person';
-  if (staysLinked && before.linkedFields.some((field) => details[field] !== before[field]))
+  if (staysLinked && before.linkedFields.some((field) => details[field] !== before[field])) {
     throw badRequest('contact_field_linked');
+  }
   if (shared !== before.shared) requireOwned(actor, [before]);
 
   const isSame = shared === before.shared && linkEnabled === before.linkEnabled;
@@ -69,8 +70,9 @@ export async function updateContact(context: ServiceContext, actor: Actor, chang
   const [before, after] = await context.db.transaction(async (tx) => {
     await lockContacts(tx, actor, [id]);
     const contact = await readContact(tx, actor, id);
-    if (Object.values(edits).some((value) => value !== undefined))
+    if (Object.values(edits).some((value) => value !== undefined)) {
       await edit(tx, actor, contact, changes, context.now());
+    }
     return [contact, await linkAndGroup(tx, actor, id, changes)];
   });
   await announceChange(context, actor, [before, after]);

@@ -123,8 +123,9 @@ function readGroup(reader: Reader, entries: Entry[]): Series[] {
   const parts: Series[] = first ? [first] : [];
   for (const entry of overrides) {
     const current = parts.pop();
-    if (current)
+    if (current) {
       parts.push(...(attempt(reader, entry.block, () => applyOverride(reader, current, entry)) ?? [current]));
+    }
   }
   return [...parts, ...namesakes].map((series, index) => (index === 0 ? series : distinct(series)));
 }

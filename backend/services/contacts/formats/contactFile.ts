@@ -58,8 +58,9 @@ export async function readContactFile(bytes: Buffer, options: ReadOptions) {
   const { entries, ...layout } = isWorkbook ? await readWorkbook(bytes, options) : readText(bytes, options);
 
   if (entries.length > CONTACT_LIMITS.fileRows) throw badRequest('contact_file_too_many_rows');
-  if (layout.columns.length > 0 && !layout.columns.some(({ role }) => NAMING_ROLES.includes(role)))
+  if (layout.columns.length > 0 && !layout.columns.some(({ role }) => NAMING_ROLES.includes(role))) {
     throw new Refusal('BAD_REQUEST', 'contact_file_no_columns', { layout });
+  }
   if (entries.length === 0) throw new Refusal('BAD_REQUEST', 'contact_file_empty', { layout });
   return { entries, layout };
 }

@@ -27,8 +27,9 @@ function unpackWithinLimits(bytes: Uint8Array) {
     },
   });
   for (const { buffer, byteOffset, length } of Object.values(parts)) {
-    if (countFilledRows(Buffer.from(buffer, byteOffset, length)) > CONTACT_LIMITS.fileRows + TITLE_ROWS)
+    if (countFilledRows(Buffer.from(buffer, byteOffset, length)) > CONTACT_LIMITS.fileRows + TITLE_ROWS) {
       throw badRequest('contact_file_too_many_rows');
+    }
   }
   return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }
