@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { LANGUAGES } from '@/constants/translations/bilingual';
+import { minuteOfDay, MINUTES_IN_DAY } from '@/domain/calendar/days';
 // For its Korean locale.
 import './dates';
 
@@ -13,6 +14,7 @@ export function parseTypedTime(typed: string) {
   const text = typed.normalize('NFKC').replace(/\s/g, '');
   const time = LANGUAGES.map((language) => moment.utc(text, FORMS, language, true)).find((each) => each.isValid());
   if (!time) return undefined;
+  const minute = minuteOfDay(time);
   // 24:00 is the end of the day, not its beginning.
-  return time.diff(moment.utc(time).startOf('day'), 'minutes') || (text.startsWith('24') ? 24 * 60 : 0);
+  return minute === 0 && text.startsWith('24') ? MINUTES_IN_DAY : minute;
 }

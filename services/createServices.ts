@@ -16,11 +16,11 @@ export function createServices(device: Device) {
     let hasLeft = false;
     let stop: Unsubscribe | undefined;
     if (userId) {
-      void openWorkspace(foundation, userId).then((workspace) => {
+      openWorkspace(foundation, userId).then((workspace) => {
         if (hasLeft) return;
         stop = workspace.start();
         current.setState({ workspace });
-      });
+      }, account.reportStorageFailure);
     }
     return () => {
       hasLeft = true;

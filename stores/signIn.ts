@@ -10,6 +10,8 @@ export type SignInState = {
   wasEnded: boolean;
   /** The server no longer serves this version of the app. */
   isOutdated: boolean;
+  /** What the device holds could not be read. Going on without it would hide unsent messages. */
+  hasStorageFailed: boolean;
   /** This sign-in was just approved by a phone that sent no device id, and the app should say so. */
   lowerTrust: boolean;
 };
@@ -21,5 +23,6 @@ export const createSignInStore = (serverUrl: string) =>
     serverUrl,
     wasEnded: false,
     isOutdated: false,
+    hasStorageFailed: false,
     lowerTrust: false,
   }));

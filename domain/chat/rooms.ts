@@ -12,6 +12,8 @@ export function partnerIn(room: Room, { userId, people }: Viewpoint) {
 export const titleOf = (room: Room, viewpoint: Viewpoint) =>
   room.title ?? partnerIn(room, viewpoint)?.displayName ?? '';
 
+export const latestFirst = (one: Room, other: Room) => Date.parse(other.lastMessageAt) - Date.parse(one.lastMessageAt);
+
 /** "External" is relative to the viewer. */
 export const isExternal = (person: Pick<Person, 'companyId'>, viewer: Pick<Person, 'companyId'>) =>
   person.companyId !== viewer.companyId;

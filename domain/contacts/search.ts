@@ -1,16 +1,8 @@
-import { canBeChoseong, combineCharacter, hasBatchim } from 'es-hangul';
 import type { ContactDetails } from '@/types/contacts/details';
+import { fold, wordPatternsOf } from '../textMatch';
 import { emailsOf, phonesOf } from './details';
 
-const FINAL_CONSONANTS = 27;
 const LOOKS_LIKE_NUMBER = /^[\d\s()+./-]*\d[\d\s()+./-]*$/;
-
-const fold = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .normalize('NFC')
-    .toLowerCase();
 
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 
@@ -41,21 +33,9 @@ export function searchableContact(contact: ContactDetails, callingCode: string):
   return { ...found, digits: `${found.digits} ${businessNumber ?? ''}` };
 }
 
-/** A lone consonant stands for any syllable that it begins, and a last syllable may still be short of its final one. */
-function patternOf(character: string, index: number, word: string[]) {
-  if (canBeChoseong(character))
-    return `[${character}${combineCharacter(character, 'ㅏ')}-${combineCharacter(character, 'ㅣ', 'ㅎ')}]`;
-  if (index === word.length - 1 && /[가-힣]/.test(character) && !hasBatchim(character))
-    return `[${character}-${String.fromCharCode(character.charCodeAt(0) + FINAL_CONSONANTS)}]`;
-  return character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
-}
-
 /** A test for what was typed into a search field: all of its words, or its digits as one number. */
 export function matching(query: string) {
-  const patterns = fold(query)
-    .split(/\s+/)
-    .filter(Boolean)
-    .map((word) => new RegExp([...word].map(patternOf).join('')));
+  const patterns = wordPatternsOf(query);
   // Without its leading zero, a long number is also found behind a foreign country code.
   const number = LOOKS_LIKE_NUMBER.test(query) ? digitsOf(query).replace(/^0+(?=\d{6})/, '') : null;
   return ({ words, digits }: Searchable) =>

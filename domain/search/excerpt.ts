@@ -1,10 +1,9 @@
+import { literally } from '../textMatch';
 import { termsOf } from './terms';
 
 const LEAD_CHARACTERS = 20;
 // About what two lines of a small phone hold.
 const SHOWN_WHOLE = 40;
-
-const literally = (term: string) => term.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
 /** The text from shortly before its first match, in pieces. Every second piece is a match. */
 export function excerptOf(text: string, query: string) {

@@ -1,27 +1,19 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useRefetchOn } from '../useRefetchOn';
 
 /** A room's messages that have a file, newest first. */
 export function useRoomFiles(roomId: string) {
-  const { trpc } = useServices();
-  const { socket } = useWorkspace();
   // Not kept while nothing shows it, since only then do events renew it.
-  const query = useInfiniteQuery(
-    trpc.messages.files.infiniteQueryOptions({ roomId }, { getNextPageParam: (page) => page.nextCursor, gcTime: 0 }),
+  const options = useServices().trpc.messages.files.infiniteQueryOptions(
+    { roomId },
+    { getNextPageParam: (page) => page.nextCursor, gcTime: 0 },
   );
-  const { refetch } = query;
+  const query = useInfiniteQuery(options);
 
-  useEffect(
-    () =>
-      socket.events.listen((event) => {
-        const mayChangeFiles =
-          event.type === 'message.deleted' || (event.type === 'message.new' && event.message.attachment);
-        if (mayChangeFiles && event.message.roomId === roomId) void refetch();
-      }),
-    [refetch, roomId, socket],
-  );
-
+  useRefetchOn(options.queryKey, (event) => {
+    if (event.type === 'message.new') return event.message.attachment !== null && event.message.roomId === roomId;
+    return event.type === 'message.deleted' && event.roomId === roomId;
+  });
   return { query, messages: query.data?.pages.flatMap((page) => page.items) ?? [] };
 }

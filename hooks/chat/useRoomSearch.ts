@@ -1,4 +1,4 @@
-import { titleOf } from '@/domain/chat/rooms';
+import { latestFirst, titleOf } from '@/domain/chat/rooms';
 import { containing } from '@/domain/textMatch';
 import { useChat, useViewpoint } from './useChat';
 
@@ -8,5 +8,5 @@ export function useRoomSearch(query: string) {
   const matches = containing(query);
   return useChat(({ rooms }) => Object.values(rooms))
     .filter((room) => matches(titleOf(room, viewpoint)))
-    .sort((one, other) => other.lastMessageAt.localeCompare(one.lastMessageAt));
+    .sort(latestFirst);
 }

@@ -9,8 +9,8 @@ import { useTie, useTying } from './useTie';
 export function useTieChoice(subject: Subject) {
   const t = useTranslate();
   const tie = useTying();
-  const sort = useRoom(subject.id)?.type ?? subject.kind;
-  const handover = sort === 'group' || sort === 'event' ? ` ${t(`clients.tie.${sort}`)}` : '';
+  const kind = useRoom(subject.id)?.type ?? subject.kind;
+  const handover = kind === 'group' || kind === 'event' ? ` ${t(`clients.tie.${kind}`)}` : '';
   const effect = t('clients.tie.hidden') + handover;
   const change = (client: Contact | undefined) => void tie(subject, client?.id ?? null);
 

@@ -1,27 +1,16 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useRefetchOn } from '../useRefetchOn';
 
 export function useMessageSearch(query: string, roomId: string | undefined) {
-  const { trpc, queryClient } = useServices();
-  const { socket } = useWorkspace();
-  const search = useInfiniteQuery(
-    trpc.messages.search.infiniteQueryOptions(
-      { query, roomId },
-      { enabled: query !== '', getNextPageParam: (page) => page.nextCursor, staleTime: 0, gcTime: 0 },
-    ),
+  const options = useServices().trpc.messages.search.infiniteQueryOptions(
+    { query, roomId },
+    { enabled: query !== '', getNextPageParam: (page) => page.nextCursor, staleTime: 0, gcTime: 0 },
   );
+  const search = useInfiniteQuery(options);
 
   // The screen stays open under the thread that a hit leads to, and must not go on showing what has changed there.
-  useEffect(
-    () =>
-      socket.events.listen(({ type }) => {
-        if (type === 'message.deleted' || type === 'message.updated')
-          void queryClient.invalidateQueries(trpc.messages.search.pathFilter());
-      }),
-    [socket, queryClient, trpc],
-  );
+  useRefetchOn(options.queryKey, ({ type }) => type === 'message.deleted' || type === 'message.updated');
 
   const hits = search.data?.pages.flatMap(({ items, people }) =>
     items.map((message) => ({ message, sender: people.find(({ id }) => id === message.senderId) })),

@@ -7,6 +7,7 @@ import { isQuiet } from '@/domain/notifications';
 import { useUnreadTitle } from '@/hooks/notifications/useUnreadTitle';
 import { useIncomingLinks } from '@/hooks/useIncomingLinks';
 import { useOpenInTab } from '@/hooks/useOpenInTab';
+import { useRefetchOn } from '@/hooks/useRefetchOn';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { PushNotification } from '@/lib/device/DevicePush';
 import { showToast } from '@/stores/overlays';
@@ -49,18 +50,9 @@ function usePushNotifications() {
 
 /** Whatever tab is open, opens links, shows pushes and the unread count, and follows settings changed elsewhere. */
 export function NotificationKeeper() {
-  const { trpc, queryClient } = useServices();
-  const { socket } = useWorkspace();
-
   useUnreadTitle();
   usePushNotifications();
   useIncomingLinks();
-  useEffect(
-    () =>
-      socket.events.listen(({ type }) => {
-        if (type === 'notifications.changed') void queryClient.invalidateQueries(trpc.notifications.pathFilter());
-      }),
-    [socket, trpc, queryClient],
-  );
+  useRefetchOn(useServices().trpc.notifications.pathKey(), ({ type }) => type === 'notifications.changed');
   return null;
 }

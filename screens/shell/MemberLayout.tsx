@@ -8,6 +8,7 @@ import { SignInScreen } from '../account/SignInScreen';
 import { CalendarKeeper } from '../calendar/CalendarKeeper';
 import { NotificationKeeper } from '../notifications/NotificationKeeper';
 import { OneSearchHost } from '../search/OneSearchHost';
+import { StorageFailedScreen } from './StorageFailedScreen';
 import { TabNavigation } from './TabNavigation';
 import { TABS } from './tabs';
 import { TabScene } from './TabScene';
@@ -15,10 +16,11 @@ import { UpdateRequiredScreen } from './UpdateRequiredScreen';
 
 /** Signed out, every address shows sign-in in place, so a pasted link still lands where it should afterwards. */
 export function MemberLayout() {
-  const { user, isOutdated } = useSignInState();
+  const { user, isOutdated, hasStorageFailed } = useSignInState();
   const { workspace } = useStore(useServices().current);
   const isWide = useIsWide();
 
+  if (hasStorageFailed) return <StorageFailedScreen />;
   if (!user) return <SignInScreen />;
   if (isOutdated) return <UpdateRequiredScreen />;
   if (!workspace) return null;

@@ -30,13 +30,15 @@ export class Account {
   }
 
   start() {
-    void this.restore().then(() => this.tryToSettle());
+    this.restore().then(() => this.tryToSettle(), this.reportStorageFailure);
     return unsubscribeAll(
       this.device.tabs.listen(TOPIC, () => void this.restore()),
       this.device.onNetworkChange(() => void this.tryToSettle()),
       this.device.onForeground(() => void this.tryToSettle()),
     );
   }
+
+  readonly reportStorageFailure = () => this.store.setState({ restored: true, hasStorageFailed: true });
 
   get serverUrl() {
     return this.store.getState().serverUrl;

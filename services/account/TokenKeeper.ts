@@ -6,6 +6,9 @@ import { postJson, readReply, type Transport } from '@/lib/api/http';
 import type { Device } from '@/lib/device/Device';
 import { tokensSchema, type Tokens } from '@/types/account';
 
+/** Held by the tab that is using or changing a browser's one cookie. */
+export const COOKIE_LOCK = 'refresh';
+
 const SECRET_KEY = 'tokens';
 const REFRESH_AHEAD_MS = 30 * SECOND;
 
@@ -55,7 +58,7 @@ export class TokenKeeper {
   /** A token other than the rejected one. Whoever comes after the refresh gets its result and starts none. */
   replace(rejected: string | undefined): Promise<string> {
     this.refreshing ??= this.device.tabs
-      .exclusive('refresh', async () =>
+      .exclusive(COOKIE_LOCK, async () =>
         this.access && this.access.token !== rejected ? this.access.token : this.refresh(),
       )
       .finally(() => (this.refreshing = null));

@@ -3,6 +3,7 @@ import { parseJsonAs } from '@/domain/json';
 import { isTokenRefused } from '@/lib/api/failures';
 import { postJson, readReply, transportTo } from '@/lib/api/http';
 import type { Device } from '@/lib/device/Device';
+import { COOKIE_LOCK } from './TokenKeeper';
 
 const KEY = 'owedSignOuts';
 
@@ -30,7 +31,7 @@ export function owedSignOuts(device: Device) {
 
     /** Rejects when this server could not be told. */
     settle: (serverUrl: string) =>
-      device.tabs.exclusive('refresh', async () => {
+      device.tabs.exclusive(COOKIE_LOCK, async () => {
         for (const signOut of await read()) if (signOut.serverUrl === serverUrl) await deliver(signOut);
       }),
   };

@@ -6,6 +6,7 @@ import type { Device } from '@/lib/device/Device';
 import { isAllowed } from '@/lib/device/permissions/DevicePermissions';
 import { idSchema } from '@/types/fields';
 import { qrRequestSchema, type QrApproval } from '@/types/qrLogin';
+import type { Coordinates } from '@/types/weather';
 import type { Account } from './Account';
 
 const LOCATION_PATIENCE_MS = 3 * SECOND;
@@ -19,8 +20,11 @@ export function qrApproval(account: Account, device: Device) {
   /** The place is only recorded, so an approval does not wait long for it. */
   async function positionIfAtHand() {
     if (!isAllowed(await device.permissions.status('location'))) return null;
-    const givingUp = new Promise<null>((resolve) => device.clock.after(LOCATION_PATIENCE_MS, () => resolve(null)));
-    return Promise.race([device.locate().catch(() => null), givingUp]);
+    return new Promise<Coordinates | null>((resolve) => {
+      const giveUp = () => resolve(null);
+      const stopWaiting = device.clock.after(LOCATION_PATIENCE_MS, giveUp);
+      void device.locate().then(resolve, giveUp).finally(stopWaiting);
+    });
   }
 
   return {

@@ -1,18 +1,13 @@
 import type { ApiClient } from '@/lib/api/client';
+import { fetchAnew } from '@/lib/api/fetchAnew';
 import type { LiveSocket } from '../LiveSocket';
 
 type Queries = Pick<ApiClient, 'queryClient' | 'trpc'>;
 
 /** Fetches anew whatever of calendars and events is in use, and marks the rest as stale. */
 export async function refreshCalendar({ queryClient, trpc }: Queries) {
-  await Promise.all(
-    [trpc.calendars, trpc.events, trpc.home, trpc.cards.event, trpc.clients.page].map(async (queries) => {
-      const filter = queries.pathFilter();
-      // A first fetch that is under way could bring what was true before the change.
-      await queryClient.cancelQueries(filter);
-      await queryClient.invalidateQueries(filter);
-    }),
-  );
+  const paths = [trpc.calendars, trpc.events, trpc.home, trpc.cards.event, trpc.clients.page];
+  await Promise.all(paths.map((path) => fetchAnew(queryClient, path.pathKey())));
 }
 
 /** Refreshes at each change that the server announces. A burst of them costs two refreshes, not one each. */

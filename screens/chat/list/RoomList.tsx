@@ -12,7 +12,7 @@ import { LongList } from '@/components/design-system/LongList';
 import { GroupedItem } from '@/components/design-system/RowGroup';
 import { SearchBox } from '@/components/design-system/SearchBox';
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { titleOf } from '@/domain/chat/rooms';
+import { latestFirst, titleOf } from '@/domain/chat/rooms';
 import { containing } from '@/domain/textMatch';
 import { useChat } from '@/hooks/chat/useChat';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -30,7 +30,7 @@ function listedRooms(state: ChatState, query: string) {
   const matches = containing(query);
   return Object.values(state.rooms)
     .filter((room) => room.hiddenAtSeq !== room.lastSeq && matches(titleOf(room, state)))
-    .sort((a, b) => Number(b.pinned) - Number(a.pinned) || Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt));
+    .sort((a, b) => Number(b.pinned) - Number(a.pinned) || latestFirst(a, b));
 }
 
 export function RoomList() {

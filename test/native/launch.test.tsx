@@ -1,4 +1,6 @@
+import { catalogFor } from '@/constants/translations';
 import { APP_VERSION_HEADER } from '@/constants/versions';
+import { testPhone } from '../support/device';
 import { createCompany, expectShown, openPhoneApp, server } from './support/phoneApp';
 
 test('an app that the server finds too old asks to be updated, and stays signed in', async () => {
@@ -13,4 +15,11 @@ test('an app that the server finds too old asks to be updated, and stays signed 
   phone.comeToForeground();
   await expectShown('Update Madang to continue');
   expect(phone.secrets.entries.has('tokens')).toBe(true);
+});
+
+test.each(['get', 'values'])('a phone whose storage fails at %s says so, rather than staying blank', async (call) => {
+  const [mina] = await createCompany(server, 'Hanul Tax', ['Mina Kim']);
+  const storage = { ...testPhone(server).storage, [call]: () => Promise.reject(new Error('disk I/O error')) };
+  await openPhoneApp('/', mina, { storage });
+  await expectShown(catalogFor('en').errors.storage_unreadable);
 });

@@ -1,0 +1,12 @@
+import { reloadAppAsync } from 'expo';
+import { ErrorState } from '@/components/design-system/ErrorState';
+import { Screen } from '@/components/design-system/Screen';
+import { Failure } from '@/lib/api/failures';
+
+export function StorageFailedScreen() {
+  return (
+    <Screen>
+      <ErrorState error={new Failure('storage_unreadable')} onRetry={reloadAppAsync} />
+    </Screen>
+  );
+}
