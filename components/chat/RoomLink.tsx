@@ -1,12 +1,10 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Users from 'lucide-react-native/icons/users';
 import { outsidersIn, titleOf } from '@/domain/chat/rooms';
 import { useRoom, useViewpoint } from '@/hooks/chat/useChat';
 import { useTranslate } from '@/hooks/useTranslate';
 import { CountBadge } from '../design-system/CountBadge';
-import { IconDisc } from '../design-system/IconDisc';
 import { Row } from '../design-system/Row';
 import { ExternalTag } from '../ExternalTag';
+import { RoomAvatar } from './RoomAvatar';
 
 type RoomLinkProps = { roomId: string; onPress(): void };
 
@@ -16,13 +14,13 @@ export function RoomLink({ roomId, onPress }: RoomLinkProps) {
   const room = useRoom(roomId);
   const viewpoint = useViewpoint();
   if (!room) return null;
-  const { type, unreadCount: count } = room;
+  const count = room.unreadCount;
 
   return (
     <Row
       label={titleOf(room, viewpoint) || t('chat.formerMember')}
       detail={count > 0 ? t('chat.unread', { count }) : undefined}
-      leading={<IconDisc icon={type === 'group' ? Users : MessageCircle} />}
+      leading={<RoomAvatar room={room} />}
       tag={outsidersIn(room, viewpoint).length > 0 && <ExternalTag />}
       trailing={count > 0 ? <CountBadge count={count} /> : undefined}
       onPress={() => onPress()}

@@ -22,7 +22,7 @@ export function Chip({ text, chosen, icon, ...props }: ChipProps) {
         )}
       >
         {icon && <Glyph icon={icon} tone={tone} size={14} />}
-        <AppText variant="detail" weight="semibold" tone={tone} numberOfLines={1} className="shrink">
+        <AppText variant="detail" weight="semibold" tone={tone} numberOfLines={1} className="max-w-60 shrink">
           {text ?? props.label}
         </AppText>
       </View>

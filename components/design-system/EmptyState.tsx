@@ -18,10 +18,10 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
     >
       <IconDisc icon={icon} tone="quiet" size={isShort ? 64 : 112} />
       <View className="w-full max-w-xs gap-2">
-        <AppText role="heading" aria-level={2} variant="heading" className="text-center">
+        <AppText role="heading" aria-level={2} variant="heading" className="text-center web:text-balance">
           {title}
         </AppText>
-        <AppText tone="secondary" className="text-center">
+        <AppText tone="secondary" className="text-center web:text-balance">
           {message}
         </AppText>
       </View>

@@ -1,4 +1,5 @@
 import { classes } from '@/lib/classes';
+import { tooltipRef } from '@/lib/tooltip';
 import type { Tone } from './AppText';
 import { Glyph, type Icon } from './Glyph';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -14,7 +15,11 @@ type IconButtonProps = Omit<TouchableProps, 'children'> & { icon: Icon; kind?: k
 export function IconButton({ icon, kind = 'plain', tone, className, ...props }: IconButtonProps) {
   const [look, usualTone] = KINDS[kind];
   return (
-    <Touchable className={classes('h-11 w-11 items-center justify-center rounded-full', look, className)} {...props}>
+    <Touchable
+      ref={tooltipRef(props.label)}
+      className={classes('h-11 w-11 items-center justify-center rounded-full', look, className)}
+      {...props}
+    >
       <Glyph icon={icon} tone={tone ?? usualTone} size={22} />
     </Touchable>
   );

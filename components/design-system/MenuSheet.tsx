@@ -1,17 +1,8 @@
 import type { ReactNode } from 'react';
-import type { Icon } from './Glyph';
-import { IconDisc } from './IconDisc';
-import { Row } from './Row';
-import { Sheet } from './Sheet';
+import { MenuFrame } from './MenuFrame';
+import { MenuRow, type MenuItem } from './MenuRow';
 
-export type MenuItem = {
-  icon: Icon;
-  label: string;
-  detail?: string;
-  destructive?: boolean;
-  disabled?: boolean;
-  onPress(): void;
-};
+export type { MenuItem };
 
 type MenuSheetProps = {
   title: string;
@@ -19,29 +10,19 @@ type MenuSheetProps = {
   items: (MenuItem | false)[];
   onClose(): void;
   above?: ReactNode;
-  footer?: ReactNode;
 };
 
 /** A list of actions. Choosing one closes it. */
-export function MenuSheet({ title, items, onClose, above, footer }: MenuSheetProps) {
+export function MenuSheet({ title, items, onClose, above }: MenuSheetProps) {
+  function choose(item: MenuItem) {
+    onClose();
+    item.onPress();
+  }
+
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
+    <MenuFrame title={title} onClose={onClose}>
       {above}
-      {items
-        .filter((item) => item !== false)
-        .map(({ icon, destructive, onPress, ...item }) => (
-          <Row
-            key={item.label}
-            {...item}
-            tone={destructive ? 'bad' : 'main'}
-            leading={<IconDisc icon={icon} tone={destructive ? 'bad' : 'link'} />}
-            trailing={null}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-          />
-        ))}
-    </Sheet>
+      {items.map((item) => item && <MenuRow key={item.label} {...item} onPress={() => choose(item)} />)}
+    </MenuFrame>
   );
 }

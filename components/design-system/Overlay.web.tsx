@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { usePalette } from '@/contexts/PaletteContext';
 import type { OverlayProps } from './Overlay';
@@ -23,10 +23,32 @@ function useHistoryMove(onMove: () => void) {
   }, [hasMoved]);
 }
 
+/**
+ * The modal mishandles a field that focuses itself: a menu that closes as it opens takes the focus away again, and at
+ * the end the modal has forgotten what had the focus before.
+ */
+function useFocusHandover() {
+  const [opener] = useState(() => document.activeElement);
+  const firstFocused = useRef<Element>(null);
+
+  useLayoutEffect(() => {
+    firstFocused.current = document.activeElement;
+  }, []);
+
+  useEffect(() => {
+    const field = firstFocused.current;
+    if (field !== opener && field instanceof HTMLInputElement) field.focus();
+    return () => {
+      if (document.activeElement === document.body && opener instanceof HTMLElement) opener.focus();
+    };
+  }, [opener]);
+}
+
 /** A modal dialog, which holds the keyboard's focus and closes on Escape or Back. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const { variables } = usePalette();
   useHistoryMove(onClose);
+  useFocusHandover();
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       <View className="flex-1" style={variables}>

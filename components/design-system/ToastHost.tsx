@@ -4,7 +4,6 @@ import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND } from '@/constants/time';
 import { useTranslate } from '@/hooks/useTranslate';
 import { hideToast, useOverlays, type Toast } from '@/stores/overlays';
@@ -13,6 +12,7 @@ import { Button } from './Button';
 import { Glyph } from './Glyph';
 import { IconButton } from './IconButton';
 import { Rise } from './Rise';
+import { ToastLayer } from './ToastLayer';
 
 const ICONS = { good: CircleCheck, bad: CircleAlert, link: Info };
 const READING_MS_PER_CHARACTER = 60;
@@ -22,7 +22,6 @@ const lifeOf = ({ message, action }: Toast) => (action ? 7 : 3) * SECOND + messa
 /** Shows what `showToast` says. */
 export function ToastHost() {
   const t = useTranslate();
-  const { top } = useSafeAreaInsets();
   const toast = useOverlays((overlays) => overlays.toast);
 
   useEffect(() => {
@@ -42,7 +41,7 @@ export function ToastHost() {
   }
 
   return (
-    <View className="absolute w-full max-w-md self-center px-4" style={{ top: top + 8 }}>
+    <ToastLayer>
       <Rise key={message} from={-24}>
         <View
           role="alert"
@@ -54,6 +53,6 @@ export function ToastHost() {
           <IconButton icon={X} tone="quiet" label={t('common.dismiss')} onPress={hideToast} />
         </View>
       </Rise>
-    </View>
+    </ToastLayer>
   );
 }

@@ -7,10 +7,9 @@ import { usePickFiles } from '@/hooks/files/usePickFiles';
 import { usePermission } from '@/hooks/usePermission';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { FileSource, LocalFile } from '@/lib/device/files/DeviceFiles';
-import { IconDisc } from '../design-system/IconDisc';
+import { MenuFrame } from '../design-system/MenuFrame';
+import { MenuRow } from '../design-system/MenuRow';
 import { PermissionNote } from '../design-system/PermissionNote';
-import { Row } from '../design-system/Row';
-import { Sheet } from '../design-system/Sheet';
 import { WebcamSheet } from './WebcamSheet';
 
 const ICONS = { file: FileText, photo: ImageIcon, camera: Camera };
@@ -23,7 +22,7 @@ type AttachMenuProps = {
   /** Called after the menu has closed, with at least one file and none that is too large. */
   onPick(files: LocalFile[]): void;
   onClose(): void;
-  /** Further rows. */
+  /** Further `MenuRow`s. */
   children?: ReactNode;
 };
 
@@ -55,14 +54,14 @@ export function AttachMenu({
 
   if (WebcamSheet && isFilming && !denied.camera) return <WebcamSheet onTaken={deliverSnapshot} onClose={onClose} />;
   return (
-    <Sheet title={title ?? t('files.attach')} onClose={onClose}>
+    <MenuFrame title={title ?? t('files.attach')} onClose={onClose}>
       {sources.map((source) => (
         <View key={source}>
-          <Row
+          <MenuRow
+            icon={ICONS[source]}
             label={t(`files.sources.${source}`)}
             disabled={denied[source]}
-            leading={<IconDisc icon={ICONS[source]} />}
-            trailing={null}
+
             onPress={() => void choose(source)}
           />
           {source !== 'file' && denied[source] && (
@@ -73,6 +72,6 @@ export function AttachMenu({
         </View>
       ))}
       {children}
-    </Sheet>
+    </MenuFrame>
   );
 }

@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,7 +7,7 @@ import type { FileDetails, Transfer } from '@/types/files';
 import { AppText } from '../design-system/AppText';
 import { Button } from '../design-system/Button';
 import { IconButton } from '../design-system/IconButton';
-import { IconDisc } from '../design-system/IconDisc';
+import { FileIcon } from './FileIcon';
 
 export type FileRowProps = {
   file: FileDetails;
@@ -33,8 +32,8 @@ export function FileRow({ file, detail, leading, actions, transfer, onCancel, on
   return (
     <View className="py-2.5 pl-4 pr-1">
       <View className="min-h-11 flex-row items-center">
-        {leading ?? <IconDisc icon={FileText} tone={failure ? 'bad' : 'link'} />}
-        <View className="ml-3 mr-2 flex-1">
+        {leading ?? <FileIcon name={name} hasFailed={!!failure} />}
+        <View className="ml-3 flex-1">
           <AppText variant="label" numberOfLines={2}>
             {name}
           </AppText>

@@ -48,7 +48,7 @@ function Viewfinder({ onTaken, onClose }: WebcamSheetProps) {
             autoPlay
             muted
             onPlaying={() => setState('live')}
-            className="aspect-[4/3] w-full rounded-control bg-scrim"
+            className="aspect-video w-full rounded-control bg-scrim"
           />
         )}
       </View>

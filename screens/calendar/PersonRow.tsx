@@ -3,12 +3,12 @@ import { ExternalTag } from '@/components/ExternalTag';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { isExternal } from '@/domain/chat/rooms';
+import { affiliationOf } from '@/domain/names';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Person } from '@/types/account';
 
 type PersonRowProps = Omit<RowProps, 'label'> & { person: Person };
 
-/** Company names are self-declared, so an outsider's verified address is shown too. */
 export function PersonRow({ person, ...row }: PersonRowProps) {
   const t = useTranslate();
   const user = useUser();
@@ -16,7 +16,7 @@ export function PersonRow({ person, ...row }: PersonRowProps) {
   return (
     <Row
       label={person.id === user.id ? t('common.you') : person.displayName}
-      detail={isOutsider ? `${person.companyName} · ${person.email}` : undefined}
+      detail={isOutsider ? affiliationOf(person) : undefined}
       leading={<PersonAvatar person={person} />}
       tag={isOutsider && <ExternalTag />}
       {...row}

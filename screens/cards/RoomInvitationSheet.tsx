@@ -11,6 +11,7 @@ import { IconDisc } from '@/components/design-system/IconDisc';
 import { Row } from '@/components/design-system/Row';
 import { Sheet } from '@/components/design-system/Sheet';
 import { titleOf } from '@/domain/chat/rooms';
+import { shortened } from '@/domain/names';
 import { useCalendarAction } from '@/hooks/calendar/useCalendarAction';
 import { useCalendars } from '@/hooks/calendar/useCalendars';
 import { useShareEvent } from '@/hooks/cards/useShareEvent';
@@ -41,7 +42,7 @@ export function RoomInvitationSheet({ event, room, askForHelp, onClose }: Sharin
     await share({ roomId: room.id, askForHelp, outsiderIds, scope: isWholeSeries ? 'all' : undefined });
     onClose();
     const action = { label: t('cards.share.open'), onPress: () => open(`/chats/${room.id}`) };
-    showToast({ tone: 'good', message: t('cards.share.done', { title }), action });
+    showToast({ tone: 'good', message: t('cards.share.done', { title: shortened(title) }), action });
   });
   const send: ButtonProps = {
     kind: askForHelp ? 'help' : 'filled',

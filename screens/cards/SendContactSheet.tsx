@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { ContactAvatar } from '@/components/contacts/ContactAvatar';
 import { ActionPair } from '@/components/design-system/ActionPair';
 import { Banner } from '@/components/design-system/Banner';
 import { CheckRow } from '@/components/design-system/ChoiceRows';
@@ -40,7 +41,11 @@ function FieldChoice({ contact, roomId, onClose }: SendContactSheetProps & { con
       <View className="px-4 pb-1">
         <Banner tone="link" icon={Lock} message={t('cards.contact.whatGoes')} />
       </View>
-      <Row label={contact.name} detail={t(`contactFields.types.${contact.type}`)} />
+      <Row
+        label={contact.name}
+        detail={t(`contactFields.types.${contact.type}`)}
+        leading={<ContactAvatar contact={contact} />}
+      />
       {fields.map((field) => (
         <CheckRow
           key={field}

@@ -10,6 +10,7 @@ import { Screen, ScreenBody } from '@/components/design-system/Screen';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { useServices } from '@/contexts/ServicesContext';
+import { affiliationOf } from '@/domain/names';
 import { useBlocking } from '@/hooks/chat/useBlocking';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -30,7 +31,7 @@ function BlockedPeople() {
           <Row
             key={person.id}
             label={person.displayName}
-            detail={`${person.companyName} · ${person.email}`}
+            detail={affiliationOf(person)}
             leading={<PersonAvatar person={person} />}
             trailing={<Button kind="link" label={t('chat.blocking.unblock')} onPress={() => unblock(person)} />}
           />

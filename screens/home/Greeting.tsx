@@ -4,6 +4,7 @@ import { AppText } from '@/components/design-system/AppText';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { dayOf } from '@/domain/calendar/days';
 import { eventsOn, isOver, openRequests } from '@/domain/home';
+import { greetingName } from '@/domain/names';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Translate } from '@/lib/i18n';
 import type { Agenda } from '@/types/home';
@@ -33,8 +34,8 @@ export function Greeting({ agenda, now }: { agenda: Agenda | undefined; now: num
   const { displayName, companyName } = useUser();
   return (
     <View>
-      <AppText variant="title">{t(`home.greeting.${partOfDay(now)}`, { name: displayName })}</AppText>
-      <AppText variant="control" tone="secondary">
+      <AppText variant="title">{t(`home.greeting.${partOfDay(now)}`, { name: greetingName(displayName) })}</AppText>
+      <AppText variant="control" tone="secondary" numberOfLines={2}>
         {(agenda && describeOutlook(t, agenda, now)) ?? companyName}
       </AppText>
     </View>

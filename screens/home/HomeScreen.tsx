@@ -18,17 +18,17 @@ import { useCalendarView } from '@/stores/calendarView';
 import { openSearch } from '@/stores/oneSearch';
 import { ScanButton } from '../account/qr/ScanButton';
 import { DayCard } from './DayCard';
+import { Figures } from './Figures';
 import { Greeting } from './Greeting';
 import { InvitePrompt } from './InvitePrompt';
 import { LeadCard } from './LeadCard';
-import { UnreadCard } from './UnreadCard';
-import { WeatherCard } from './WeatherCard';
 
 function BarActions() {
   const t = useTranslate();
+  const railHasSearch = useIsWide();
   return (
     <>
-      <IconButton icon={Search} label={t('search.one.title')} onPress={openSearch} />
+      {!railHasSearch && <IconButton icon={Search} label={t('search.one.title')} onPress={openSearch} />}
       <ScanButton />
     </>
   );
@@ -60,10 +60,7 @@ export function HomeScreen() {
           <View className={column}>
             {agenda?.hasColleagues === false && <InvitePrompt />}
             {agenda && <LeadCard agenda={agenda} now={now} />}
-            <View className="flex-row gap-3">
-              <UnreadCard />
-              <WeatherCard mayAsk={agenda?.serverHasWeather ?? false} />
-            </View>
+            <Figures serverHasWeather={agenda?.serverHasWeather ?? false} />
           </View>
           <View className={column}>
             {todays ? <DayCard day={today} events={todays} now={now} /> : waiting}

@@ -1,12 +1,18 @@
 import { useRouter } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { AppText } from '@/components/design-system/AppText';
+import { FadedCard } from '@/components/design-system/Card';
+import { Glyph } from '@/components/design-system/Glyph';
+import { IconDisc } from '@/components/design-system/IconDisc';
 import { Touchable } from '@/components/design-system/Touchable';
 import { useChat } from '@/hooks/chat/useChat';
 import { useTranslate } from '@/hooks/useTranslate';
 import { countUnreadRooms } from '@/stores/chat/state';
 import { FigureCard } from './FigureCard';
 
-export function UnreadCard() {
+/** Alone in its row, it lies flat. */
+export function UnreadCard({ isAlone }: { isAlone: boolean }) {
   const t = useTranslate();
   const router = useRouter();
   const count = useChat(countUnreadRooms);
@@ -16,7 +22,18 @@ export function UnreadCard() {
 
   return (
     <Touchable label={`${figure} ${caption}`} onPress={() => router.navigate('/chats')} className="flex-1">
-      <FigureCard icon={MessageCircle} figure={figure} caption={caption} />
+      {isAlone ? (
+        <FadedCard className="flex-row items-center gap-3">
+          <IconDisc icon={MessageCircle} />
+          <AppText variant="lead">{figure}</AppText>
+          <AppText variant="section" tone="secondary" className="flex-1">
+            {caption}
+          </AppText>
+          <Glyph icon={ChevronRight} tone="quiet" />
+        </FadedCard>
+      ) : (
+        <FigureCard icon={MessageCircle} figure={figure} caption={caption} />
+      )}
     </Touchable>
   );
 }

@@ -13,7 +13,6 @@ import { FadedCard } from '@/components/design-system/Card';
 import type { Icon } from '@/components/design-system/Glyph';
 import { IconDisc } from '@/components/design-system/IconDisc';
 import { Touchable } from '@/components/design-system/Touchable';
-import { useWeather } from '@/hooks/account/useWeather';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Weather } from '@/types/weather';
 import { FigureCard } from './FigureCard';
@@ -29,25 +28,22 @@ const ICONS: Record<Weather['condition'], Icon> = {
   thunderstorm: CloudLightning,
 };
 
-/** With `mayAsk`, it offers to ask for the location while the user has not decided. */
-export function WeatherCard({ mayAsk }: { mayAsk: boolean }) {
+export function WeatherOffer({ onAccept }: { onAccept(): void }) {
   const t = useTranslate();
-  const { weather, askForLocation } = useWeather();
+  return (
+    <Touchable label={t('weather.show')} onPress={() => onAccept()} className="flex-1">
+      <FadedCard className="grow items-center justify-center gap-2">
+        <IconDisc icon={MapPin} size={44} />
+        <AppText variant="label" tone="link" className="text-center">
+          {t('weather.show')}
+        </AppText>
+      </FadedCard>
+    </Touchable>
+  );
+}
 
-  if (mayAsk && askForLocation) {
-    return (
-      <Touchable label={t('weather.show')} onPress={() => void askForLocation()} className="flex-1">
-        <FadedCard className="grow items-center justify-center gap-2">
-          <IconDisc icon={MapPin} size={44} />
-          <AppText variant="label" tone="link" className="text-center">
-            {t('weather.show')}
-          </AppText>
-        </FadedCard>
-      </Touchable>
-    );
-  }
-
-  if (!weather) return null;
+export function WeatherCard({ weather }: { weather: Weather }) {
+  const t = useTranslate();
   const { temperature, condition, place } = weather;
   return (
     <View accessible className="flex-1">

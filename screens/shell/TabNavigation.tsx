@@ -9,6 +9,7 @@ import { useCanAdminister } from '@/hooks/account/useCanAdminister';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
 import { forgetOrigins } from '@/lib/tabOrigins';
+import { SearchButton } from './SearchButton';
 import { TabButton } from './TabButton';
 import { TABS, type Tab } from './tabs';
 
@@ -52,6 +53,7 @@ export function TabNavigation({ state, navigation, insets }: BottomTabBarProps) 
           <View role="tablist" className="grow gap-1">
             {buttons}
           </View>
+          <SearchButton />
           <Touchable
             label={t('account.profile.title')}
             onPress={() => router.navigate('/more/profile', { withAnchor: true })}

@@ -97,6 +97,12 @@ test('a message is answered with a mention, reacted to, read, edited, copied and
   await choose(page, 'Close');
 
   await fromOwnMenu('Edit');
+  await expect(field(page, 'Message')).toBeFocused();
+  await page.keyboard.type('!');
+  await expect(field(page, 'Message')).toHaveValue(`${reply.text}!`);
+  await page.keyboard.press('Escape');
+  await expect(field(page, 'Message')).toHaveValue('');
+  await fromOwnMenu('Edit');
   await field(page, 'Message').fill('I will');
   await button(page, 'Save').click();
   await expect(own).toContainText(/I will.*Edited/);
@@ -104,6 +110,30 @@ test('a message is answered with a mention, reacted to, read, edited, copied and
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('I will');
   await fromOwnMenu('Delete', 'Delete');
   await expect(own).toHaveText(/^Message deleted/);
+});
+
+test('on a desktop a menu opens at its button, and the keyboard keeps its place through sheets', async ({
+  server,
+  visit,
+}) => {
+  const { mina, path } = await setUp(server);
+  const page = await visit(path, mina, { viewport: DESKTOP });
+
+  await field(page, 'Message').press('Control+k');
+  await expect(page.getByRole('dialog').getByRole('searchbox')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(field(page, 'Message')).toBeFocused();
+
+  const opener = button(page, 'Chat menu');
+  await opener.press('Enter');
+  await expect(button(page, 'Members')).toBeFocused();
+  const [from, first] = [await opener.boundingBox(), await button(page, 'Members').boundingBox()];
+  expect(Math.hypot(first.x - from.x, first.y - from.y)).toBeLessThan(100);
+  for (const key of ['ArrowDown', 'ArrowDown', 'ArrowDown', 'Enter']) await page.keyboard.press(key);
+  await expect(field(page, 'Group title')).toBeFocused();
+  await page.keyboard.type('Audit\n');
+  await expect(page.getByRole('heading', { name: 'Audit', exact: true })).toBeVisible();
+  await expect(opener).toBeFocused();
 });
 
 test('a link or a quote opens the thread at an old message without loading those between', async ({

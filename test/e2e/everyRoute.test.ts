@@ -5,6 +5,7 @@ import { expect, shown, submitSignIn, test } from '../support/browser';
 import { openLongNamedOffice } from '../support/longNames';
 import { watchForFaults } from '../support/pageFaults';
 import { addressOf, NOT_FOUND_ROUTE, ROUTES } from '../support/routes';
+import { visitSheets, waysToSheets } from '../support/sheets';
 
 const LOOKS = [
   { language: 'ko', locale: 'ko-KR', colorScheme: 'dark', viewport: { width: 320, height: 640 } },
@@ -19,7 +20,7 @@ async function waitUntilLoaded(page) {
 }
 
 for (const { language, ...look } of LOOKS) {
-  test(`every route is sound at ${look.viewport.width}, ${look.colorScheme}, ${look.locale}`, async ({
+  test(`every route and its sheets are sound at ${look.viewport.width}, ${look.colorScheme}, ${look.locale}`, async ({
     server,
     visit,
   }) => {
@@ -29,9 +30,9 @@ for (const { language, ...look } of LOOKS) {
     const { prepare, take } = watchForFaults(server);
     const faults = [];
 
-    async function inspect(page, name) {
+    async function inspect(page, name, part) {
       await waitUntilLoaded(page);
-      faults.push(...(await take(page)).map((fault) => `${name}: ${fault}`));
+      faults.push(...(await take(page, part)).map((fault) => `${name}: ${fault}`));
       const { crash, loadFailed, missingPage } = texts.common;
       for (const apology of [crash.title, loadFailed, ...(name === NOT_FOUND_ROUTE ? [] : [missingPage.title])]) {
         if (await shown(page, apology).count()) faults.push(`${name}: ${apology}`);
@@ -59,6 +60,8 @@ for (const { language, ...look } of LOOKS) {
       await test.step(route, async () => {
         await page.goto(addressOf(route, office));
         await inspect(page, route);
+        const ways = waysToSheets(texts)[route] ?? [];
+        await visitSheets(page, ways, (sheet) => inspect(page, `${route} > ${sheet}`, '[role=dialog]'));
       });
     }
 

@@ -1,5 +1,5 @@
 import { createCompany, createRoom } from '../support/accounts';
-import { button, containing, expect, field, shown, test, textsFromTop } from '../support/browser';
+import { button, expect, field, shown, test } from '../support/browser';
 import { upload } from '../support/files';
 
 test('a search in a room widens to all, and a hit opens the thread at its message', async ({ server, visit }) => {
@@ -18,7 +18,7 @@ test('a search in a room widens to all, and a hit opens the thread at its messag
   await field(page, 'Words or a file name').fill('계약');
   await expect(hits).toHaveText([/계약서를/]);
   await page.getByRole('radio', { name: 'All chats' }).click();
-  await expect.poll(() => textsFromTop(hits)).toEqual(containing('공급계약.pdf', '계약서를'));
+  await expect(hits).toHaveText([/공급계약.pdf/, /계약서를/]);
 
   await hits.last().click();
   await expect(page.getByTestId('message').filter({ hasText: '내일 계약서를', visible: true })).toBeInViewport();

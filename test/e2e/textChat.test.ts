@@ -83,6 +83,11 @@ test('a pasted address opens a long room at its end, and history pages in up to 
     await page.mouse.wheel(0, -2500);
     await expect(thread.getByText('Note 1.')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [100] });
+
+  // The rows have been reused many times, and still stand in the document as they do on the screen.
+  const notes = await thread.getByText(/^Note/).allTextContents();
+  expect(notes.slice(0, 3)).toEqual(['Note 1.', 'Note 2.', 'Note 3.']);
+  expect(notes).toEqual(notes.toSorted(new Intl.Collator('en', { numeric: true }).compare));
 });
 
 test('a text over 2,000 characters stays in the box, with the reason', async ({ server, visit }) => {

@@ -17,9 +17,10 @@ function findSidewaysOverflow() {
     );
 }
 
-async function findSeriousViolations(page) {
+async function findSeriousViolations(page, part) {
   // The site has no frames, and without this mode each check opens a second page to join theirs.
   const { violations } = await new AxeBuilder({ page })
+    .include(part)
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
@@ -44,8 +45,8 @@ export function watchForFaults(server) {
       page.on('websocket', noticeOtherHost);
       page.context().on('request', noticeOtherHost);
     },
-    async take(page) {
-      const onScreen = [...(await page.evaluate(findSidewaysOverflow)), ...(await findSeriousViolations(page))];
+    async take(page, part = 'html') {
+      const onScreen = [...(await page.evaluate(findSidewaysOverflow)), ...(await findSeriousViolations(page, part))];
       return [...noticed.splice(0), ...onScreen];
     },
   };

@@ -23,7 +23,7 @@ export const home = bilingual({
     greeting: {
       morning: '%{name} 님, 좋은 아침입니다',
       afternoon: '%{name} 님, 안녕하세요',
-      evening: '%{name} 님, 좋은 저녁입니다',
+      evening: '%{name} 님, 수고 많으셨습니다',
     },
     outlook: {
       help: '동료 %{count}명이 지원을 요청했습니다.',
@@ -33,7 +33,7 @@ export const home = bilingual({
       free: '오늘은 여유로운 하루입니다.',
     },
     lead: { next: '다음 일정', now: '진행 중' },
-    day: { open: '캘린더에서 %{day} 보기', more: '+%{count}개 더 보기', empty: '오늘 일정이 없습니다 — 추가해 보세요' },
+    day: { open: '캘린더에서 %{day} 보기', more: '+%{count}개 더 보기', empty: '오늘의 첫 일정을 추가해 보세요' },
     unreadChats: '안 읽은 대화',
     invite: { title: '팀과 함께 시작하세요', message: '%{company}에 아직 다른 구성원이 없습니다.' },
   },

@@ -12,6 +12,7 @@ export const search = bilingual({
     noMatch: 'No message or file name contains “%{query}”.',
     one: {
       title: 'Search everything',
+      shortcut: 'Ctrl K',
       field: 'A name, words or a number',
       promptTitle: 'One search for all your work',
       promptMessage: 'Colleagues, contacts, chats, messages, files and events.',
@@ -39,6 +40,7 @@ export const search = bilingual({
     noMatch: '“%{query}”에 해당하는 메시지나 파일이 없습니다.',
     one: {
       title: '통합 검색',
+      shortcut: 'Ctrl K',
       field: '이름, 단어 또는 번호',
       promptTitle: '한 번에 모두 찾기',
       promptMessage: '동료, 연락처, 대화방, 메시지, 파일, 일정을 찾습니다.',

@@ -10,8 +10,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph, type Icon } from '@/components/design-system/Glyph';
 import { IconButton } from '@/components/design-system/IconButton';
-import { IconDisc } from '@/components/design-system/IconDisc';
-import { Row } from '@/components/design-system/Row';
+import { MenuRow } from '@/components/design-system/MenuRow';
 import { AttachMenu } from '@/components/files/AttachMenu';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useDraft } from '@/hooks/chat/useChat';
@@ -50,6 +49,7 @@ function NewMessage({ roomId }: Pick<Message, 'roomId'>) {
   const { send: sendFiles } = useSendFiles(roomId);
   const [sheet, setSheet] = useState<'attach' | 'contact' | null>(null);
   const closeSheet = () => setSheet(null);
+  const cancelReply = () => drafts.change(roomId, { replyToId: undefined });
   return (
     <>
       {!!replyToId && (
@@ -58,13 +58,14 @@ function NewMessage({ roomId }: Pick<Message, 'roomId'>) {
           roomId={roomId}
           messageId={replyToId}
           cancelLabel={t('chat.composer.cancelReply')}
-          onCancel={() => drafts.change(roomId, { replyToId: undefined })}
+          onCancel={cancelReply}
         />
       )}
       <TextBox
         roomId={roomId}
         composition={composition}
         subjectId={replyToId}
+        onDropSubject={cancelReply}
         action={{ icon: Send, label: t('chat.composer.send') }}
         leading={
           <IconButton kind="inset" icon={Paperclip} label={t('files.attach')} onPress={() => setSheet('attach')} />
@@ -72,12 +73,7 @@ function NewMessage({ roomId }: Pick<Message, 'roomId'>) {
       />
       {sheet === 'attach' && (
         <AttachMenu onPick={sendFiles} onClose={closeSheet}>
-          <Row
-            label={t('cards.contact.attach')}
-            leading={<IconDisc icon={BookUser} />}
-            trailing={null}
-            onPress={() => setSheet('contact')}
-          />
+          <MenuRow icon={BookUser} label={t('cards.contact.attach')} onPress={() => setSheet('contact')} />
         </AttachMenu>
       )}
       {sheet === 'contact' && <SendContactSheet roomId={roomId} onClose={closeSheet} />}
@@ -103,6 +99,7 @@ function EditedMessage({ message, onEnd }: { message: Message; onEnd(): void }) 
         roomId={roomId}
         composition={composition}
         subjectId={id}
+        onDropSubject={onEnd}
         action={{ icon: Check, label: t('common.save') }}
       />
     </>

@@ -15,17 +15,25 @@ function fitToContent(area: HTMLElement) {
 }
 
 /** With a keyboard, Enter sends and Shift+Enter breaks the line. */
-export function ComposerInput({ ref, onSend, ...props }: ComposerInputProps) {
+export function ComposerInput({ ref, onSend, onEscape, ...props }: ComposerInputProps) {
   useLayoutEffect(() => {
     if (ref.current instanceof HTMLElement) fitToContent(ref.current);
   }, [ref, props.value]);
 
-  function sendOnEnter(event: TextInputKeyPressEvent) {
+  // A browser would put the caret before a draft, or a message that is being edited.
+  useLayoutEffect(() => {
+    const area = ref.current;
+    if (area instanceof HTMLTextAreaElement) area.setSelectionRange(area.value.length, area.value.length);
+  }, [ref]);
+
+  function handleKey(event: TextInputKeyPressEvent) {
     const { key, shiftKey, isComposing, keyCode } = event.nativeEvent as KeyboardEvent;
-    if (key !== 'Enter' || shiftKey || isComposing || keyCode === HANDLED_BY_IME || !hasKeyboard()) return;
+    if (isComposing || keyCode === HANDLED_BY_IME) return;
+    if (key === 'Escape') onEscape();
+    if (key !== 'Enter' || shiftKey || !hasKeyboard()) return;
     event.preventDefault();
     onSend();
   }
 
-  return <AppTextInput multiline ref={ref} autoFocus={hasKeyboard()} onKeyPress={sendOnEnter} {...props} />;
+  return <AppTextInput multiline ref={ref} autoFocus={hasKeyboard()} onKeyPress={handleKey} {...props} />;
 }

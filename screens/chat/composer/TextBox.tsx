@@ -21,10 +21,11 @@ type TextBoxProps = {
   action: { icon: Icon; label: string };
   /** The message being answered or edited. Choosing one puts the caret in the box. */
   subjectId?: string;
+  onDropSubject(): void;
   leading?: ReactNode;
 };
 
-export function TextBox({ roomId, composition, action, subjectId, leading }: TextBoxProps) {
+export function TextBox({ roomId, composition, action, subjectId, onDropSubject, leading }: TextBoxProps) {
   const t = useTranslate();
   const input = useRef<TextInput>(null);
   const [caret, setCaret] = useState(Infinity);
@@ -81,6 +82,7 @@ export function TextBox({ roomId, composition, action, subjectId, leading }: Tex
             onChangeText={type}
             onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
             onSend={() => (choices[0] ? completeMention(choices[0]) : submit())}
+            onEscape={() => subjectId && onDropSubject()}
             className="max-h-36 min-h-[42px] px-4 py-2.5"
           />
         </View>

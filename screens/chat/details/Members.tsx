@@ -4,12 +4,14 @@ import { ExternalTag } from '@/components/ExternalTag';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { isExternal } from '@/domain/chat/rooms';
+import { affiliationOf } from '@/domain/names';
 import { useChat, useMembers } from '@/hooks/chat/useChat';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Person } from '@/types/account';
 
 type MembersProps = { roomId: string; label?: string; onChoose(member: Person): void };
 
+/** With a label, they stand on a card of their own. */
 export function Members({ roomId, label, onChoose }: MembersProps) {
   const t = useTranslate();
   const user = useUser();
@@ -23,8 +25,7 @@ export function Members({ roomId, label, onChoose }: MembersProps) {
     const facts = [
       member.id === ownerId && t('chat.members.owner'),
       !member.active && t('chat.members.inactive'),
-      // A company's name is self-declared, so an outsider's verified address stands beside it.
-      ...(isOutsider ? [member.companyName, member.email] : [member.title]),
+      isOutsider ? affiliationOf(member) : member.title,
     ];
     return (
       <Row
@@ -39,5 +40,6 @@ export function Members({ roomId, label, onChoose }: MembersProps) {
     );
   }
 
-  return <RowGroup label={label}>{members.map(renderMember)}</RowGroup>;
+  const rows = members.map(renderMember);
+  return label ? <RowGroup label={label}>{rows}</RowGroup> : rows;
 }

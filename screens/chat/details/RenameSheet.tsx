@@ -23,7 +23,7 @@ export function RenameSheet({ room, onClose }: RenameSheetProps) {
   return (
     <Sheet title={t('chat.menu.rename')} onClose={onClose} footer={<ActionPair onCancel={onClose} action={save} />}>
       <View className="gap-3 px-4">
-        <TextField form={form} name="title" label={t('chat.new.groupTitle')} />
+        <TextField autoFocus selectTextOnFocus form={form} name="title" label={t('chat.new.groupTitle')} />
         <FormFailure form={form} />
       </View>
     </Sheet>

@@ -14,7 +14,7 @@ export function SharedFile({ message: { attachment, senderId, sentAt } }: Shared
   const sender = usePerson(senderId);
   return (
     attachment && (
-      <AttachmentRow attachment={attachment} detail={`${nameOf(t, sender)} · ${shortStamp(t, sentAt, now)}`} />
+      <AttachmentRow attachment={attachment} detail={`${shortStamp(t, sentAt, now)} · ${nameOf(t, sender)}`} />
     )
   );
 }

@@ -1,15 +1,13 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pin from 'lucide-react-native/icons/pin';
-import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
+import { RoomAvatar } from '@/components/chat/RoomAvatar';
 import { AppText } from '@/components/design-system/AppText';
-import { Avatar } from '@/components/design-system/Avatar';
 import { CountBadge } from '@/components/design-system/CountBadge';
 import { Glyph } from '@/components/design-system/Glyph';
 import { Touchable } from '@/components/design-system/Touchable';
 import { ExternalTag } from '@/components/ExternalTag';
-import { PersonAvatar } from '@/components/PersonAvatar';
-import { outsidersIn, partnerIn, titleOf, type Viewpoint } from '@/domain/chat/rooms';
+import { outsidersIn, titleOf, type Viewpoint } from '@/domain/chat/rooms';
 import { useDraft, useUnsent, useViewpoint } from '@/hooks/chat/useChat';
 import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
@@ -57,11 +55,7 @@ export function RoomRow({ room, now, isOpen, onOpen, onMenu }: RoomRowProps) {
       {...menuTriggers(onMenu)}
       className={classes('flex-row items-center gap-3 px-4 py-3', isOpen ? 'bg-wash' : 'web:hover:bg-page')}
     >
-      {room.type === 'group' ? (
-        <Avatar id={room.id} name={title} icon={Users} size={44} />
-      ) : (
-        <PersonAvatar person={partnerIn(room, viewpoint)} size={44} />
-      )}
+      <RoomAvatar room={room} size={44} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
           <AppText variant="label" numberOfLines={1} className="shrink">

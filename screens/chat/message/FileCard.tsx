@@ -4,5 +4,5 @@ import { View } from 'react-native';
 type FileCardProps = { children: ReactNode };
 
 export function FileCard({ children }: FileCardProps) {
-  return <View className="w-72 max-w-full rounded-control bg-card">{children}</View>;
+  return <View className="w-72 max-w-full rounded-card bg-card">{children}</View>;
 }

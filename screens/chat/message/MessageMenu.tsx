@@ -8,6 +8,7 @@ import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import { MenuSheet } from '@/components/design-system/MenuSheet';
 import { useUser } from '@/contexts/WorkspaceContext';
+import { shortened } from '@/domain/names';
 import { useAttempt } from '@/hooks/chat/useAttempt';
 import { usePerson } from '@/hooks/chat/useChat';
 import { useChatChange } from '@/hooks/chat/useChatChange';
@@ -49,7 +50,7 @@ export function MessageMenu({ message, canWrite, onEdit, onClose }: MessageMenuP
 
   return (
     <MenuSheet
-      title={`${nameOf(t, sender)} · ${formatDate(t, sentAt, 'time')}`}
+      title={`${shortened(nameOf(t, sender))} · ${formatDate(t, sentAt, 'time')}`}
       onClose={onClose}
       above={canWrite && <ReactionPicker message={message} onPicked={onClose} />}
       items={[

@@ -21,15 +21,14 @@ import { MessageBody } from './MessageBody';
 function OwnMessage({ message }: Pick<MessagePlace, 'message'>) {
   const t = useTranslate();
   const count = useReaders(message).length;
-  const facts = [
-    t('chat.status.sent'),
-    count > 0 && t('chat.status.readBy', { count }),
-    formatDate(t, message.sentAt, 'time'),
-  ];
+  const status = count > 0 ? t('chat.status.readBy', { count }) : t('chat.status.sent');
   return (
     <View className="items-end gap-1">
       <MessageBody isOwn message={message} />
-      <DeliveryNote icon={count > 0 ? CheckCheck : Check} text={facts.filter(Boolean).join(' · ')} />
+      <DeliveryNote
+        icon={count > 0 ? CheckCheck : Check}
+        text={`${status} · ${formatDate(t, message.sentAt, 'time')}`}
+      />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { Row } from '@/components/design-system/Row';
 import { SectionLabel } from '@/components/design-system/SectionLabel';
 import { Sheet } from '@/components/design-system/Sheet';
 import { PersonAvatar } from '@/components/PersonAvatar';
+import { useUser } from '@/contexts/WorkspaceContext';
 import { useMembers } from '@/hooks/chat/useChat';
 import { useReaders } from '@/hooks/chat/useReaders';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -16,8 +17,12 @@ type ReadersSheetProps = { message: Message; onClose(): void };
 export function ReadersSheet({ message, onClose }: ReadersSheetProps) {
   const t = useTranslate();
   const { roomId, senderId, reactions = [] } = message;
-  const readers = useReaders(message);
-  const others = useMembers(roomId).filter((member) => member.id !== senderId && !readers.includes(member));
+  const userId = useUser().id;
+  const knownReaders = useReaders(message);
+  const recipients = useMembers(roomId).filter(({ id }) => id !== senderId);
+  // The user is looking at it, whether or not the server has heard yet.
+  const readers = recipients.filter((member) => member.id === userId || knownReaders.includes(member));
+  const others = recipients.filter((member) => !readers.includes(member));
   const emojisOf = ({ id }: Person) => reactions.flatMap(({ emoji, userIds }) => (userIds.includes(id) ? emoji : []));
 
   const renderSection = (label: string, people: Person[]) => (
@@ -38,7 +43,13 @@ export function ReadersSheet({ message, onClose }: ReadersSheetProps) {
 
   return (
     <Sheet title={t('chat.readers.title')} onClose={onClose}>
-      {renderSection(t('chat.status.readBy', { count: readers.length }), readers)}
+      {readers.length > 0 ? (
+        renderSection(t('chat.status.readBy', { count: readers.length }), readers)
+      ) : (
+        <AppText tone="secondary" className="px-4 pb-3">
+          {t('chat.readers.nobody')}
+        </AppText>
+      )}
       {others.length > 0 && renderSection(t('chat.readers.notYet'), others)}
     </Sheet>
   );

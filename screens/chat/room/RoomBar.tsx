@@ -5,6 +5,7 @@ import { Banner } from '@/components/design-system/Banner';
 import { CompactBar } from '@/components/design-system/CompactBar';
 import { IconButton } from '@/components/design-system/IconButton';
 import { outsidersIn, partnerIn, titleOf } from '@/domain/chat/rooms';
+import { shortened } from '@/domain/names';
 import { useViewpoint } from '@/hooks/chat/useChat';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -22,7 +23,7 @@ export function RoomBar({ room }: RoomBarProps) {
   const viewpoint = useViewpoint();
   const partner = partnerIn(room, viewpoint);
   const outsiders = outsidersIn(room, viewpoint);
-  const companies = [...new Set(outsiders.map((person) => person.companyName))].join(', ');
+  const companies = [...new Set(outsiders.map((person) => shortened(person.companyName)))].join(', ');
 
   const facts = partner
     ? [partner.title, partner.companyName]

@@ -1,0 +1,2 @@
+// A tablet has no pointer to stay near.
+export { Sheet as Popover } from './Sheet';

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export type ToastLayerProps = { children: ReactNode };
+
+export function ToastLayer({ children }: ToastLayerProps) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="absolute w-full max-w-md self-center px-4" style={{ top: top + 8 }}>
+      {children}
+    </View>
+  );
+}

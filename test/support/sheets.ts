@@ -1,0 +1,38 @@
+import { button, expect } from './browser';
+
+/**
+ * For each route, the ways to its sheets in the office that `openLongNamedOffice` made: a button of the page, then a
+ * button in each sheet that opens. To have a sheet checked, add its way here.
+ */
+export const waysToSheets = ({ cards, chat, clients, files, search }) => ({
+  '/': [[search.one.title]],
+  '/chats/[roomId]': [
+    [chat.message.actions, chat.readers.title],
+    [files.attach, cards.contact.attach, /^Bartholomew/],
+    [chat.menu.title, chat.members.title, /^Bartholomew/, chat.blocking.block],
+    [chat.menu.title, chat.files.title],
+    [chat.menu.title, chat.members.add],
+    [chat.menu.title, chat.menu.rename],
+    [chat.menu.title, clients.tie.change],
+  ],
+  '/calendar/event/[eventId]': [[cards.share.askTitle, /^Donau/]],
+});
+
+/** Opens each sheet on these ways, has it inspected once, and leaves by Escape. */
+export async function visitSheets(page, ways, inspect) {
+  const sheet = page.getByRole('dialog');
+  const seen = new Set();
+  for (const way of ways) {
+    for (const [step, label] of way.entries()) {
+      await button(step === 0 ? page : sheet, label)
+        .last()
+        .click();
+      await expect(sheet).toBeVisible();
+      const name = way.slice(0, step + 1).join(' > ');
+      if (!seen.has(name)) await inspect(name);
+      seen.add(name);
+    }
+    await page.keyboard.press('Escape');
+    await expect(sheet).toHaveCount(0);
+  }
+}
