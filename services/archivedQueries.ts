@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import { personSchema } from '@/types/account';
-import { contactBookSchema } from '@/types/contacts/contact';
 import {
   calendarSchema,
   dueReminderSchema,
@@ -14,7 +13,6 @@ import { notificationSettingsSchema } from '@/types/notifications';
 
 /** The tRPC queries whose results are kept on disk, by path, each with the schema that it is read back through. */
 export const ARCHIVED_QUERIES: Record<string, z.ZodType> = {
-  'contacts.sync': contactBookSchema,
   'people.colleagues': z.object({ digest: z.string(), items: z.array(personSchema) }),
   'calendars.list': z.array(calendarSchema),
   'events.list': z.array(occurrenceSchema),

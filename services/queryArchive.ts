@@ -20,11 +20,11 @@ const isWithdrawn = (error: unknown) => isTRPCClientError(error) && error.data?.
 export function queryArchive({ storage, clock }: Device, queryClient: QueryClient, userId: string) {
   const records = recordsIn(storage, `${storagePrefixes(userId).cache}queries/`, recordSchema);
 
-  /** Fills the query cache with what was read, marked as due for a refetch, and saves each later result. */
+  /** Fills the query cache with what was read, which serves until the first catch-up, and saves each later result. */
   function start(stored: z.infer<typeof recordSchema>[]) {
     for (const { key, data, savedAt } of stored) {
       const parsed = savedAt > clock.now() - KEPT_FOR_MS ? schemaFor(key)?.safeParse(data) : undefined;
-      if (parsed?.success) queryClient.setQueryData(key, parsed.data, { updatedAt: 0 });
+      if (parsed?.success) queryClient.setQueryData(key, parsed.data);
       else records.remove(hashKey(key)).catch(tolerateCacheFailure);
     }
     return queryClient.getQueryCache().subscribe((event) => {

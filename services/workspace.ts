@@ -1,3 +1,4 @@
+import { SECOND } from '@/constants/time';
 import type { ApiClient } from '@/lib/api/client';
 import type { Device } from '@/lib/device/Device';
 import { unsubscribeAll } from '@/lib/Signal';
@@ -8,6 +9,9 @@ import { openContacts } from './contacts/openContacts';
 import { openFiles } from './files/openFiles';
 import { LiveSocket } from './LiveSocket';
 import { queryArchive } from './queryArchive';
+
+/** What is fetched before the socket opens must be fetched again, but a network may be slow to let one through, or never. */
+const SOCKET_AWAITED_MS = SECOND;
 
 export type Foundation = ApiClient & { device: Device; account: Account };
 
@@ -27,7 +31,7 @@ export async function openWorkspace({ device, account, api, queryClient }: Found
     checkSignIn: refreshUser,
   });
   const files = openFiles(device, account, userId);
-  const contacts = openContacts({ api, queryClient }, socket);
+  const contacts = openContacts({ device, api, queryClient }, socket, userId);
   const queries = queryArchive(device, queryClient, userId);
   const [chat, storedQueries] = await Promise.all([openChat(device, api, socket, files, userId), queries.read()]);
 
@@ -53,10 +57,11 @@ export async function openWorkspace({ device, account, api, queryClient }: Found
       socket.events.listen(hear),
       device.onForeground(catchUp),
       socket.start(),
+      device.clock.after(SOCKET_AWAITED_MS, () => socket.isOpen || catchUp()),
       () => queryClient.clear(),
     );
-    // Rooms need not wait for the socket, and they still load on a network that lets no socket through.
-    void chat.sync.catchUp();
+    // With no rooms to show meanwhile, they are worth asking for twice.
+    if (chat.store.getState().epoch === null) void chat.sync.catchUp();
     return stop;
   }
 

@@ -1,6 +1,7 @@
 import { getChoseong } from 'es-hangul';
 
 const OTHERS = '#';
+const MAY_BEAR_ACCENTS = /[^ -~가-힣]+/g;
 
 // Korean order: Hangul, then Latin and the rest.
 const collator = new Intl.Collator('ko', { numeric: true });
@@ -22,16 +23,20 @@ const compareSections = (a: string, b: string) => Number(a === OTHERS) - Number(
 
 // A collator is slow on a phone, so it orders only the sections. Within one, plain letters compare well enough.
 const sortKeyOf = (name: string) =>
-  name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .toLowerCase();
+  name.replace(MAY_BEAR_ACCENTS, (run) => run.normalize('NFD').replace(/[\u0300-\u036F]/g, '')).toLowerCase();
 
 export function sortedByName<Named extends { id: string; name: string }>(items: Named[]) {
-  const order = [...new Set(items.map(({ name }) => sectionOf(name)))].sort(compareSections);
-  const ranks = new Map(order.map((section, rank) => [section, rank]));
-  return items
-    .map((item) => ({ item, rank: ranks.get(sectionOf(item.name)) ?? 0, key: `${sortKeyOf(item.name)}\0${item.id}` }))
-    .sort((a, b) => a.rank - b.rank || (a.key < b.key ? -1 : 1))
-    .map(({ item }) => item);
+  const bySection = new Map<string, { item: Named; key: string }[]>();
+  for (const item of items) {
+    const section = sectionOf(item.name);
+    if (!bySection.has(section)) bySection.set(section, []);
+    bySection.get(section)?.push({ item, key: sortKeyOf(item.name) });
+  }
+  return [...bySection]
+    .sort(([a], [b]) => compareSections(a, b))
+    .flatMap(([, keyed]) =>
+      keyed
+        .sort((a, b) => ((a.key === b.key ? a.item.id < b.item.id : a.key < b.key) ? -1 : 1))
+        .map(({ item }) => item),
+    );
 }

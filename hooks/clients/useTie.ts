@@ -9,7 +9,7 @@ import { useRefetchOn } from '../useRefetchOn';
 export function useTie(subject: Subject) {
   const options = useServices().trpc.clients.tieOf.queryOptions(subject, { staleTime: 0 });
   const { data, isFetched } = useQuery(options);
-  const book = useContactBook();
+  const book = useContactBook({ enabled: !!(data?.clientId ?? data?.suggestedId) });
   useRefetchOn(options.queryKey, ({ type }) => type === 'contacts.changed');
 
   const find = (id: string | null | undefined) =>

@@ -1,4 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 
-export const useContactBook = () => useQuery(useWorkspace().contacts.query);
+export const useContactBook = ({ enabled = true } = {}) => useQuery({ ...useWorkspace().contacts.query, enabled });

@@ -1,4 +1,3 @@
-import { Suspense } from 'react';
 import { usePathname } from 'expo-router';
 import { View } from 'react-native';
 import { PlainStack } from '@/components/SplitStack';
@@ -14,9 +13,7 @@ export function CalendarLayout() {
     <View className="flex-1 flex-row">
       {isWide && (
         <View className="flex-1">
-          <Suspense>
-            <Board />
-          </Suspense>
+          <Board />
         </View>
       )}
       <View className={isWide ? classes('border-l border-outline', panelWidth) : 'flex-1'}>

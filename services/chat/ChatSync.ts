@@ -3,7 +3,15 @@ import type { ApiClient } from '@/lib/api/client';
 import { backoffMs } from '@/lib/backoff';
 import type { CancelTimer, Clock } from '@/lib/clock';
 import { unsubscribeAll, type Unsubscribe } from '@/lib/Signal';
-import { applyCatchUp, applyEvent, applyHistoryPage, applyRead, isBehind, shedHistory } from '@/stores/chat/reducer';
+import {
+  applyCatchUp,
+  applyEvent,
+  applyHistoryPage,
+  applyRead,
+  isBehind,
+  shedAround,
+  shedHistory,
+} from '@/stores/chat/reducer';
 import type { ChatState, ChatStore } from '@/stores/chat/state';
 import { revisionsOf, type CatchUp, type CatchUpRequest, type HistoryPage } from '@/types/chat';
 import type { ServerEvent } from '@/types/events';
@@ -57,13 +65,17 @@ export class ChatSync {
     }));
   }
 
-  /** While a room is viewed, all that it has loaded stays in memory. */
+  /** While a room is viewed, what it has loaded stays in memory, until its viewer sheds some. */
   view(roomId: string): Unsubscribe {
     this.viewedIds.push(roomId);
     return () => {
       this.viewedIds.splice(this.viewedIds.indexOf(roomId), 1);
       this.shedUnlessViewed(roomId);
     };
+  }
+
+  shedAround(roomId: string, shownSeq?: number) {
+    this.store.setState((state) => shedAround(state, roomId, shownSeq), true);
   }
 
   loadBefore(roomId: string, seq: number) {

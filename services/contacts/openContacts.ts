@@ -1,20 +1,24 @@
-import { QueryObserver, queryOptions } from '@tanstack/react-query';
-import { SLICE_WIDTH } from '@/constants/contacts';
+import { CancelledError, QueryObserver, queryOptions } from '@tanstack/react-query';
+import { SECOND } from '@/constants/time';
 import type { ApiClient } from '@/lib/api/client';
+import type { Device } from '@/lib/device/Device';
 import { unsubscribeAll } from '@/lib/Signal';
 import type { Contact, ContactBook } from '@/types/contacts/contact';
 import type { ServerEvent } from '@/types/events';
 import type { LiveSocket } from '../LiveSocket';
+import { bookArchive } from './bookArchive';
+import { PATCHED, sliceOf } from './slices';
 
 const queryKey = [['contacts', 'sync']];
 
-/** Equals no digest of the server's, so that the slice is fetched again. */
-const PATCHED = '?';
+/** Unless a screen asks for the book sooner, it is read this long after the start, when the first screen is drawn. */
+const READ_AFTER_MS = SECOND;
 
-const sliceOf = ({ id }: Contact) => Math.floor(parseInt(id.slice(0, 2), 16) / SLICE_WIDTH);
+type Parts = Pick<ApiClient, 'api' | 'queryClient'> & { device: Device };
 
 /** All of one user's contacts, as one query that is kept fresh whichever screen is open. */
-export function openContacts({ api, queryClient }: Pick<ApiClient, 'api' | 'queryClient'>, socket: LiveSocket) {
+export function openContacts({ device, api, queryClient }: Parts, socket: LiveSocket, userId: string) {
+  const archive = bookArchive(device, userId);
   const held = () => queryClient.getQueryData<ContactBook>(queryKey);
 
   async function revalidate(book: ContactBook | undefined, signal: AbortSignal): Promise<ContactBook> {
@@ -28,7 +32,13 @@ export function openContacts({ api, queryClient }: Pick<ApiClient, 'api' | 'quer
 
   const query = queryOptions({
     queryKey,
-    queryFn: ({ signal }) => revalidate(held(), signal),
+    async queryFn({ signal }) {
+      const archived = held() ? undefined : await archive.read();
+      // Signing out cancels the query, and the cache is then the next user's.
+      if (signal.aborted) throw new CancelledError();
+      if (archived) queryClient.setQueryData(queryKey, archived, { updatedAt: 0 });
+      return revalidate(held(), signal);
+    },
     structuralSharing: false,
   });
 
@@ -36,7 +46,7 @@ export function openContacts({ api, queryClient }: Pick<ApiClient, 'api' | 'quer
   async function refresh() {
     // Invalidating does not restart a first load, which may have begun before the change.
     if (!held()) await queryClient.prefetchQuery(query);
-    await queryClient.invalidateQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
   }
 
   /** Shows a saved contact without waiting for the next revalidation. */
@@ -62,12 +72,15 @@ export function openContacts({ api, queryClient }: Pick<ApiClient, 'api' | 'quer
     else void refresh();
   }
 
-  const start = () =>
-    unsubscribeAll(
-      new QueryObserver(queryClient, query).subscribe(() => {}),
-      socket.opened.listen(() => void (held() ?? refresh())),
+  function start() {
+    const observer = new QueryObserver(queryClient, { ...query, enabled: false, notifyOnChangeProps: ['data'] });
+    return unsubscribeAll(
+      observer.subscribe(({ data }) => data && archive.save(data)),
+      device.clock.after(READ_AFTER_MS, () => observer.setOptions({ ...observer.options, enabled: true })),
+      socket.opened.listen(() => void (observer.getCurrentResult().isLoading && refresh())),
       socket.events.listen(hear),
     );
+  }
 
   /** Rejects when the server cannot confirm it. */
   const latest = () => queryClient.fetchQuery({ ...query, staleTime: 0 });

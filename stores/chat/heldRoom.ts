@@ -38,11 +38,11 @@ export function holding(room: Room, messages: Message[]): HeldRoom {
   return { ...room, apart: sorted.slice(0, lastApart + 1), thread: sorted.slice(lastApart + 1) };
 }
 
-/** The last page of the thread, and what it quotes. */
-export function withRecentMessages(room: HeldRoom) {
-  const recent = room.thread.slice(-LIMITS.messagesPerPage);
-  const quotedIds = new Set(recent.map(({ replyToId }) => replyToId));
-  return holding(room, [...heldMessages(room).filter(({ id }) => quotedIds.has(id)), ...recent]);
+/** The last page of the thread, any others that are given, and what they quote. */
+export function withRecentMessages(room: HeldRoom, others: Message[] = []) {
+  const kept = [...others, ...room.thread.slice(-LIMITS.messagesPerPage)];
+  const quotedIds = new Set(kept.map(({ replyToId }) => replyToId));
+  return holding(room, [...heldMessages(room).filter(({ id }) => quotedIds.has(id)), ...kept]);
 }
 
 export const countsAsUnread = (message: Message, readSeq: number, userId: string) =>

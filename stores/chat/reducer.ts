@@ -14,6 +14,7 @@ import {
 import { emptyChat, type ChatState } from './state';
 
 const MOST_HELD_OUT_OF_VIEW = 300;
+const KEPT_ON_EACH_SIDE = 150;
 
 function inRoom(state: ChatState, roomId: string, change: (room: HeldRoom) => HeldRoom): ChatState {
   const held = state.rooms[roomId];
@@ -36,6 +37,15 @@ export const shedHistory = (state: ChatState, roomId: string) =>
   inRoom(state, roomId, (room) =>
     room.thread.length + room.apart.length > MOST_HELD_OUT_OF_VIEW ? withRecentMessages(room) : room,
   );
+
+/** For a room that is on screen at this message, or else at its end. */
+export const shedAround = (state: ChatState, roomId: string, shownSeq?: number) =>
+  inRoom(state, roomId, (room) => {
+    const near = heldMessages(room).filter(
+      ({ seq }) => Math.abs(seq - (shownSeq ?? room.lastSeq)) <= KEPT_ON_EACH_SIDE,
+    );
+    return withRecentMessages(room, near);
+  });
 
 /** Applies a room's events strictly in `rev` order. A repeat changes nothing, and so does one that comes too early. */
 export function applyEvent(state: ChatState, event: ServerEvent): ChatState {

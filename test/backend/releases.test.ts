@@ -71,7 +71,7 @@ test.each(RELEASES)('what is stored in %s opens whole, on the server and on a ph
   const phone = offlinePhoneWith(release.phone, server);
   const app = await launchApp(phone);
   expect(holdings.rooms.map(({ id }) => app.room(id)?.title)).toEqual(holdings.rooms.map(({ title }) => title));
-  expect(holdings.contacts.map(({ id }) => app.contacts.find(id))).toMatchObject(holdings.contacts);
+  await expect.poll(() => holdings.contacts.map(({ id }) => app.contacts.find(id))).toMatchObject(holdings.contacts);
   expect(app.chat.drafts.store.getState()[roomId].text).toBe(draft);
 
   phone.setOnline(true);

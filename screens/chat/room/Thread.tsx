@@ -55,7 +55,7 @@ export function Thread({ room, target, onJump }: ThreadProps) {
   const { userId, chat } = useWorkspace();
   const list = useRef<FlashListRef<ThreadRow>>(null);
   const targetSeq = target.seq !== undefined && target.seq > room.sinceSeq ? target.seq : undefined;
-  const { messages, lacksFirstPage, older, newer } = useThreadWindow(room, targetSeq);
+  const { messages, isCut, lacksFirstPage, older, newer } = useThreadWindow(room, targetSeq, target.visit);
   const unsent = useUnsent(room.id);
   const firstNewSeq = useFirstNewSeq(room);
   const { shown, noteShown } = useShownSeqs();
@@ -66,7 +66,8 @@ export function Thread({ room, target, onJump }: ThreadProps) {
   );
   useReadMark(room.id, shown?.newest ?? 0);
 
-  const goToEnd = () => (targetSeq === undefined ? list.current?.scrollToEnd({ animated: false }) : onJump());
+  const goToEnd = () =>
+    targetSeq === undefined && reachesEnd ? list.current?.scrollToEnd({ animated: false }) : onJump();
 
   // Sending takes the writer to the end, however far up they were reading.
   const followOwn = useEffectEvent((roomId: string) => roomId === room.id && goToEnd());
@@ -91,11 +92,12 @@ export function Thread({ room, target, onJump }: ThreadProps) {
   }
 
   const targetIndex = messages.findIndex(({ seq }) => seq === targetSeq);
+  const awaitsTarget = targetSeq !== undefined && targetIndex < 0 && !isCut;
   return (
     <View role="log" aria-label={t('chat.room.thread')} onLayout={keepEndInView} className="flex-1">
       <LongList
         // The list only finds its place when it mounts, so it starts anew at a jump, and once the first page has filled it.
-        key={`${target.visit} ${lacksFirstPage} ${targetIndex < 0}`}
+        key={`${target.visit} ${lacksFirstPage} ${awaitsTarget}`}
         ref={list}
         {...growth}
         data={rows}

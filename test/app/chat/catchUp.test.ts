@@ -1,6 +1,7 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { applyEvent } from '@/stores/chat/reducer';
+import { applyEvent, shedAround } from '@/stores/chat/reducer';
 import { countUnreadMessages } from '@/stores/chat/state';
 import { addColleague, createCompany, createRoom } from '../../support/accounts';
 import { launchApp, newPhone } from '../../support/app';
@@ -95,6 +96,8 @@ test('a room sheds its older messages once it is out of view, and still counts t
   await junSaysMany(160);
   await junSaysMany(160);
   await expect.poll(texts).toHaveLength(320);
+  const { apart, thread } = shedAround(app.chat.store.getState(), roomId, 10).rooms[roomId];
+  expect([apart[0].seq, apart.length, thread.length]).toEqual([1, 160, 50]);
   leave();
   expect([texts().length, unread()]).toEqual([50, 320]);
 
@@ -103,6 +106,24 @@ test('a room sheds its older messages once it is out of view, and still counts t
   expect(texts()).toHaveLength(50);
   app.chat.sync.markRead(roomId, 571);
   expect(unread()).toBe(0);
+});
+
+test('a returning user fetches everything once, also on a network that lets no socket through', async () => {
+  const { app, roomId, phone, junSays } = await setUp();
+  await app.queryClient.fetchQuery(app.trpc.calendars.list.queryOptions());
+  await expect.poll(() => [...phone.storage.entries.keys()].join()).toContain(roomId);
+  app.quit();
+
+  for (const openSocket of [phone.openSocket, () => ({ send() {}, close() {} })]) {
+    const [{ id }] = await junSays('While you were away');
+    const again = await launchApp(Object.assign(phone, { openSocket, requests: [] }));
+    new QueryObserver(again.queryClient, again.trpc.calendars.list.queryOptions()).subscribe(() => {});
+    const calls = () => phone.requests.flatMap((path) => path.split('/api/trpc/')[1] ?? []).sort();
+    await expect.poll(() => again.room(roomId).thread.at(-1)?.id).toBe(id);
+    await expect.poll(calls).toContain('contacts.sync');
+    expect(calls()).toEqual(['account.me', 'calendars.list', 'contacts.sync', 'rooms.catchUp']);
+    again.quit();
+  }
 });
 
 test('a message whose ack is lost is stored once and leaves the queue', async () => {

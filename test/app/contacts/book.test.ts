@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { standInAddressBook } from '@/dev/standIns/addressBook';
 import { planExport, planImport } from '@/services/contacts/phoneTransfers';
 import { createCompany } from '../../support/accounts';
@@ -28,12 +28,12 @@ test('contacts open without a network, and what changed meanwhile arrives on ret
   await jun.api.account.updateProfile.mutate({ title: 'Partner' });
   await jun.api.contacts.share.mutate({ ids: [shared.id], shared: false });
   const second = await launchApp(phone);
-  expect(held(second)).toMatchObject([{ title: null }, { title: null }]);
+  await expect.poll(() => held(second)).toMatchObject([{ title: null }, { title: null }]);
   phone.setOnline(true);
   await expect.poll(() => held(second)).toMatchObject([{ name: 'Jun', title: 'Partner' }]);
 });
 
-test('5,000 phone contacts come in once, also when run again, and later changes fetch only a slice', async () => {
+test('5,000 phone contacts come in once, also when run again, and later changes fetch and store only a slice', async () => {
   const [mina] = await createCompany(server, 'Hanul Tax', ['Mina']);
   const phone = Object.assign(newPhone(server), { loses: ({ type }) => type === 'contacts.changed' });
   const app = await launchApp(phone, mina);
@@ -56,10 +56,12 @@ test('5,000 phone contacts come in once, also when run again, and later changes 
 
   const { id: groupId } = await mina.api.contactGroups.create.mutate({ name: 'Banks' });
   await mina.api.contactGroups.add.mutate({ groupId, ids: [contacts[0].id] });
+  const writes = vi.spyOn(phone.storage, 'set');
   expect((await mina.api.contacts.sync.query({ digests })).contacts.length).toBeLessThan(200);
   await app.contacts.refresh();
   expect(app.contacts.find(contacts[0].id).groupIds).toEqual([groupId]);
   expect(held(app)).toHaveLength(5000);
+  expect(writes.mock.calls.filter(([key]) => key.includes('/contacts/'))).toHaveLength(1);
 });
 
 test('an export writes name, numbers, emails and company to the phone, and skips who is there already', async () => {
