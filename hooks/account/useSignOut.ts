@@ -5,7 +5,7 @@ import { askToConfirm } from '@/stores/overlays';
 import { useTranslate } from '../useTranslate';
 
 /** Signs out after asking, and says so when that would discard unsent messages. */
-export function useSignOut() {
+export function useSignOut({ staysOnPage = false } = {}) {
   const t = useTranslate();
   const router = useRouter();
   const { account } = useServices();
@@ -21,7 +21,7 @@ export function useSignOut() {
     });
     if (!confirmed) return;
     // The next sign-in leads to Home, not to where this person left off.
-    router.navigate('/');
+    if (!staysOnPage) router.navigate('/');
     await account.signOut();
   };
 }

@@ -6,7 +6,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useTranslate } from '@/hooks/useTranslate';
 import { requestCodeSchema, type CodeRequest } from '@/types/account';
 
-type AddressStepProps = { purpose: CodeRequest['purpose']; email: string; onMailed(request: CodeRequest): void };
+type AddressStepProps = { purpose: CodeRequest['purpose']; email: string; onMailed(email: string): void };
 
 /** Asks for an address and mails a code to it. */
 export function AddressStep({ purpose, email, onMailed }: AddressStepProps) {
@@ -15,7 +15,7 @@ export function AddressStep({ purpose, email, onMailed }: AddressStepProps) {
   const form = useSchemaForm({
     schema: requestCodeSchema,
     initialValues: { email, purpose, language: t.language },
-    onSubmit: (request) => api.account.requestCode.mutate(request).then(() => onMailed(request)),
+    onSubmit: (request) => api.account.requestCode.mutate(request).then(() => onMailed(request.email)),
   });
 
   return (

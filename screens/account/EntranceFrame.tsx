@@ -8,6 +8,7 @@ import { Screen, ScreenBody } from '@/components/design-system/Screen';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
+import { LanguageSwitch } from './LanguageSwitch';
 
 type EntranceFrameProps = {
   title: string;
@@ -35,9 +36,9 @@ export function EntranceFrame({ title, message, footer, aside, children }: Entra
             isWide ? 'justify-center' : 'px-2 pt-12',
           )}
         >
-          <View className={classes('flex-row items-center gap-3', isWide && 'justify-center')}>
+          <View className={classes('flex-row items-center gap-3', isWide ? 'justify-center' : 'justify-between')}>
             <Mark size={isWide ? 48 : 64} />
-            {isWide && <AppText variant="title">{t('common.appName')}</AppText>}
+            {isWide ? <AppText variant="title">{t('common.appName')}</AppText> : <LanguageSwitch />}
           </View>
           <View className={isWide ? 'flex-row overflow-hidden rounded-card bg-card web:shadow-floating' : 'grow'}>
             <View className={classes('gap-4', isWide && 'flex-1 p-9')}>
@@ -59,6 +60,11 @@ export function EntranceFrame({ title, message, footer, aside, children }: Entra
           <View className="items-center">{footer}</View>
         </View>
       </ScreenBody>
+      {isWide && (
+        <View className="absolute right-4 mt-3" style={{ top }}>
+          <LanguageSwitch />
+        </View>
+      )}
     </Screen>
   );
 }

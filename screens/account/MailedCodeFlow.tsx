@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/design-system/Button';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { showToast } from '@/stores/overlays';
-import type { CodeRequest } from '@/types/account';
+import { emailSchema, type CodeRequest } from '@/types/account';
 import { AddressStep } from './AddressStep';
 import { EntranceFrame } from './EntranceFrame';
 import { FooterLink } from './FooterLink';
@@ -22,8 +22,9 @@ export function MailedCodeFlow({ purpose, children }: MailedCodeFlowProps) {
   const t = useTranslate();
   const router = useRouter();
   const { trpc } = useServices();
-  const { email: invitedEmail = '' } = useLocalSearchParams<{ email?: string }>();
-  const [request, setRequest] = useState<CodeRequest | null>(null);
+  // The step is kept in the address, because a phone may reload the page while its owner reads the mail.
+  const params = useLocalSearchParams<{ email?: string; step?: string }>();
+  const email = emailSchema.safeParse(params.email).data ?? '';
   const resend = useMutation(
     trpc.account.requestCode.mutationOptions({
       onSuccess: () => showToast({ tone: 'good', message: t('account.code.resent') }),
@@ -39,29 +40,33 @@ export function MailedCodeFlow({ purpose, children }: MailedCodeFlowProps) {
     />
   );
 
-  if (!request) {
+  if (!email || params.step !== 'code') {
     return (
       <EntranceFrame title={t(`account.${purpose}.title`)} message={t(`account.${purpose}.message`)} footer={footer}>
-        <AddressStep purpose={purpose} email={invitedEmail} onMailed={setRequest} />
+        <AddressStep
+          purpose={purpose}
+          email={email}
+          onMailed={(address) => router.setParams({ email: address, step: 'code' })}
+        />
       </EntranceFrame>
     );
   }
 
   return (
-    <EntranceFrame
-      title={t('account.code.title')}
-      message={t('account.code.sentTo', { email: request.email })}
-      footer={footer}
-    >
-      {children(request.email)}
-      <View className="flex-row flex-wrap justify-between">
+    <EntranceFrame title={t('account.code.title')} message={t('account.code.sentTo', { email })} footer={footer}>
+      {children(email)}
+      <View className="-mx-2 flex-row flex-wrap justify-between">
         <Button
           kind="link"
           label={t('account.code.resend')}
           busy={resend.isPending}
-          onPress={() => resend.mutate(request)}
+          onPress={() => resend.mutate({ email, purpose, language: t.language })}
         />
-        <Button kind="link" label={t('account.code.changeAddress')} onPress={() => setRequest(null)} />
+        <Button
+          kind="link"
+          label={t('account.code.changeAddress')}
+          onPress={() => router.setParams({ step: undefined })}
+        />
       </View>
     </EntranceFrame>
   );

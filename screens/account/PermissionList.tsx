@@ -19,9 +19,10 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { isAllowed, type PermissionName, type PermissionStatus } from '@/lib/device/permissions/DevicePermissions';
 import { usePreferences } from '@/stores/preferences';
 
-function StatusMark({ status }: { status: PermissionStatus }) {
+function StatusMark({ status, onAsk }: { status: PermissionStatus; onAsk?(): void }) {
   const t = useTranslate();
   const openSettings = useOpenSettings();
+  if (status === 'notAsked') return <Button kind="link" label={t('settings.permissions.allow')} onPress={onAsk} />;
   if (status === 'denied')
     return <Button kind="link" label={t('common.permission.openSettings')} onPress={openSettings} />;
   return <Tag label={t(`settings.permissions.statuses.${status}`)} tone={isAllowed(status) ? 'good' : 'secondary'} />;
@@ -29,13 +30,13 @@ function StatusMark({ status }: { status: PermissionStatus }) {
 
 function SystemPermissionRow({ name, icon }: { name: PermissionName; icon: Icon }) {
   const t = useTranslate();
-  const { status, isDenied } = usePermission(name);
+  const { status, isDenied, request } = usePermission(name);
   return (
     <Row
       label={t(`settings.permissions.${name}.name`)}
       detail={t(`settings.permissions.${name}.${isDenied ? 'loss' : 'use'}`)}
       leading={<IconDisc icon={icon} tone={isAllowed(status) ? 'link' : 'secondary'} />}
-      trailing={status && <StatusMark status={status} />}
+      trailing={status && <StatusMark status={status} onAsk={request} />}
     />
   );
 }
@@ -60,11 +61,13 @@ function PhoneConsentRow() {
   );
 }
 
-export function PermissionList() {
+type PermissionListProps = { label?: string };
+
+export function PermissionList({ label }: PermissionListProps) {
   const t = useTranslate();
   const openSettings = useOpenSettings();
   return (
-    <RowGroup label={t('settings.permissions.title')}>
+    <RowGroup label={label}>
       <SystemPermissionRow name="camera" icon={Camera} />
       <SystemPermissionRow name="location" icon={MapPin} />
       <SystemPermissionRow name="contacts" icon={BookUser} />

@@ -50,7 +50,7 @@ export function ProfilePhoto() {
         <PersonAvatar person={user} size={88} />
         <Button kind="link" label={label} busy={setPhoto.isPending} onPress={() => setIsChoosing(true)} />
         <AppText variant="detail" tone="secondary" className="self-stretch text-center">
-          {[user.email, user.companyName].join(' · ')}
+          {[user.email, user.companyName].join('\n')}
         </AppText>
       </View>
       {upload && <FileRow {...upload} />}

@@ -3,6 +3,7 @@ import { Button } from '@/components/design-system/Button';
 import { FormFailure } from '@/components/form/FormFailure';
 import { PasswordField } from '@/components/form/PasswordField';
 import { useServices } from '@/contexts/ServicesContext';
+import { useSignInState } from '@/hooks/account/useSignInState';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useTranslate } from '@/hooks/useTranslate';
 import { showToast } from '@/stores/overlays';
@@ -13,14 +14,17 @@ import { MailedCodeFlow } from './MailedCodeFlow';
 function NewPasswordForm({ email }: { email: string }) {
   const t = useTranslate();
   const router = useRouter();
-  const { api } = useServices();
+  const { api, account } = useServices();
+  const { user } = useSignInState();
   const form = useSchemaForm({
     schema: resetPasswordSchema,
     initialValues: { email, code: '', password: '' },
     fieldOf: { invalid_code: 'code' },
     async onSubmit(reset) {
       await api.account.resetPassword.mutate(reset);
-      showToast({ tone: 'good', message: t('account.resetPassword.done') });
+      showToast({ tone: 'good', message: t('security.password.done') });
+      // Whatever stands in the way, such as having no company, is for the sign-in screen to explain.
+      if (!user) await account.signIn({ email, password: reset.password }).catch(() => {});
       router.dismissTo('/');
     },
   });

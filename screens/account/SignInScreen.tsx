@@ -30,7 +30,7 @@ export function SignInScreen() {
   const { serverUrl, wasEnded } = useSignInState();
   const [isChoosingServer, setIsChoosingServer] = useState(serverUrl === '');
 
-  function openSitePage(path: '/sign-up' | '/reset-password' | '/set-up') {
+  function openSitePage(path: string) {
     if (IS_SITE) router.push(path);
     else if (serverUrl) void device.openInBrowser(serverUrl + path);
     else setIsChoosingServer(true);
@@ -87,7 +87,7 @@ export function SignInScreen() {
         )
       }
     >
-      {wasEnded && <Banner icon={Info} tone="link" message={t('account.signIn.ended')} />}
+      {wasEnded && !form.status && <Banner icon={Info} tone="link" message={t('account.signIn.ended')} />}
       <EmailField form={form} name="email" autoComplete="username" />
       <PasswordField
         form={form}
@@ -105,7 +105,7 @@ export function SignInScreen() {
         kind="link"
         role="link"
         label={t('account.signIn.forgot')}
-        onPress={() => openSitePage('/reset-password')}
+        onPress={() => openSitePage(`/reset-password?email=${encodeURIComponent(form.values.email)}`)}
         className="self-center"
       />
       {isChoosingServer && <ServerSheet onClose={() => setIsChoosingServer(false)} />}

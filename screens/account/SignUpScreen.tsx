@@ -1,4 +1,4 @@
-import { Redirect, useRouter } from 'expo-router';
+import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 import { Button } from '@/components/design-system/Button';
 import { FormFailure } from '@/components/form/FormFailure';
 import { PasswordField } from '@/components/form/PasswordField';
@@ -8,9 +8,10 @@ import { useSignInState } from '@/hooks/account/useSignInState';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useTranslate } from '@/hooks/useTranslate';
 import { usePendingSetup } from '@/stores/pendingSetup';
-import { newAccountSchema } from '@/types/account';
+import { emailSchema, newAccountSchema } from '@/types/account';
 import { CodeField } from './CodeField';
 import { MailedCodeFlow } from './MailedCodeFlow';
+import { OtherAccountNotice } from './OtherAccountNotice';
 
 function NewAccountForm({ email }: { email: string }) {
   const t = useTranslate();
@@ -46,6 +47,8 @@ function NewAccountForm({ email }: { email: string }) {
 
 export function SignUpScreen() {
   const { user } = useSignInState();
+  const invitedEmail = emailSchema.safeParse(useLocalSearchParams().email).data;
+  if (user && invitedEmail && invitedEmail !== user.email) return <OtherAccountNotice invitedEmail={invitedEmail} />;
   if (user) return <Redirect href="/" />;
   return <MailedCodeFlow purpose="signUp">{(email) => <NewAccountForm email={email} />}</MailedCodeFlow>;
 }

@@ -3,11 +3,11 @@ import Download from 'lucide-react-native/icons/download';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Shield from 'lucide-react-native/icons/shield';
 import { View } from 'react-native';
+import { AppText } from '@/components/design-system/AppText';
 import { EmptyState } from '@/components/design-system/EmptyState';
 import { ErrorState } from '@/components/design-system/ErrorState';
 import { IconDisc } from '@/components/design-system/IconDisc';
 import { LongList } from '@/components/design-system/LongList';
-import { Row } from '@/components/design-system/Row';
 import { GroupedItem } from '@/components/design-system/RowGroup';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { useServices } from '@/contexts/ServicesContext';
@@ -15,16 +15,23 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { formatDate } from '@/lib/dates';
 import type { LoggedAct } from '@/types/company';
 
+/** Unlike a `Row`, it cuts nothing short: what was done comes after the name, and is told nowhere else. */
 function ActRow({ act: { kind, actorName, personName, count, emails, at } }: { act: LoggedAct }) {
   const t = useTranslate();
-  const when = `${formatDate(t, at, 'fullDate')} ${formatDate(t, at, 'time')}`;
   const isExport = kind === 'contactsExported' || kind === 'calendarExported';
   return (
-    <Row
-      label={t(`admin.log.acts.${kind}`, { actor: actorName, person: personName ?? '', count: count ?? 0 })}
-      detail={[when, emails.join(', ')].filter(Boolean).join(' · ')}
-      leading={isExport ? <IconDisc icon={Download} tone="caution" /> : <IconDisc icon={Shield} />}
-    />
+    <View className="flex-row gap-3 px-4 py-3">
+      {isExport ? <IconDisc icon={Download} tone="caution" /> : <IconDisc icon={Shield} />}
+      <View className="flex-1">
+        <AppText variant="label">
+          {t(`admin.log.acts.${kind}`, { actor: actorName, person: personName ?? '', count: count ?? 0 })}
+        </AppText>
+        {emails.length > 0 && <AppText variant="detail">{emails.join(', ')}</AppText>}
+        <AppText variant="detail" tone="secondary">
+          {`${formatDate(t, at, 'fullDate')} · ${formatDate(t, at, 'time')}`}
+        </AppText>
+      </View>
+    </View>
   );
 }
 

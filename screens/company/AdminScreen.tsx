@@ -45,15 +45,17 @@ export function AdminScreen() {
         subtitle={companyName}
         onBack={isWide ? undefined : () => router.navigate('/more')}
       />
-      <OfflineBanner />
-      <View className="w-full max-w-2xl self-center px-4 pt-4">
-        <Segments
-          label={t('admin.title')}
-          options={SECTIONS.map((value) => ({ value, label: t(`admin.sections.${value}`) }))}
-          value={section}
-          onChange={(chosen) => router.setParams({ section: chosen })}
-        />
+      <View className="border-b border-outline bg-card">
+        <View className="w-full max-w-2xl self-center px-4 py-2">
+          <Segments
+            label={t('admin.title')}
+            options={SECTIONS.map((value) => ({ value, label: t(`admin.sections.${value}`) }))}
+            value={section}
+            onChange={(chosen) => router.setParams({ section: chosen })}
+          />
+        </View>
       </View>
+      <OfflineBanner />
       {section === 'members' && <Members />}
       {/* The forms are hidden rather than removed, so that what was typed survives a look at another section. */}
       <View className={section === 'invitations' ? 'flex-1' : 'hidden'}>

@@ -78,7 +78,7 @@ export function Invitations() {
               }
               leading={hasFailed ? <IconDisc icon={MailX} tone="bad" /> : isWide && <IconDisc icon={Mail} />}
               trailing={
-                <View className="flex-row">
+                <View className="-ml-2 -mr-3 flex-row">
                   <Button kind="link" label={t('common.resend')} busy={isSending} onPress={() => resend(email)} />
                   <IconButton
                     icon={X}

@@ -41,12 +41,19 @@ export function MemberMenu({ member, onHandOver, onClose }: MemberMenuProps) {
     if (userId === user.id) router.navigate('/');
   }
 
+  async function deactivate() {
+    await api.company.deactivate.mutate({ userId });
+    if (userId === user.id) return;
+    const work = await api.clients.previewHandover.query({ userId });
+    if (Object.values(work).some((count) => count > 0)) onHandOver();
+  }
+
   const items = [
     active &&
       role === 'member' &&
       offer('makeAdmin', Shield, () => api.company.setRole.mutate({ userId, role: 'admin' })),
     active && role === 'admin' && offer('makeMember', ShieldOff, removeRole),
-    active && offer('deactivate', UserX, () => api.company.deactivate.mutate({ userId }).then(onHandOver)),
+    active && offer('deactivate', UserX, deactivate),
     !active && { icon: ArrowRightLeft, label: t('clients.handover.action'), onPress: onHandOver },
     !active && offer('reactivate', UserCheck, () => api.company.reactivate.mutate({ userId })),
   ];

@@ -16,8 +16,9 @@ test('with no push the settings offer mail only, and a change that is not saved 
   await toggle('Mentions').click();
   await toggle('Pause alerts').click();
   await button(page, 'Until, 07:00').click();
-  await page.getByRole('radio', { name: '01:30' }).click();
-  const quietHours = { from: '22:00', to: '01:30', timeZone: 'Europe/Berlin' };
+  await expect(page.getByRole('radio', { checked: true })).toBeInViewport();
+  await page.getByRole('radio', { name: '07:30' }).click();
+  const quietHours = { from: '22:00', to: '07:30', timeZone: 'Europe/Berlin' };
   await expect
     .poll(() => mina.api.notifications.settings.query())
     .toMatchObject({ mentionMail: false, directMail: true, quietHours });
@@ -29,4 +30,6 @@ test('with no push the settings offer mail only, and a change that is not saved 
   await toggle('Show text').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await expect(toggle('Show text')).toBeChecked();
+  await page.goBack();
+  await expect(shown(page, 'Quiet from 22:00 to 07:30')).toBeVisible();
 });

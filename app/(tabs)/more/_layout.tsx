@@ -1,3 +1,3 @@
-export { PlainStack as default } from '@/components/SplitStack';
+export { MoreLayout as default } from '@/screens/account/MoreLayout';
 
 export const unstable_settings = { anchor: 'index' };

@@ -22,6 +22,7 @@ function invitationMail({ settings }: ServiceContext, inviter: User, email: stri
     inviter: inviter.displayName,
     inviterEmail: inviter.email,
     company: inviter.companyName,
+    site: settings.PUBLIC_URL,
     link: `${settings.PUBLIC_URL}/sign-up?${new URLSearchParams({ email })}`,
   });
 }

@@ -68,7 +68,7 @@ export const account = bilingual({
     },
     emailChanged: {
       subject: '마당 이메일이 변경되었습니다',
-      text: '%{site} 계정은 이제 %{email}(으)로 로그인합니다.\n\n직접 바꾸지 않았다면 바로 회사 관리자에게 알리세요.',
+      text: '%{site} 계정은 이제 %{email} 주소로 로그인합니다.\n\n직접 바꾸지 않았다면 바로 회사 관리자에게 알리세요.',
     },
     passwordChanged: {
       subject: '마당 비밀번호가 변경되었습니다',

@@ -39,12 +39,16 @@ export const account = bilingual({
       name: 'Your name',
       action: 'Create account',
     },
+    otherAccount: {
+      title: 'Another account is signed in',
+      message: 'This invitation is for %{invitedEmail}, but you are signed in as %{email}.',
+      action: 'Sign out and continue',
+    },
     resetPassword: {
       title: 'Reset your password',
-      message: 'We will email you a code. A new password signs you out on every device.',
+      message: 'We will email you a code. A new password signs out your other devices.',
       wayBack: 'Remembered it?',
       action: 'Set password',
-      done: 'Password changed. Sign in with the new one.',
     },
     profile: {
       title: 'Profile',
@@ -91,7 +95,7 @@ export const account = bilingual({
     code: {
       send: '인증 코드 받기',
       title: '메일을 확인하세요',
-      sentTo: '%{email}(으)로 메일을 보냈습니다. 코드는 10분 동안 유효합니다.',
+      sentTo: '%{email} 주소로 메일을 보냈습니다. 코드는 10분 동안 유효합니다.',
       label: '인증 코드 6자리',
       resend: '코드 다시 받기',
       resent: '메일을 다시 보냈습니다.',
@@ -104,12 +108,16 @@ export const account = bilingual({
       name: '이름',
       action: '가입하기',
     },
+    otherAccount: {
+      title: '다른 계정으로 로그인되어 있습니다',
+      message: '%{invitedEmail} 주소로 온 초대인데, 지금은 %{email} 계정으로 로그인되어 있습니다.',
+      action: '로그아웃하고 계속하기',
+    },
     resetPassword: {
       title: '비밀번호 재설정',
-      message: '메일로 인증 코드를 보내 드립니다. 비밀번호를 바꾸면 모든 기기에서 로그아웃됩니다.',
+      message: '메일로 인증 코드를 보내 드립니다. 비밀번호를 바꾸면 다른 기기에서는 로그아웃됩니다.',
       wayBack: '기억나셨나요?',
       action: '비밀번호 바꾸기',
-      done: '비밀번호를 바꿨습니다. 새 비밀번호로 로그인하세요.',
     },
     profile: {
       title: '프로필',

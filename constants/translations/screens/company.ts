@@ -10,9 +10,15 @@ export const company = bilingual({
     regionHint: 'Used to read phone numbers',
     timeZone: 'Time zone',
     setup: {
-      title: 'Set up your company',
-      message: 'Invitations to %{email} appear here. Or create a company and be its admin.',
-      joinOnly: 'Invitations to %{email} appear here. If there is none, ask your company’s admin for one.',
+      invited: { title: 'Join your company', message: 'Your account, %{email}, is ready.' },
+      founding: {
+        title: 'Set up your company',
+        message: 'If it uses Madang already, ask its admin to invite %{email}: the invitation appears here.',
+      },
+      waiting: {
+        title: 'Waiting for an invitation',
+        message: 'Ask your company’s admin to invite %{email}. The invitation appears here.',
+      },
       invitedBy: 'Invited by %{email}',
       join: 'Join',
       create: 'Create a company',
@@ -44,9 +50,16 @@ export const company = bilingual({
     regionHint: '전화번호를 해석할 때 씁니다',
     timeZone: '시간대',
     setup: {
-      title: '회사 설정',
-      message: '%{email}(으)로 온 초대가 여기에 표시됩니다. 회사를 만들면 관리자가 됩니다.',
-      joinOnly: '%{email}(으)로 온 초대가 여기에 표시됩니다. 초대가 없다면 회사 관리자에게 요청하세요.',
+      invited: { title: '회사에 합류하세요', message: '%{email} 계정이 준비되었습니다.' },
+      founding: {
+        title: '회사 설정',
+        message:
+          '회사가 이미 마당을 쓰고 있다면 관리자에게 %{email} 주소로 초대를 요청하세요. 초대는 여기에 표시됩니다.',
+      },
+      waiting: {
+        title: '초대를 기다리는 중',
+        message: '회사 관리자에게 %{email} 주소로 초대를 요청하세요. 초대는 여기에 표시됩니다.',
+      },
       invitedBy: '초대한 사람: %{email}',
       join: '합류',
       create: '새 회사 만들기',

@@ -22,6 +22,7 @@ export const notifications = bilingual({
     textHidden: 'Alerts say only who and when',
     quiet: {
       title: 'Quiet hours',
+      summary: 'Quiet from %{from} to %{to}',
       pause: 'Pause alerts every day',
       detail: 'What still matters is mailed afterwards. Your own reminders still ring.',
       from: 'From',
@@ -59,6 +60,7 @@ export const notifications = bilingual({
     textHidden: '알림에 보낸 사람과 시간만 표시합니다',
     quiet: {
       title: '방해 금지 시간',
+      summary: '%{from}부터 %{to}까지 방해 금지',
       pause: '매일 알림 멈추기',
       detail: '필요한 알림은 끝난 뒤 메일로 보냅니다. 직접 설정한 미리 알림은 그대로 울립니다.',
       from: '시작',

@@ -43,7 +43,7 @@ export const security = bilingual({
       change: '이메일 변경',
       new: '새 이메일',
       effect: '새 주소로 인증 코드를 보내 드립니다.',
-      done: '이제 %{email}(으)로 로그인합니다',
+      done: '이제 %{email} 주소로 로그인합니다',
     },
     devices: {
       title: '로그인한 기기',

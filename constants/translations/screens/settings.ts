@@ -16,7 +16,8 @@ export const settings = bilingual({
     permissions: {
       title: 'Permissions',
       deviceSettings: 'Device settings',
-      statuses: { granted: 'Allowed', limited: 'Limited', notAsked: 'Not asked', unavailable: 'Unavailable' },
+      allow: 'Allow',
+      statuses: { granted: 'Allowed', limited: 'Limited', unavailable: 'Unavailable' },
       camera: { name: 'Camera', use: 'Photos and QR login', loss: 'Denied: no new photos or QR login' },
       location: { name: 'Location', use: 'Weather and QR login', loss: 'Denied: weather is hidden' },
       contacts: { name: 'Contacts', use: 'The phone’s address book', loss: 'Denied: no import or export' },
@@ -50,7 +51,8 @@ export const settings = bilingual({
     permissions: {
       title: '권한',
       deviceSettings: '기기 설정',
-      statuses: { granted: '허용됨', limited: '일부 허용', notAsked: '요청 전', unavailable: '지원 안 함' },
+      allow: '허용하기',
+      statuses: { granted: '허용됨', limited: '일부 허용', unavailable: '지원 안 함' },
       camera: { name: '카메라', use: '사진 촬영과 QR 로그인', loss: '거부됨: 촬영과 QR 로그인 불가' },
       location: { name: '위치', use: '날씨와 QR 로그인', loss: '거부됨: 날씨를 숨깁니다' },
       contacts: { name: '연락처', use: '휴대전화 주소록', loss: '거부됨: 가져오기와 내보내기 불가' },

@@ -7,10 +7,13 @@ import { writeMessage, type Party } from '../ics/write';
 import type { EventRow } from '../series/series';
 import { nameOfSubject, type Notice } from './notices';
 
+// The 24-hour clock, as on the screens.
+const DAY_AND_TIME = { dateStyle: 'full', timeStyle: 'short', hourCycle: 'h23' } as const;
+
 function describeTime({ allDay, start, end, timeZone, repetition }: EventRow, language: Language) {
   const when = allDay
     ? new Intl.DateTimeFormat(language, { dateStyle: 'full', timeZone: 'UTC' }).formatRange(start, end - 1)
-    : `${new Intl.DateTimeFormat(language, { dateStyle: 'full', timeStyle: 'short', timeZone }).formatRange(start, end)} (${timeZone})`;
+    : `${new Intl.DateTimeFormat(language, { ...DAY_AND_TIME, timeZone }).formatRange(start, end)} (${timeZone})`;
   return repetition ? mailText(language, 'calendar.andLater', { when }) : when;
 }
 
