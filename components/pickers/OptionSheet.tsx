@@ -10,6 +10,7 @@ import type { Option } from '../design-system/Segments';
 import { Sheet } from '../design-system/Sheet';
 
 const SEARCHABLE_FROM = 12;
+const ROWS_ABOVE_CHOSEN = 3;
 
 type OptionSheetProps<Value> = {
   title: string;
@@ -51,12 +52,15 @@ export function OptionSheet<Value extends string>({
   }
 
   const matches = containing(query);
+  const firstInView = query ? 0 : options.findIndex((option) => option.value === value) - ROWS_ABOVE_CHOSEN;
   return (
     <Sheet holdsList title={title} onClose={onClose}>
       <View className="px-4 pb-2">
         <SearchBox label={t('common.search')} value={query} onChangeText={setQuery} />
       </View>
       <LongList
+        key={query}
+        initialScrollIndex={Math.max(firstInView, 0)}
         data={options.filter((option) => matches(option.label))}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => rowFor(item)}

@@ -7,7 +7,7 @@ import { useUser } from '@/contexts/WorkspaceContext';
 import { isExternal } from '@/domain/chat/rooms';
 import { usePeopleSearch } from '@/hooks/account/usePeopleSearch';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { Person } from '@/types/account';
+import { emailSchema, type Person } from '@/types/account';
 import { Chip } from '../design-system/Chip';
 import { CheckRow } from '../design-system/ChoiceRows';
 import { EmptyState } from '../design-system/EmptyState';
@@ -64,7 +64,8 @@ export function PeoplePicker({ picked, onChange, withOutsiders, tagFor, excluded
     if (search.error) return <ErrorState error={search.error} onRetry={search.retry} />;
     if (search.isLoading) return <SkeletonRows count={3} className="px-4" />;
     const title = t(query ? 'common.people.noMatch' : 'common.people.noColleagues');
-    const message = t(withOutsiders ? 'common.people.outsiderHint' : 'common.people.colleagueHint');
+    const outsiderHint = emailSchema.safeParse(query).success ? 'unreachable' : 'outsiderHint';
+    const message = t(`common.people.${withOutsiders ? outsiderHint : 'colleagueHint'}`);
     return <EmptyState icon={UserSearch} title={title} message={message} />;
   }
 

@@ -69,7 +69,8 @@ export function ClientPeople({ client, page: { keeper, personIds } }: ClientPeop
       {sheet === 'person' && (
         <ContactChooser
           title={t('clients.addPerson')}
-          whenNone={t('cards.contact.none')}
+          whenNone={t('clients.noPeople')}
+          newType="person"
           offers={({ id, type }) => type === 'person' && !personIds.includes(id)}
           onChoose={addPerson}
           onClose={close}

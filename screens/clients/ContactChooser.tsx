@@ -8,21 +8,33 @@ import { useContactSearch } from '@/hooks/contacts/useContactSearch';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Contact } from '@/types/contacts/contact';
 import { ContactLink } from './ContactLink';
+import { NewContactRow } from './NewContactRow';
 
 type ContactChooserProps = {
   title: string;
   whenNone: string;
   offers?(contact: Contact): boolean;
+  /** With it, a name that is typed can become a new contact of this type. */
+  newType?: Contact['type'];
   note?: ReactNode;
   footer?: ReactNode;
   onChoose(contact: Contact): void;
   onClose(): void;
 };
 
-export function ContactChooser({ whenNone, offers = () => true, note, onChoose, ...sheet }: ContactChooserProps) {
+export function ContactChooser({
+  whenNone,
+  offers = () => true,
+  newType,
+  note,
+  onChoose,
+  ...sheet
+}: ContactChooserProps) {
   const t = useTranslate();
   const [query, setQuery] = useState('');
   const found = useContactSearch(query).filter(offers);
+  const name = query.trim();
+  const isNew = name !== '' && !found.some((contact) => contact.name.toLowerCase() === name.toLowerCase());
 
   return (
     <Sheet holdsList {...sheet}>
@@ -34,6 +46,7 @@ export function ContactChooser({ whenNone, offers = () => true, note, onChoose, 
         data={found}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ContactLink contact={item} onPress={() => onChoose(item)} />}
+        ListFooterComponent={newType && isNew ? <NewContactRow type={newType} name={name} onAdded={onChoose} /> : null}
         ListEmptyComponent={<Row label={query ? t('common.noMatches') : whenNone} tone="secondary" />}
       />
     </Sheet>

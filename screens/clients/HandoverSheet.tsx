@@ -66,7 +66,7 @@ export function HandoverSheet({ leaver, members, onClose }: HandoverSheetProps) 
     <Sheet
       title={t('clients.handover.title', { name: leaver.displayName })}
       onClose={onClose}
-      footer={<ActionPair onCancel={onClose} action={action} />}
+      footer={<ActionPair cancelLabel={t('clients.handover.later')} onCancel={onClose} action={action} />}
     >
       <Row
         label={t('clients.handover.successor')}

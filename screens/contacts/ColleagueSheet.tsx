@@ -7,35 +7,21 @@ import Phone from 'lucide-react-native/icons/phone';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { MenuSheet } from '@/components/design-system/MenuSheet';
 import { useServices } from '@/contexts/ServicesContext';
-import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { useContactBook } from '@/hooks/contacts/useContactBook';
 import { dial, useReach } from '@/hooks/contacts/useReach';
+import { useSaveAsContact } from '@/hooks/contacts/useSaveAsContact';
 import { useTranslate } from '@/hooks/useTranslate';
-import { showToast } from '@/stores/overlays';
 import type { Person } from '@/types/account';
 
 type ColleagueSheetProps = { colleague: Person; onClose(): void };
 
-export function ColleagueSheet({
-  colleague: { id, displayName: name, email, companyName },
-  onClose,
-}: ColleagueSheetProps) {
+export function ColleagueSheet({ colleague, onClose }: ColleagueSheetProps) {
+  const { id, displayName: name, email } = colleague;
   const t = useTranslate();
   const router = useRouter();
-  const { api, trpc } = useServices();
-  const { put } = useWorkspace().contacts;
+  const { trpc } = useServices();
   const { chat, mail } = useReach();
   const phone = useQuery(trpc.contacts.linkableProfile.queryOptions({ email })).data?.phone;
-  const saved = useContactBook().data?.contacts.find((contact) => contact.email === email);
-
-  async function save() {
-    try {
-      put(await api.contacts.create.mutate({ type: 'person', name, email, orgName: companyName, linkEnabled: true }));
-      showToast({ tone: 'good', message: t('contacts.colleagues.added', { name }) });
-    } catch (error) {
-      showToast({ tone: 'bad', message: t.failure(error) });
-    }
-  }
+  const { saved, save } = useSaveAsContact(colleague);
 
   return (
     <MenuSheet

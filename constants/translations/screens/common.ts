@@ -45,6 +45,7 @@ export const common = bilingual({
       noMatch: 'Nobody found',
       noColleagues: 'No colleagues to pick yet',
       outsiderHint: 'To find someone at another company, type their whole email address.',
+      unreachable: 'Check the spelling. They need an account on this server, in a company that chats with others.',
       colleagueHint: 'Colleagues appear here once they have joined your company.',
     },
     missingPage: {
@@ -102,6 +103,7 @@ export const common = bilingual({
       noMatch: '찾는 사람이 없습니다',
       noColleagues: '선택할 동료가 아직 없습니다',
       outsiderHint: '다른 회사 사람을 찾으려면 이메일 주소 전체를 입력하세요.',
+      unreachable: '주소를 확인하세요. 상대방이 이 서버에 가입했고, 그 회사가 다른 회사와의 대화를 허용해야 합니다.',
       colleagueHint: '동료가 회사에 합류하면 여기에 표시됩니다.',
     },
     missingPage: { title: '없는 페이지입니다', message: '주소가 잘못되었거나 바뀌었을 수 있습니다.', action: '홈으로' },

@@ -49,6 +49,11 @@ export function InviteeRows({ form, eventId, withOutsiders }: InviteeRowsProps) 
     return <PersonRow key={person.id} person={person} trailing={trailing} />;
   }
 
+  function requestSupport(isRequested: boolean) {
+    void form.setFieldValue('supportRequested', isRequested);
+    if (isRequested && invitees.length === 0) setIsPicking(true);
+  }
+
   const close = () => setIsPicking(false);
   return (
     <>
@@ -64,7 +69,7 @@ export function InviteeRows({ form, eventId, withOutsiders }: InviteeRowsProps) 
           detail={t('calendar.editor.supportDetail')}
           leading={<IconDisc icon={Hand} tone="help" />}
           checked={supportRequested}
-          onChange={(checked) => void form.setFieldValue('supportRequested', checked)}
+          onChange={requestSupport}
         />
       </RowGroup>
       <FormFailure form={{ status: form.getFieldMeta('inviteeIds').error }} />

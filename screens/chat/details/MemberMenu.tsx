@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { MenuSheet } from '@/components/design-system/MenuSheet';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUser } from '@/contexts/WorkspaceContext';
@@ -11,6 +12,7 @@ import { useBlocking } from '@/hooks/chat/useBlocking';
 import { useRoom } from '@/hooks/chat/useChat';
 import { useChatChange } from '@/hooks/chat/useChatChange';
 import { useStartChat } from '@/hooks/chat/useStartChat';
+import { useSaveAsContact } from '@/hooks/contacts/useSaveAsContact';
 import { useTranslate } from '@/hooks/useTranslate';
 import { askToConfirm } from '@/stores/overlays';
 import type { Person } from '@/types/account';
@@ -24,6 +26,7 @@ export function MemberMenu({ roomId, member, onClose }: MemberMenuProps) {
   const attempt = useAttempt();
   const change = useChatChange();
   const startChat = useStartChat();
+  const { saved, save } = useSaveAsContact(member);
   const { block, unblock } = useBlocking();
   const { data: blocked = [] } = useQuery(useServices().trpc.blocks.list.queryOptions());
   const isOwner = useUser().id === room?.ownerId;
@@ -47,6 +50,7 @@ export function MemberMenu({ roomId, member, onClose }: MemberMenuProps) {
         label: t('chat.members.writeDirectly'),
         onPress: () => attempt(writeDirectly()),
       },
+    member.active && !saved && { icon: UserPlus, label: t('contacts.colleagues.add'), onPress: save },
     blocked.some(({ id }) => id === member.id)
       ? { icon: Ban, label: t('chat.blocking.unblock'), onPress: () => unblock(member) }
       : { icon: Ban, label: t('chat.blocking.block'), destructive: true, onPress: () => block(member) },
