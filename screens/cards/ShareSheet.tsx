@@ -22,15 +22,17 @@ type Entry = Heading | Person | Room;
 
 const section = (heading: Heading, entries: Entry[]) => (entries.length > 0 ? [heading, ...entries] : []);
 
-/** Leaves out only those known to be busy. `others` share no calendar with the user. */
-function useWhoToAsk(event: CalendarEvent, query: string) {
+/** Leaves out only those known to be busy, and the direct chats of those who are listed by name. */
+function useWhoToAsk(event: CalendarEvent, query: string, rooms: Room[]) {
   const user = useUser();
   const busy = useWhoIsBusy(event, event.id);
-  const colleagues = usePeopleSearch(query, { withOutsiders: false }).people.filter(({ id }) => id !== user.id);
-  return {
-    free: colleagues.filter(({ id }) => busy.get(id) === false),
-    others: colleagues.filter(({ id }) => !busy.has(id)),
-  };
+  const { people } = usePeopleSearch(query, { withOutsiders: false });
+  const colleagues = people.filter(({ id }) => id !== user.id && !busy.get(id));
+  const listedIds = new Set(colleagues.map(({ id }) => id));
+  const free = colleagues.filter(({ id }) => busy.has(id));
+  const others = colleagues.filter(({ id }) => !busy.has(id));
+  const chats = rooms.filter(({ type, memberIds }) => type === 'group' || !memberIds.some((id) => listedIds.has(id)));
+  return [...section('free', free), ...section('chats', chats), ...section('others', others)];
 }
 
 /** Where an event's card is to go. A request for help can go straight to a colleague. */
@@ -40,7 +42,7 @@ export function ShareSheet(sharing: Sharing) {
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<Room>();
   const rooms = useRoomSearch(query).filter(({ readOnly }) => !readOnly);
-  const { free, others } = useWhoToAsk(event, query);
+  const whoToAsk = useWhoToAsk(event, query, rooms);
   if (chosen) return <RoomInvitationSheet room={chosen} {...sharing} />;
 
   function renderEntry({ item }: { item: Entry }) {
@@ -65,7 +67,7 @@ export function ShareSheet(sharing: Sharing) {
         />
       </View>
       <LongList
-        data={askForHelp ? [...section('free', free), ...section('chats', rooms), ...section('others', others)] : rooms}
+        data={askForHelp ? whoToAsk : rooms}
         keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
         renderItem={renderEntry}
         ListEmptyComponent={<Row label={t(query ? 'common.noMatches' : 'clients.noChats')} tone="secondary" />}
