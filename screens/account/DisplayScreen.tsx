@@ -52,8 +52,8 @@ function useLanguageForMail() {
     if (user.language === t.language) return;
     try {
       await account.updateUser(await api.account.updateProfile.mutate({ language: t.language }));
-    } catch (error) {
-      showToast({ tone: 'bad', message: t.failure(error) });
+    } catch {
+      showToast({ tone: 'bad', message: t('settings.display.mailUnchanged') });
     }
   });
   useEffect(() => void save(), [t.language]);

@@ -1,5 +1,6 @@
 import { CompactBar } from '@/components/design-system/CompactBar';
 import { Screen, ScreenBody } from '@/components/design-system/Screen';
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
 import { MoreMenu } from './MoreMenu';
@@ -13,6 +14,7 @@ export function MoreScreen() {
   return (
     <Screen>
       <CompactBar title={t('settings.permissions.title')} />
+      <OfflineBanner />
       <ScreenBody>
         <PermissionList />
       </ScreenBody>

@@ -48,11 +48,12 @@ export function ActivityLog() {
     return <EmptyState icon={ScrollText} title={t('admin.log.empty')} message={t('admin.log.emptyDetail')} />;
   }
   return (
-    <View className="w-full max-w-2xl flex-1 self-center p-4">
+    <View className="w-full max-w-2xl flex-1 self-center">
       <LongList
         data={acts}
         keyExtractor={({ id }) => String(id)}
         onEndReached={() => log.hasNextPage && void log.fetchNextPage({ cancelRefetch: false })}
+        contentContainerStyle={{ padding: 16 }}
         ListEmptyComponent={<SkeletonRows />}
         ListFooterComponent={
           log.isFetchNextPageError ? <ErrorState error={log.error} onRetry={log.fetchNextPage} /> : null

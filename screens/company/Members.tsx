@@ -43,11 +43,12 @@ export function Members() {
   );
 
   return (
-    <View className="w-full max-w-2xl flex-1 gap-3 self-center p-4">
+    <View className="w-full max-w-2xl flex-1 gap-3 self-center px-4 pt-4">
       <SearchBox label={t('admin.members.search')} value={query} onChangeText={setQuery} />
       <LongList
         data={found}
         keyExtractor={({ id }) => id}
+        contentContainerStyle={{ paddingBottom: 16 }}
         ListEmptyComponent={whenEmpty}
         renderItem={({ item: member, index }) => (
           <GroupedItem isFirst={index === 0} isLast={index === found.length - 1}>

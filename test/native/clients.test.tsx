@@ -63,7 +63,7 @@ test('a chat is tied to a client, then to one made on the spot, and a client is 
   await eventually(async () => expect([null, client.id]).not.toContain(await tiedClient()));
   await press('Chat menu');
   await press('Members');
-  await press(/^Jun Park, /);
+  await press(/^Jun Park/);
   await press('Add to my contacts');
   await expectShown('Jun Park is in your contacts, linked');
   await press('Close');

@@ -96,7 +96,7 @@ export const admin = bilingual({
         effect: '일반 구성원으로 다시 로그인할 수 있습니다.',
       },
     },
-    revoke: { action: '초대 취소', question: '%{email}에 보낸 초대를 취소할까요?' },
+    revoke: { action: '초대 철회', question: '%{email}에 보낸 초대를 철회할까요?' },
     company: {
       profile: '회사 정보',
       saved: '회사 정보를 저장했습니다',
@@ -121,7 +121,7 @@ export const admin = bilingual({
         externalChatOn: '%{actor} 님이 다른 회사와의 대화를 켰습니다',
         externalChatOff: '%{actor} 님이 다른 회사와의 대화를 껐습니다',
         invited: '%{actor} 님이 %{count}명을 초대했습니다',
-        invitationRevoked: '%{actor} 님이 초대를 취소했습니다',
+        invitationRevoked: '%{actor} 님이 초대를 철회했습니다',
         madeAdmin: '%{actor} 님이 %{person} 님을 관리자로 지정했습니다',
         madeMember: '%{actor} 님이 %{person} 님의 관리자 권한을 해제했습니다',
         deactivated: '%{actor} 님이 %{person} 님을 비활성화했습니다',

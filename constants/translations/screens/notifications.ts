@@ -42,7 +42,7 @@ export const notifications = bilingual({
   ko: {
     title: '알림',
     summary: '받을 알림과 시간',
-    byMailOnly: '마당이 닫혀 있을 때는 알림을 메일(%{email})로 보냅니다.',
+    byMailOnly: '마당이 닫혀 있을 때는 %{email} 주소로 알림 메일을 보냅니다.',
     mail: '메일 알림',
     push: '푸시 알림',
     kinds: {

@@ -72,7 +72,7 @@ function ProofStep({ wanted, onClose }: EmailSheetProps & { wanted: Credentials 
         label={t('account.code.resend')}
         busy={resend.isPending}
         onPress={() => resend.mutate(wanted)}
-        className="self-start"
+        className="-ml-2 self-start"
       />
     </FormSheet>
   );
