@@ -66,7 +66,6 @@ test('a chat is tied to a client, then to one made on the spot, and a client is 
   await press(/^Jun Park/);
   await press('Add to my contacts');
   await expectShown('Jun Park is in your contacts, linked');
-  await press('Close');
 
   await press(/^Attach/);
   await press('Contact');
