@@ -1,4 +1,5 @@
 import { useNavigationContainerRef, useRouter } from 'expo-router';
+import { Keyboard } from 'react-native';
 import { noteDeparture } from '@/lib/tabOrigins';
 import { declineQuestion } from '@/stores/overlays';
 
@@ -9,6 +10,7 @@ export function useOpenInTab() {
   return (path: string) => {
     // A question left open would seem to be about the new screen.
     declineQuestion();
+    Keyboard.dismiss();
     noteDeparture(root.getRootState());
     router.navigate(path, { withAnchor: true });
   };

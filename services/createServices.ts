@@ -16,6 +16,8 @@ export function createServices(device: Device) {
     let hasLeft = false;
     let stop: Unsubscribe | undefined;
     if (userId) {
+      // A reply that came after the last sign-out may have left something of that user's.
+      foundation.queryClient.clear();
       openWorkspace(foundation, userId).then((workspace) => {
         if (hasLeft) return;
         stop = workspace.start();

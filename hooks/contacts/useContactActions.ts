@@ -1,4 +1,5 @@
 import { CONTACT_LIMITS } from '@/constants/contacts';
+import type { ErrorCode } from '@/constants/translations/errors';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUser, useWorkspace } from '@/contexts/WorkspaceContext';
 import { mayEditContact } from '@/domain/contacts/details';
@@ -11,8 +12,8 @@ import { useTranslate } from '../useTranslate';
 type Action = {
   done: 'deleted' | 'restored' | 'shared' | 'madePrivate' | 'grouped' | 'ungrouped';
   call(ids: string[]): Promise<unknown>;
-  /** The action passes over the contacts that fail this test, and says why. */
-  only?: [(contact: Contact) => boolean, 'contact_not_editable' | 'contact_not_owned' | 'contact_not_shared'];
+  /** The action passes over the contacts that its rule does not allow, and says why. */
+  rule?: { allows(contact: Contact): boolean; whyNot: ErrorCode };
   undo?: Action;
 };
 
@@ -23,9 +24,9 @@ export function useContactActions() {
   const { api } = useServices();
   const { refresh } = useWorkspace().contacts;
 
-  async function apply(contacts: Contact[], { done, call, only, undo }: Action) {
-    const allowed = only ? contacts.filter(only[0]) : contacts;
-    const whyNotAll = only && allowed.length < contacts.length ? t(`errors.${only[1]}`) : '';
+  async function apply(contacts: Contact[], { done, call, rule, undo }: Action) {
+    const allowed = rule ? contacts.filter(rule.allows) : contacts;
+    const whyNotAll = rule && allowed.length < contacts.length ? t(`errors.${rule.whyNot}`) : '';
     if (allowed.length === 0) {
       showToast({ tone: 'bad', message: whyNotAll });
       return false;
@@ -51,20 +52,23 @@ export function useContactActions() {
       apply(contacts, {
         done: 'deleted',
         call: (ids) => api.contacts.delete.mutate({ ids }),
-        only: [(contact) => mayEditContact(user, contact), 'contact_not_editable'],
+        rule: { allows: (contact) => mayEditContact(user, contact), whyNot: 'contact_not_editable' },
         undo: { done: 'restored', call: (ids) => api.contacts.restore.mutate({ ids }) },
       }),
     share: (contacts: Contact[], shared: boolean) =>
       apply(contacts, {
         done: shared ? 'shared' : 'madePrivate',
         call: (ids) => api.contacts.share.mutate({ ids, shared }),
-        only: [(contact) => contact.ownerId === user.id || contact.shared === shared, 'contact_not_owned'],
+        rule: {
+          allows: (contact) => contact.ownerId === user.id || contact.shared === shared,
+          whyNot: 'contact_not_owned',
+        },
       }),
     addTo: ({ id: groupId, scope }: ContactGroup, contacts: Contact[]) =>
       apply(contacts, {
         done: 'grouped',
         call: (ids) => api.contactGroups.add.mutate({ groupId, ids }),
-        only: [({ shared }) => shared || scope === 'personal', 'contact_not_shared'],
+        rule: { allows: ({ shared }) => shared || scope === 'personal', whyNot: 'contact_not_shared' },
       }),
     removeFrom: ({ id: groupId }: ContactGroup, contacts: Contact[]) =>
       apply(contacts, { done: 'ungrouped', call: (ids) => api.contactGroups.remove.mutate({ groupId, ids }) }),

@@ -142,8 +142,13 @@ export class Account {
 
   private async enter({ user, ...tokens }: LoginReply) {
     const keeper = this.keeperFor(user, this.serverUrl);
-    await keeper.keep(tokens);
-    await this.device.storage.set(USER_KEY, JSON.stringify(user));
+    try {
+      await keeper.keep(tokens);
+      await this.device.storage.set(USER_KEY, JSON.stringify(user));
+    } catch {
+      keeper.stop();
+      throw new Failure('storage_failed');
+    }
     this.tokens = keeper;
     this.store.setState({ user, wasEnded: false });
     this.device.tabs.tell(TOPIC);

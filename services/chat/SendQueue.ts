@@ -208,7 +208,9 @@ export class SendQueue {
       await (revised ? this.rewrite(revised) : this.erase(message)).catch(() => {
         // An outdated record costs one repeated send after a restart, which the server recognises.
       });
-      this.show(this.messages.flatMap((queued) => (queued === message ? (revised ?? []) : queued)));
+      this.show(
+        this.messages.map((queued) => (queued === message ? revised : queued)).filter((queued) => queued !== null),
+      );
     });
   }
 

@@ -44,6 +44,14 @@ test.each([
   expect(files.clearPicked).toHaveBeenCalledOnce();
 });
 
+test('a reply that comes after a sign-out does not reach the next user', async () => {
+  const { jun, app } = await usedPhone();
+  await app.account.signOut();
+  app.queryClient.setQueryData(['event'], 'Mina’s dentist');
+  await app.account.signIn({ email: jun.email, password: jun.password });
+  expect(app.queryClient.getQueryData(['event'])).toBeUndefined();
+});
+
 test('closing the app keeps its reminders and its push registration', async () => {
   const { phone, app } = await usedPhone();
   app.quit();

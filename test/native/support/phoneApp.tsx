@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, timeoutManager } from '@tanstack/react-query';
 import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -9,6 +9,14 @@ import { testPhone } from '../../support/device';
 export const { server, createCompany, createRoom, signUp } = globalThis.backend;
 
 const PATIENCE_MS = 25_000;
+
+// A reply that comes after its test has ended is cached for a day, by a timer that would keep the worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (task, milliseconds) => setTimeout(task, milliseconds).unref(),
+  setInterval: (task, milliseconds) => setInterval(task, milliseconds).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 let quit;
 afterEach(() => {
