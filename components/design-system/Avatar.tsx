@@ -18,7 +18,7 @@ export function Avatar({ id, name, icon, size = 40 }: AvatarProps) {
   return (
     <View
       aria-hidden
-      className="items-center justify-center rounded-full"
+      className="items-center justify-center rounded-full web:select-none"
       style={{ width: size, height: size, backgroundColor: accentFor(id) }}
     >
       {icon ? (

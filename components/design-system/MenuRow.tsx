@@ -28,7 +28,7 @@ export function MenuRow({ icon, destructive, label, detail, disabled, onPress }:
   return (
     <Touchable
       label={[label, detail].filter(Boolean).join(', ')}
-      className="mx-1.5 min-h-11 flex-row items-center gap-3 rounded-cell px-2.5 py-2 web:hover:bg-page"
+      className="mx-1.5 min-h-11 flex-row items-center gap-3 rounded-cell px-2.5 py-2 web:hover:bg-card-fade"
       {...pressing}
     >
       <Glyph icon={icon} tone={iconTone} />

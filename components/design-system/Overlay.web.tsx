@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { usePalette } from '@/contexts/PaletteContext';
+import { hasKeyboard } from '@/lib/hasKeyboard';
 import type { OverlayProps } from './Overlay';
 
 /** Back or Forward has led to another screen. One that a leave guard has stopped does not count. */
@@ -44,6 +45,11 @@ function useFocusHandover() {
   }, [opener]);
 }
 
+/** With a keyboard at hand, a sheet's search field is ready to type in. */
+function focusSearchField(content: unknown) {
+  if (content instanceof Element && hasKeyboard()) content.querySelector<HTMLElement>('[role=searchbox]')?.focus();
+}
+
 /** A modal dialog, which holds the keyboard's focus and closes on Escape or Back. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const { variables } = usePalette();
@@ -51,7 +57,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
   useFocusHandover();
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
-      <View className="flex-1" style={variables}>
+      <View ref={focusSearchField} className="flex-1" style={variables}>
         {children}
       </View>
     </Modal>

@@ -6,6 +6,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
 import { AppText } from './AppText';
+import { ArrowKeys } from './ArrowKeys';
 import { IconButton } from './IconButton';
 import { AboveKeyboard, SheetScroller } from './keyboard';
 import { Overlay } from './Overlay';
@@ -49,7 +50,10 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
           />
           <Rise from={isWide ? 12 : 120} style={size}>
             <View
-              className={classes('shrink grow overflow-hidden bg-card', isWide ? 'rounded-card' : 'rounded-t-card')}
+              className={classes(
+                'shrink grow overflow-hidden bg-card',
+                isWide ? 'rounded-card border border-inset' : 'rounded-t-card',
+              )}
               style={{ paddingBottom: isWide ? 0 : bottom }}
             >
               {!isWide && <View className="mt-2 h-1 w-10 self-center rounded-full bg-outline" />}
@@ -60,7 +64,9 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
                 <IconButton icon={X} tone="secondary" label={t('common.close')} onPress={() => onClose()} />
               </View>
               {holdsList ? (
-                <View className="flex-1">{children}</View>
+                <View className="flex-1">
+                  <ArrowKeys>{children}</ArrowKeys>
+                </View>
               ) : (
                 <SheetScroller keyboardShouldPersistTaps="handled" contentContainerClassName="pb-2">
                   {children}

@@ -12,7 +12,7 @@ export type TouchableProps = PressableProps & {
 export function Touchable({ label, role = 'button', className, ...props }: TouchableProps) {
   // React Native for Web presses only buttons with the space bar, and not what is ticked or chosen.
   function onKeyDown(event: KeyboardEvent & GestureResponderEvent) {
-    if (event.key !== ' ' || props['aria-checked'] === undefined || props.disabled) return;
+    if (event.key !== ' ' || role === 'button' || role === 'link' || props.disabled) return;
     event.preventDefault();
     props.onPress?.(event);
   }

@@ -5,8 +5,11 @@ import { ScrollView, View } from 'react-native';
 import { LongList } from '@/components/design-system/LongList';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { isExternal } from '@/domain/chat/rooms';
+import { affiliationOf } from '@/domain/names';
 import { usePeopleSearch } from '@/hooks/account/usePeopleSearch';
 import { useTranslate } from '@/hooks/useTranslate';
+import { classes } from '@/lib/classes';
+import { hasKeyboard } from '@/lib/hasKeyboard';
 import type { Person } from '@/types/account';
 import { emailSchema } from '@/types/fields';
 import { Chip } from '../design-system/Chip';
@@ -28,10 +31,19 @@ type PeoplePickerProps = {
   excludedIds?: string[];
   /** Stands after a colleague's name. */
   tagFor?(person: Person): ReactNode;
+  /** On a page the rows stand on a card; a sheet is one already. */
+  isOnPage?: boolean;
 };
 
 /** Fills its parent with a search field, the people picked so far, and a list to tick. */
-export function PeoplePicker({ picked, onChange, withOutsiders, tagFor, excludedIds = [] }: PeoplePickerProps) {
+export function PeoplePicker({
+  picked,
+  onChange,
+  withOutsiders,
+  tagFor,
+  isOnPage,
+  excludedIds = [],
+}: PeoplePickerProps) {
   const t = useTranslate();
   const user = useUser();
   const [query, setQuery] = useState('');
@@ -47,23 +59,27 @@ export function PeoplePicker({ picked, onChange, withOutsiders, tagFor, excluded
 
   function renderPerson({ item: person, index }: { item: Person; index: number }) {
     const isOutsider = isExternal(person, user);
+    const row = (
+      <CheckRow
+        label={person.displayName}
+        detail={isOutsider ? affiliationOf(person) : (person.title ?? person.email)}
+        leading={<PersonAvatar person={person} />}
+        tag={isOutsider ? <ExternalTag /> : tagFor?.(person)}
+        checked={picked.some(({ id }) => id === person.id)}
+        onChange={(checked) => (checked ? pick(person) : drop(person))}
+      />
+    );
+    if (!isOnPage) return row;
     return (
       <GroupedItem isFirst={index === 0} isLast={index === offered.length - 1}>
-        <CheckRow
-          label={person.displayName}
-          detail={isOutsider ? `${person.companyName} · ${person.email}` : (person.title ?? person.email)}
-          leading={<PersonAvatar person={person} />}
-          tag={isOutsider ? <ExternalTag /> : tagFor?.(person)}
-          checked={picked.some(({ id }) => id === person.id)}
-          onChange={(checked) => (checked ? pick(person) : drop(person))}
-        />
+        {row}
       </GroupedItem>
     );
   }
 
   function renderWithoutPeople() {
     if (search.error) return <ErrorState error={search.error} onRetry={search.retry} />;
-    if (search.isLoading) return <SkeletonRows count={3} className="px-4" />;
+    if (search.isLoading) return <SkeletonRows count={3} className={classes(isOnPage && 'px-4')} />;
     const title = t(query ? 'common.people.noMatch' : 'common.people.noColleagues');
     const outsiderHint = emailSchema.safeParse(query).success ? 'unreachable' : 'outsiderHint';
     const message = t(`common.people.${withOutsiders ? outsiderHint : 'colleagueHint'}`);
@@ -72,8 +88,9 @@ export function PeoplePicker({ picked, onChange, withOutsiders, tagFor, excluded
 
   return (
     <View className="w-full max-w-2xl flex-1 self-center">
-      <View className="gap-1 px-4 py-3">
+      <View className={classes('gap-1 px-4', isOnPage ? 'py-3' : 'pb-2')}>
         <SearchBox
+          autoFocus={isOnPage && hasKeyboard()}
           label={t(withOutsiders ? 'common.people.searchAll' : 'common.people.searchColleagues')}
           value={query}
           onChangeText={setQuery}
@@ -100,7 +117,7 @@ export function PeoplePicker({ picked, onChange, withOutsiders, tagFor, excluded
           data={offered}
           keyExtractor={({ id }) => id}
           renderItem={renderPerson}
-          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+          contentContainerStyle={{ paddingHorizontal: isOnPage ? 16 : 0, paddingBottom: 16 }}
         />
       )}
     </View>

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/design-system/AppText';
 import { Button } from '@/components/design-system/Button';
 import { Card } from '@/components/design-system/Card';
-import { IconDisc } from '@/components/design-system/IconDisc';
-import { Row } from '@/components/design-system/Row';
+import { MenuRow } from '@/components/design-system/MenuRow';
 import { AttachMenu } from '@/components/files/AttachMenu';
 import { FileRow } from '@/components/files/FileRow';
 import { PersonAvatar } from '@/components/PersonAvatar';
@@ -63,11 +62,11 @@ export function ProfilePhoto() {
           onClose={() => setIsChoosing(false)}
         >
           {!!user.photoUrl && (
-            <Row
+            <MenuRow
+              destructive
+              icon={ImageOff}
               label={t('account.photo.remove')}
-              tone="bad"
-              leading={<IconDisc icon={ImageOff} tone="bad" />}
-              trailing={null}
+
               onPress={remove}
             />
           )}

@@ -1,6 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import * as z from 'zod';
 import { ActionPair } from '@/components/design-system/ActionPair';
+import { ArrowKeys } from '@/components/design-system/ArrowKeys';
 import { CompactBar } from '@/components/design-system/CompactBar';
 import { Screen, ScreenFooter } from '@/components/design-system/Screen';
 import { FormFailure } from '@/components/form/FormFailure';
@@ -53,7 +54,14 @@ export function NewChatScreen() {
     <Screen>
       <CompactBar title={t('chat.new.title')} onClose={goBack} />
       {!isBesideList && <OfflineBanner />}
-      <PeoplePicker withOutsiders picked={members} onChange={(picked) => void form.setFieldValue('members', picked)} />
+      <ArrowKeys>
+        <PeoplePicker
+          isOnPage
+          withOutsiders
+          picked={members}
+          onChange={(picked) => void form.setFieldValue('members', picked)}
+        />
+      </ArrowKeys>
       <ScreenFooter>
         {isGroup && <TextField form={form} name="title" label={t('chat.new.groupTitle')} />}
         <FormFailure form={{ status: membersProblem ?? form.status }} />

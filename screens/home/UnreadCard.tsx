@@ -4,7 +4,6 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { AppText } from '@/components/design-system/AppText';
 import { FadedCard } from '@/components/design-system/Card';
 import { Glyph } from '@/components/design-system/Glyph';
-import { IconDisc } from '@/components/design-system/IconDisc';
 import { Touchable } from '@/components/design-system/Touchable';
 import { useChat } from '@/hooks/chat/useChat';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -23,11 +22,13 @@ export function UnreadCard({ isAlone }: { isAlone: boolean }) {
   return (
     <Touchable label={`${figure} ${caption}`} onPress={() => router.navigate('/chats')} className="flex-1">
       {isAlone ? (
-        <FadedCard className="flex-row items-center gap-3">
-          <IconDisc icon={MessageCircle} />
-          <AppText variant="lead">{figure}</AppText>
-          <AppText variant="section" tone="secondary" className="flex-1">
+        <FadedCard className="flex-row items-center gap-2">
+          <Glyph icon={MessageCircle} tone="link" />
+          <AppText variant="heading" className="flex-1">
             {caption}
+          </AppText>
+          <AppText variant="lead" tone={count > 0 ? 'link' : 'secondary'}>
+            {figure}
           </AppText>
           <Glyph icon={ChevronRight} tone="quiet" />
         </FadedCard>

@@ -45,7 +45,7 @@ export function HitRow({ message: { roomId, text, attachment, sentAt }, sender, 
       testID="hit"
       label={[sender?.displayName, place, stamp, text, attachment?.name].filter(Boolean).join(', ')}
       onPress={onPress}
-      className="flex-row gap-3 px-4 py-3 web:hover:bg-page"
+      className="flex-row gap-3 px-4 py-3 web:hover:bg-card-fade"
     >
       <PersonAvatar person={sender} />
       <View className="flex-1 gap-0.5">

@@ -25,7 +25,12 @@ export function SearchResults({ query, roomId }: SearchResultsProps) {
   const open = (message: Message) => router.push(`/chats/${message.roomId}?seq=${message.seq}`);
   const loadMore = () => void search.fetchNextPage({ cancelRefetch: false });
 
-  if (!hits) return search.isError ? <ErrorState error={search.error} onRetry={search.refetch} /> : <SkeletonRows />;
+  if (!hits)
+    return search.isError ? (
+      <ErrorState error={search.error} onRetry={search.refetch} />
+    ) : (
+      <SkeletonRows className="px-4" />
+    );
   if (hits.length === 0)
     return <EmptyState icon={SearchX} title={t('common.noMatches')} message={t('search.noMatch', { query })} />;
 

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { ArrowKeys } from '@/components/design-system/ArrowKeys';
 import { CompactBar } from '@/components/design-system/CompactBar';
 import { EmptyState } from '@/components/design-system/EmptyState';
 import { Screen } from '@/components/design-system/Screen';
@@ -37,28 +38,30 @@ export function SearchScreen() {
         onBack={goBack}
       />
       <View className="w-full max-w-2xl flex-1 self-center">
-        <View className="gap-3 p-4">
-          <SearchBox
-            autoFocus
-            label={t('search.field')}
-            maxLength={MAX_QUERY_LENGTH}
-            value={typed}
-            onChangeText={setTyped}
-          />
-          {room && (
-            <Segments
-              label={t('search.scope')}
-              options={SCOPES.map((value) => ({ value, label: t(`search.${value}`) }))}
-              value={scope}
-              onChange={(chosen) => setScope(chosen)}
+        <ArrowKeys>
+          <View className="gap-3 p-4">
+            <SearchBox
+              autoFocus
+              label={t('search.field')}
+              maxLength={MAX_QUERY_LENGTH}
+              value={typed}
+              onChangeText={setTyped}
             />
+            {room && (
+              <Segments
+                label={t('search.scope')}
+                options={SCOPES.map((value) => ({ value, label: t(`search.${value}`) }))}
+                value={scope}
+                onChange={(chosen) => setScope(chosen)}
+              />
+            )}
+          </View>
+          {query ? (
+            <SearchResults query={query} roomId={searchedRoom?.id} />
+          ) : (
+            <EmptyState icon={TextSearch} title={t('search.promptTitle')} message={t('search.promptMessage')} />
           )}
-        </View>
-        {query ? (
-          <SearchResults query={query} roomId={searchedRoom?.id} />
-        ) : (
-          <EmptyState icon={TextSearch} title={t('search.promptTitle')} message={t('search.promptMessage')} />
-        )}
+        </ArrowKeys>
       </View>
     </Screen>
   );

@@ -121,6 +121,10 @@ test('on a desktop a menu opens at its button, and the keyboard keeps its place 
 
   await field(page, 'Message').press('Control+k');
   await expect(page.getByRole('dialog').getByRole('searchbox')).toBeFocused();
+  await page.keyboard.type('Tax team');
+  await expect(button(page, 'Tax team')).toBeVisible();
+  await page.keyboard.press('ArrowDown');
+  await expect(button(page, 'Tax team')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(field(page, 'Message')).toBeFocused();
 

@@ -18,6 +18,15 @@ export const waysToSheets = ({ cards, chat, clients, files, search }) => ({
   '/calendar/event/[eventId]': [[cards.share.askTitle, /^Donau/]],
 });
 
+async function closeSheets(page) {
+  const open = page.locator('[aria-modal]');
+  for (let count = await open.count(); count > 0; count--) {
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await page.keyboard.press('Escape');
+    await expect(open).toHaveCount(count - 1);
+  }
+}
+
 /** Opens each sheet on these ways, has it inspected once, and leaves by Escape. */
 export async function visitSheets(page, ways, inspect) {
   const sheet = page.getByRole('dialog');
@@ -32,7 +41,6 @@ export async function visitSheets(page, ways, inspect) {
       if (!seen.has(name)) await inspect(name);
       seen.add(name);
     }
-    await page.keyboard.press('Escape');
-    await expect(sheet).toHaveCount(0);
+    await closeSheets(page);
   }
 }

@@ -52,7 +52,7 @@ export const cards = bilingual({
     share: {
       title: '대화에 공유',
       action: '공유',
-      askTitle: '도움 요청하기',
+      askTitle: '지원 요청하기',
       ask: '요청',
       askNamed: '%{name} 님에게 요청',
       asked: '요청함',

@@ -1,12 +1,11 @@
 import { useLayoutEffect } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
 import { AppTextInput } from '@/components/design-system/AppTextInput';
+import { hasKeyboard } from '@/lib/hasKeyboard';
 import type { ComposerInputProps } from './ComposerInput';
 
 // What a key reports while an input method handles it. Safari sends this after it has already ended the composition.
 const HANDLED_BY_IME = 229;
-
-const hasKeyboard = () => !window.matchMedia('(pointer: coarse)').matches;
 
 /** A text area does not grow by itself. */
 function fitToContent(area: HTMLElement) {

@@ -10,7 +10,6 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { IconButton } from '@/components/design-system/IconButton';
 import { MenuSheet } from '@/components/design-system/MenuSheet';
-import { Sheet } from '@/components/design-system/Sheet';
 import { partnerIn, titleOf } from '@/domain/chat/rooms';
 import { useBlocking } from '@/hooks/chat/useBlocking';
 import { useViewpoint } from '@/hooks/chat/useChat';
@@ -18,13 +17,11 @@ import { useRoomActions } from '@/hooks/chat/useRoomActions';
 import { useTieChoice } from '@/hooks/clients/useTieChoice';
 import { useOpenInTab } from '@/hooks/useOpenInTab';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { Person } from '@/types/account';
 import type { Room } from '@/types/chat';
 import { ClientChooser } from '../../clients/ClientChooser';
 import { AddMembersSheet } from './AddMembersSheet';
 import { FilesSheet } from './FilesSheet';
-import { MemberMenu } from './MemberMenu';
-import { Members } from './Members';
+import { MembersSheet } from './MembersSheet';
 import { RenameSheet } from './RenameSheet';
 
 type RoomMenuProps = { room: Room };
@@ -36,7 +33,7 @@ export function RoomMenu({ room }: RoomMenuProps) {
   const viewpoint = useViewpoint();
   const { block } = useBlocking();
   const { pin, mute, leave } = useRoomActions(room, () => router.dismissTo('/chats'));
-  const [open, setOpen] = useState<'menu' | 'client' | 'members' | 'files' | 'add' | 'rename' | Person | null>(null);
+  const [open, setOpen] = useState<'menu' | 'client' | 'members' | 'files' | 'add' | 'rename' | null>(null);
   const close = () => setOpen(null);
   const partner = partnerIn(room, viewpoint);
   const openInTab = useOpenInTab();
@@ -77,12 +74,7 @@ export function RoomMenu({ room }: RoomMenuProps) {
       <IconButton icon={Ellipsis} label={t('chat.menu.title')} onPress={() => setOpen('menu')} />
       {open === 'menu' && <MenuSheet title={titleOf(room, viewpoint)} items={items} onClose={close} />}
       {open === 'client' && <ClientChooser client={client} effect={tie.effect} onChange={tie.change} onClose={close} />}
-      {open === 'members' && (
-        <Sheet title={t('chat.members.title')} onClose={close}>
-          <Members roomId={room.id} onChoose={setOpen} />
-        </Sheet>
-      )}
-      {open && typeof open === 'object' && <MemberMenu roomId={room.id} member={open} onClose={close} />}
+      {open === 'members' && <MembersSheet roomId={room.id} onClose={close} />}
       {open === 'files' && <FilesSheet roomId={room.id} onClose={close} />}
       {open === 'add' && <AddMembersSheet room={room} onClose={close} />}
       {open === 'rename' && <RenameSheet room={room} onClose={close} />}

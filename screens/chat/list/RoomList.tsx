@@ -5,6 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { ArrowKeys } from '@/components/design-system/ArrowKeys';
 import { EmptyState } from '@/components/design-system/EmptyState';
 import { IconButton } from '@/components/design-system/IconButton';
 import { LargeHeader } from '@/components/design-system/LargeHeader';
@@ -112,13 +113,15 @@ export function RoomList() {
       {rooms.length === 0 ? (
         renderWithoutRooms()
       ) : (
-        <LongList
-          data={rooms}
-          keyExtractor={({ id }) => id}
-          onScrollBeginDrag={() => setSwipedId(null)}
-          renderItem={renderRoom}
-          contentContainerStyle={{ padding: isWide ? 0 : 16 }}
-        />
+        <ArrowKeys>
+          <LongList
+            data={rooms}
+            keyExtractor={({ id }) => id}
+            onScrollBeginDrag={() => setSwipedId(null)}
+            renderItem={renderRoom}
+            contentContainerStyle={{ padding: isWide ? 0 : 16 }}
+          />
+        </ArrowKeys>
       )}
       {menuRoom && <RoomItemMenu room={menuRoom} isOpen={isOpen(menuRoom)} onClose={() => setMenuRoomId(null)} />}
     </View>

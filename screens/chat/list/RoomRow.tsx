@@ -53,7 +53,7 @@ export function RoomRow({ room, now, isOpen, onOpen, onMenu }: RoomRowProps) {
       label={[title, hasOutsiders && t('common.external'), ...states, unread, flag + text].filter(Boolean).join(', ')}
       onPress={() => isOpen || onOpen()}
       {...menuTriggers(onMenu)}
-      className={classes('flex-row items-center gap-3 px-4 py-3', isOpen ? 'bg-wash' : 'web:hover:bg-page')}
+      className={classes('flex-row items-center gap-3 px-4 py-3', isOpen ? 'bg-wash' : 'web:hover:bg-card-fade')}
     >
       <RoomAvatar room={room} size={44} />
       <View className="flex-1 gap-0.5">

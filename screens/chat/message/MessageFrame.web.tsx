@@ -16,11 +16,18 @@ export function MessageFrame({ message: { id, roomId }, isOwn, children }: Messa
   const canWrite = useChat(({ rooms }) => !rooms[roomId]?.readOnly);
   const isWide = useIsWide();
   const direction = isOwn ? 'flex-row-reverse' : 'flex-row';
+  // The buttons reach into the thread's margin, which leaves a small phone more for the message.
+  const overhang = isOwn ? '-ml-3' : '-mr-3';
+
   return (
     <View className={classes('group w-full items-center', direction)}>
       {children}
       <View
-        className={classes('h-0 items-center opacity-0 focus-within:opacity-100 group-hover:opacity-100', direction)}
+        className={classes(
+          'h-0 items-center opacity-0 focus-within:opacity-100 group-hover:opacity-100',
+          direction,
+          overhang,
+        )}
       >
         {isWide && canWrite && (
           <IconButton icon={Reply} tone="secondary" label={t('chat.message.replyToThis')} onPress={() => reply(id)} />

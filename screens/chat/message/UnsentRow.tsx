@@ -8,6 +8,7 @@ import { FileRow } from '@/components/files/FileRow';
 import { isErrorCode } from '@/constants/translations/errors';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useTranslate } from '@/hooks/useTranslate';
+import { classes } from '@/lib/classes';
 import { askToConfirm } from '@/stores/overlays';
 import type { Unsent } from '@/stores/chat/unsent';
 import { CardInMessage } from '../../cards/CardInMessage';
@@ -15,9 +16,9 @@ import { Bubble } from './Bubble';
 import { DeliveryNote } from './DeliveryNote';
 import { FileCard } from './FileCard';
 
-type UnsentRowProps = { unsent: Unsent };
+type UnsentRowProps = { unsent: Unsent; opensRun?: boolean };
 
-export const UnsentRow = memo(function UnsentRow({ unsent }: UnsentRowProps) {
+export const UnsentRow = memo(function UnsentRow({ unsent, opensRun }: UnsentRowProps) {
   const { clientId, roomId, text, extras, file, failure } = unsent;
   const t = useTranslate();
   const { queue, uploadProgress } = useWorkspace().chat;
@@ -34,7 +35,7 @@ export const UnsentRow = memo(function UnsentRow({ unsent }: UnsentRowProps) {
   }
 
   return (
-    <View testID="message" className="items-end gap-1 py-0.5 pl-14 pr-4">
+    <View testID="message" className={classes('items-end gap-1 pb-0.5 pl-12 pr-4', opensRun ? 'pt-2.5' : 'pt-0.5')}>
       <Bubble isOwn content={{ roomId, text, ...extras }} />
       {extras?.card && <CardInMessage isOwn card={extras.card} roomId={roomId} />}
       {file && (

@@ -18,7 +18,8 @@ import type { HeldRoom } from '@/stores/chat/heldRoom';
 import { MessageRow } from '../message/MessageRow';
 import { UnsentRow } from '../message/UnsentRow';
 import { JumpButton, MoreMessages } from './ThreadControls';
-import { threadRows, type ThreadRow } from './threadRows';
+import { seqUnderNewLine, threadRows, type ThreadRow } from './threadRows';
+import { RoomForTypingLine } from './TypingLine';
 import { useGrowthAtEnd } from './useGrowthAtEnd';
 import type { ThreadTarget } from './useThreadTarget';
 
@@ -32,7 +33,7 @@ const ROWS_ABOVE_TARGET = 1;
 const FAR_FROM_END = 3;
 
 const renderRow = ({ item }: { item: ThreadRow }) =>
-  item.kind === 'unsent' ? <UnsentRow unsent={item.unsent} /> : <MessageRow {...item.place} />;
+  item.kind === 'unsent' ? <UnsentRow unsent={item.unsent} opensRun={item.opensRun} /> : <MessageRow {...item.place} />;
 
 /** The newest `seq` on screen now, and the oldest that has been. */
 function useShownSeqs() {
@@ -106,7 +107,7 @@ export function Thread({ room, target, onJump }: ThreadProps) {
         initialScrollIndex={targetIndex < 0 ? undefined : Math.max(0, targetIndex - ROWS_ABOVE_TARGET)}
         ListHeaderComponent={<MoreMessages edge={older} label={t('chat.room.loadEarlier')} />}
         ListFooterComponent={
-          reachesEnd ? <View className="h-1" /> : <MoreMessages edge={newer} label={t('chat.room.loadLater')} />
+          reachesEnd ? <RoomForTypingLine /> : <MoreMessages edge={newer} label={t('chat.room.loadLater')} />
         }
         maintainVisibleContentPosition={reachesEnd ? FROM_THE_BOTTOM : undefined}
         onStartReached={older.load}
@@ -115,7 +116,7 @@ export function Thread({ room, target, onJump }: ThreadProps) {
         onViewableItemsChanged={noteShown}
         keyboardDismissMode="interactive"
       />
-      {shown && firstNewSeq !== null && firstNewSeq < shown.oldestEver && (
+      {shown && firstNewSeq !== null && seqUnderNewLine(rows, firstNewSeq) < shown.oldestEver && (
         <JumpButton at="top" icon={ArrowUp} label={t('chat.room.jumpToUnread')} onPress={() => onJump(firstNewSeq)} />
       )}
       {shown && room.lastSeq - shown.newest > FAR_FROM_END && (

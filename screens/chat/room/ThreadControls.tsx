@@ -22,7 +22,7 @@ type JumpButtonProps = { at: 'top' | 'bottom'; icon: Icon; label: string; onPres
 /** Floats over the thread. */
 export function JumpButton({ at, ...chip }: JumpButtonProps) {
   return (
-    <View className={classes('absolute self-center', at === 'top' ? 'top-0' : 'bottom-0')}>
+    <View className={classes('absolute self-center', at === 'top' ? 'top-0' : 'bottom-4')}>
       <Chip chosen {...chip} />
     </View>
   );

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@/components/design-system/AppText';
@@ -6,9 +7,11 @@ import { useChat } from '@/hooks/chat/useChat';
 import { useTranslate } from '@/hooks/useTranslate';
 import { namesOf } from '../wording';
 
+export const RoomForTypingLine = () => <View className="h-6" />;
+
 type TypingLineProps = { roomId: string };
 
-/** It keeps its height while empty, so that the thread does not jump. */
+/** It lies over the foot of the thread, which therefore does not jump. */
 export function TypingLine({ roomId }: TypingLineProps) {
   const t = useTranslate();
   const typistIds = useStore(
@@ -16,9 +19,17 @@ export function TypingLine({ roomId }: TypingLineProps) {
     useShallow(({ typists }) => typists.flatMap((typist) => (typist.roomId === roomId ? typist.userId : [])).sort()),
   );
   const names = useChat(({ people }) => namesOf(t, typistIds, people));
+  if (!names) return null;
   return (
-    <AppText variant="caption" tone="secondary" numberOfLines={1} className="min-h-5 px-4">
-      {names && t('chat.room.typing', { names, count: typistIds.length })}
-    </AppText>
+    <View>
+      <AppText
+        variant="caption"
+        tone="secondary"
+        numberOfLines={1}
+        className="absolute bottom-0 w-full bg-page px-4 py-0.5"
+      >
+        {t('chat.room.typing', { names, count: typistIds.length })}
+      </AppText>
+    </View>
   );
 }

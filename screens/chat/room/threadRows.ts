@@ -16,7 +16,7 @@ export type MessagePlace = {
 };
 
 export type ThreadRow = { key: string } & (
-  { kind: 'message'; place: MessagePlace } | { kind: 'unsent'; unsent: Unsent }
+  { kind: 'message'; place: MessagePlace } | { kind: 'unsent'; unsent: Unsent; opensRun: boolean }
 );
 
 type Landmarks = { userId: string; firstNewSeq: number | null; targetSeq: number | undefined };
@@ -49,10 +49,17 @@ export function threadRows(messages: Message[], unsent: Unsent[], landmarks: Lan
   });
 
   const storedKeys = new Set(stored.map(({ key }) => key));
-  const waiting = unsent.map((message): ThreadRow => ({
-    kind: 'unsent',
-    key: keyOf(landmarks.userId, message.clientId),
-    unsent: message,
-  }));
-  return [...stored, ...waiting.filter(({ key }) => !storedKeys.has(key))];
+  const last = messages.at(-1);
+  const followsOwn = last?.senderId === landmarks.userId && !last.notice;
+  const waiting = unsent
+    .map((message) => ({ key: keyOf(landmarks.userId, message.clientId), unsent: message }))
+    .filter(({ key }) => !storedKeys.has(key))
+    .map((row, index): ThreadRow => ({ ...row, kind: 'unsent', opensRun: index === 0 && !followsOwn }));
+  return [...stored, ...waiting];
+}
+
+/** The "New messages" line passes over what does not count as unread, such as the user's own messages. */
+export function seqUnderNewLine(rows: ThreadRow[], firstNewSeq: number) {
+  for (const row of rows) if (row.kind === 'message' && row.place.opensNew) return row.place.message.seq;
+  return firstNewSeq;
 }

@@ -1,0 +1,2 @@
+/** Whether a field can take the focus without an on-screen keyboard rising. */
+export const hasKeyboard = () => false;

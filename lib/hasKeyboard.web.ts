@@ -1,0 +1,1 @@
+export const hasKeyboard = () => !window.matchMedia('(pointer: coarse)').matches;
