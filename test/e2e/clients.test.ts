@@ -1,6 +1,6 @@
 import { HOUR } from '@/constants/time';
 import { createRoom } from '../support/accounts';
-import { button, DESKTOP, expect, field, shown, tab, test, textsFromTop } from '../support/browser';
+import { button, DESKTOP, expect, field, shown, tab, test } from '../support/browser';
 import { addEvent, share } from '../support/calendar';
 import { addContact, openPractice, pageOf, tie } from '../support/clients';
 import { upload } from '../support/files';
@@ -62,8 +62,7 @@ test('a client’s message becomes an event, finds a helper, and outlasts its ac
 
   await expect(button(successor, 'Hana Seo, Looks after this client')).toBeVisible();
   await button(successor, /^Year-end/).click();
-  const lastNotice = async () => (await textsFromTop(successor.getByTestId('notice'))).at(-1);
-  await expect.poll(lastNotice).toBe('Hana Seo takes over from Mina Kim');
+  await expect(successor.getByTestId('notice').last()).toHaveText('Hana Seo takes over from Mina Kim');
   await expect(successor.getByTestId('message')).toContainText([TEXT]);
   await successor.goto(`/contacts/${client.id}`);
   await button(successor, new RegExp(`^${TEXT}`)).click();

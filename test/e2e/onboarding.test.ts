@@ -1,16 +1,5 @@
 import { createCompany, newAddress, signUp } from '../support/accounts';
-import {
-  button,
-  containing,
-  DESKTOP,
-  expect,
-  field,
-  shown,
-  submitSignIn,
-  tab,
-  test,
-  textsFromTop,
-} from '../support/browser';
+import { button, DESKTOP, expect, field, shown, submitSignIn, tab, test } from '../support/browser';
 
 async function createAccount(page, server, { email, name }) {
   await expect(field(page, 'Email')).toHaveValue(email);
@@ -75,9 +64,7 @@ test('two newcomers go from sign-up to a conversation that outlasts a restart', 
   await server.start();
 
   await jun.reload();
-  await expect
-    .poll(() => textsFromTop(jun.getByTestId('message')), { timeout: 40_000 })
-    .toEqual(containing('I am in', 'Welcome'));
+  await expect(jun.getByTestId('message')).toHaveText([/I am in/, /Welcome/], { timeout: 40_000 });
 });
 
 test('sign-in says what is wrong, and leads an account without a company on to set-up', async ({ server, visit }) => {

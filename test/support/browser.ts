@@ -19,8 +19,6 @@ export const textsFromTop = (rows) =>
       .map((row) => row.textContent),
   );
 
-export const containing = (...texts) => texts.map((text) => expect.stringContaining(text));
-
 export async function submitSignIn(page, { email, password }) {
   await page.locator('input[autocomplete=username]').fill(email);
   await page.locator('input[autocomplete=current-password]').fill(password);
