@@ -1,4 +1,4 @@
-import { dayOf, daysTouched } from '@/domain/calendar/days';
+import { dayOf, daysTouched, shiftDay } from '@/domain/calendar/days';
 import { eventPath } from '@/domain/calendar/paths';
 import { useNow } from '@/hooks/useNow';
 import { useOpenInTab } from '@/hooks/useOpenInTab';
@@ -16,6 +16,7 @@ export function DatedOccurrence({ occurrence }: DatedOccurrenceProps) {
   const now = useNow();
   const open = useOpenInTab();
   const { first } = daysTouched(occurrence);
-  const day = first === dayOf(now) ? dayHeading(t, first, now) : formatDate(t, first, 'weekdayDate');
+  const isNear = first === dayOf(now) || first === shiftDay(dayOf(now), 1);
+  const day = isNear ? dayHeading(t, first, now) : formatDate(t, first, 'weekdayDate');
   return <OccurrenceCard occurrence={occurrence} source={day} onOpen={() => open(eventPath(occurrence))} />;
 }

@@ -4,6 +4,7 @@ import { isErrorCode } from '@/constants/translations/errors';
 import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
 import { AppText } from '../design-system/AppText';
+import { Labelled } from './Labelled';
 
 type FieldFrameProps = {
   label: string;
@@ -20,10 +21,7 @@ export function FieldFrame({ label, error, hint, isFocused, children }: FieldFra
   const problem = isErrorCode(error) ? t(`errors.${error}`) : undefined;
   const calmOutline = isFocused ? 'border-link' : 'border-outline';
   return (
-    <View className="gap-1.5">
-      <AppText variant="detail" weight="semibold" tone="secondary">
-        {label}
-      </AppText>
+    <Labelled label={label}>
       <View
         className={classes(
           'min-h-12 flex-row items-center overflow-hidden rounded-control border bg-inset',
@@ -37,6 +35,6 @@ export function FieldFrame({ label, error, hint, isFocused, children }: FieldFra
           {problem ?? hint}
         </AppText>
       )}
-    </View>
+    </Labelled>
   );
 }

@@ -10,6 +10,7 @@ import { classes } from '@/lib/classes';
 import { formatDate } from '@/lib/dates';
 import { AppText, type Tone } from '../design-system/AppText';
 import { Touchable } from '../design-system/Touchable';
+import { useDayKeys } from './useDayKeys';
 
 const DOTS_SHOWN = 3;
 
@@ -39,12 +40,17 @@ type MonthGridProps = {
   onChoose(day: Day): void;
   /** The colour of each of a day's events. */
   colorsOn?(day: Day): string[];
+  /** Leaves out the weeks that only keep every month the same height. */
+  isTrimmed?: boolean;
 };
 
-export function MonthGrid({ month, chosen, onChoose, colorsOn }: MonthGridProps) {
+export function MonthGrid({ month, chosen, onChoose, colorsOn, isTrimmed }: MonthGridProps) {
   const t = useTranslate();
   const today = dayOf(useNow());
-  const weeks = weeksOfMonth(month, useWeekStart());
+  const weeks = weeksOfMonth(month, useWeekStart()).filter(
+    (week) => !isTrimmed || week.some((day) => isInMonthOf(day, month)),
+  );
+  const keys = useDayKeys(isInMonthOf(chosen, month) ? chosen : month);
 
   function renderDay(day: Day) {
     const isChosen = day === chosen;
@@ -55,6 +61,7 @@ export function MonthGrid({ month, chosen, onChoose, colorsOn }: MonthGridProps)
     return (
       <Touchable
         key={day}
+        {...keys.forDay(day)}
         role="radio"
         aria-checked={isChosen}
         label={[formatDate(t, day, 'longDate'), isToday && t('dates.today'), count].filter(Boolean).join(', ')}
@@ -87,7 +94,7 @@ export function MonthGrid({ month, chosen, onChoose, colorsOn }: MonthGridProps)
   }
 
   return (
-    <View role="radiogroup" aria-label={formatDate(t, month, 'month')} className="px-1.5">
+    <View role="radiogroup" aria-label={formatDate(t, month, 'month')} className="px-1.5" {...keys.forGrid}>
       <WeekdayHeadings />
       {weeks.map((week) => (
         <View key={week[0]} className="flex-row">

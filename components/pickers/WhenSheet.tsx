@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import * as z from 'zod';
 import { dayOf, HOURS, minuteOfDay, timeOn, type Day } from '@/domain/calendar/days';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -14,6 +14,8 @@ import { Sheet } from '../design-system/Sheet';
 import { TextField } from '../form/TextField';
 import { PagedMonth } from './PagedMonth';
 
+// On a shorter screen the typed time and the offered ones share a row, which leaves the month in view.
+const ROOM_FOR_TWO_ROWS = 700;
 const HALF_HOURS = HOURS.flatMap((hour) => [hour * 60, hour * 60 + 30]);
 
 const choiceSchema = z.object({
@@ -36,6 +38,7 @@ type WhenSheetProps = {
 /** The app's one date and time picker. */
 export function WhenSheet({ title, value, withTime, onChange, onClose }: WhenSheetProps) {
   const t = useTranslate();
+  const isShort = useWindowDimensions().height < ROOM_FOR_TWO_ROWS;
   const strip = useRef<ScrollView>(null);
 
   function finish(day: Day, minute: number) {
@@ -54,6 +57,30 @@ export function WhenSheet({ title, value, withTime, onChange, onClose }: WhenShe
     strip.current?.scrollTo({ x: (Math.max(before, 0) * stripWidth) / HALF_HOURS.length, animated: false });
   }
 
+  const halfHours = (
+    <ScrollView
+      ref={strip}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={showChosenTime}
+      contentContainerClassName="gap-2"
+    >
+      {HALF_HOURS.map((minute) => {
+        const time = formatDate(t, moment.utc(0).add(minute, 'minutes'), 'time');
+        const chosen = time === form.values.time;
+        return (
+          <Chip
+            key={minute}
+            label={time}
+            chosen={chosen}
+            tabIndex={chosen ? 0 : -1}
+            onPress={() => void form.setFieldValue('time', time)}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+
   // In the footer, so that the times are in view on the smallest phone.
   const times = (
     <>
@@ -64,28 +91,9 @@ export function WhenSheet({ title, value, withTime, onChange, onClose }: WhenShe
           label={t('dates.time')}
           keyboardType="numbers-and-punctuation"
           selectTextOnFocus
+          {...(isShort && { className: 'w-24 border-r border-outline p-3', accessory: halfHours })}
         />
-        <ScrollView
-          ref={strip}
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          onContentSizeChange={showChosenTime}
-          contentContainerClassName="gap-2"
-        >
-          {HALF_HOURS.map((minute) => {
-            const time = formatDate(t, moment.utc(0).add(minute, 'minutes'), 'time');
-            const chosen = time === form.values.time;
-            return (
-              <Chip
-                key={minute}
-                label={time}
-                chosen={chosen}
-                tabIndex={chosen ? 0 : -1}
-                onPress={() => void form.setFieldValue('time', time)}
-              />
-            );
-          })}
-        </ScrollView>
+        {!isShort && halfHours}
       </View>
       <ActionPair onCancel={onClose} action={{ label: t('common.done'), onPress: form.submitForm }} />
     </>

@@ -14,3 +14,9 @@ export function eventPath(occurrence: Parameters<typeof nameOf>[0], page: '' | '
   const { id, originalStart } = nameOf(occurrence);
   return `/calendar/event/${id}${page}${originalStart ? `?at=${encodeURIComponent(originalStart)}` : ''}`;
 }
+
+/** The parameters that `eventPath` leads to. */
+export type EventAddress = { eventId?: string; at?: string };
+
+export const isAddressed = ({ id, repeats, originalStart }: Occurrence, { eventId, at }: EventAddress) =>
+  id === eventId && (!repeats || originalStart === at);

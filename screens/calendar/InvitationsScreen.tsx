@@ -29,15 +29,15 @@ export function InvitationsScreen() {
   const renderInvitation = ({ item }: { item: OpenInvitation }) => (
     <View className="w-full max-w-2xl self-center px-4 pb-4">
       <SectionLabel>{dayHeading(t, daysTouched(item).first, now)}</SectionLabel>
-      <View key={keyOf(item)} className="gap-2">
-        <OccurrenceCard
-          occurrence={item}
-          source={t('calendar.invitations.from', { name: item.inviterName })}
-          onOpen={() => router.navigate(eventPath(item))}
-        />
+      <OccurrenceCard
+        key={keyOf(item)}
+        occurrence={item}
+        source={t('calendar.invitations.from', { name: item.inviterName })}
+        onOpen={() => router.navigate(eventPath(item))}
+      >
         {item.supportRequested && <HelpButton occurrence={item} isHelping={false} />}
         <AnswerButtons occurrence={item} scope={item.scope} />
-      </View>
+      </OccurrenceCard>
     </View>
   );
   return (

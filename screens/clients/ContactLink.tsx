@@ -8,6 +8,7 @@ type ContactLinkProps = Pick<RowProps, 'trailing'> & { contact: Contact; onPress
 export function ContactLink({ contact, trailing, onPress }: ContactLinkProps) {
   return (
     <Row
+      terse
       label={contact.name}
       detail={summaryOf(contact)}
       leading={<ContactAvatar contact={contact} />}

@@ -42,6 +42,7 @@ export function ColleaguesScreen() {
         keyOf={({ id }) => id}
         renderRow={(person) => (
           <Row
+            terse
             label={person.displayName}
             detail={person.title ?? person.email}
             leading={<PersonAvatar person={person} />}

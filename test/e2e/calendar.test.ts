@@ -112,6 +112,9 @@ test('the four views place events, follow the switches, and create at an empty s
   await addEvent(mina, { title: 'Night shift', ...hours(1, 22, 26) });
   const page = await visit('/calendar', mina, ON_DESKTOP);
   await expect(event(page, 'Payroll')).toContainText('10:00 Payroll');
+  const days = button(page, /^New event on/);
+  await days.first().press('ArrowDown');
+  await expect(days.nth(7)).toBeFocused();
 
   await radio(page, 'List').click();
   await expect(event(page, 'Night shift')).toHaveCount(2);
@@ -166,7 +169,7 @@ test('a series is made, edited once, duplicated and cut short', async ({ server,
   await button(page, 'Add an event').click();
   await field(page, 'Title').fill('Sync');
   await button(page, 'Repeat, Does not repeat').click();
-  await radio(page, 'Daily').click();
+  await radio(page, 'Daily').press('Space');
   await radio(page, 'A set number').click();
   await field(page, 'Number of times').fill('4');
   await button(page, 'Done').click();

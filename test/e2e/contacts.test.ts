@@ -45,6 +45,7 @@ test('acceptance check 6: a corporation with a 9-digit business number is not sa
 
   await expect(shown(page, 'Enter exactly 10 digits')).toBeVisible();
   await expect(field(page, 'Business number')).toHaveAttribute('aria-invalid', 'true');
+  await expect(field(page, 'Business number')).toBeFocused();
   expect(await stored(mina)).toEqual([]);
 
   await field(page, 'Business number').fill('1234567890');

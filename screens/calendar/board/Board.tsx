@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { usePathname, useRouter } from 'expo-router';
+import { useGlobalSearchParams, usePathname, useRouter } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useMemo } from 'react';
@@ -10,7 +10,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { useServices } from '@/contexts/ServicesContext';
 import { dayOf, timeOn } from '@/domain/calendar/days';
 import { usualStartOn } from '@/domain/calendar/draft';
-import { eventPath } from '@/domain/calendar/paths';
+import { eventPath, type EventAddress } from '@/domain/calendar/paths';
 import { useCalendars } from '@/hooks/calendar/useCalendars';
 import { useOccurrences } from '@/hooks/calendar/useOccurrences';
 import { useWeekStart } from '@/hooks/calendar/useWeekStart';
@@ -21,6 +21,7 @@ import { useCalendarView } from '@/stores/calendarView';
 import { BoardHeader } from './BoardHeader';
 import { DottedMonth } from './DottedMonth';
 import { EventList } from './EventList';
+import { NOTHING_OPEN, OpenEvent } from './OpenEvent';
 import { daysInView } from './periods';
 import { TeamTimeline } from './TeamTimeline';
 import { TitledMonth } from './TitledMonth';
@@ -34,6 +35,8 @@ export function Board() {
   const now = useNow();
   const isWide = useIsWide();
   const hasPanelOpen = usePathname() !== '/calendar';
+  const { eventId, at } = useGlobalSearchParams<EventAddress>();
+  const openEvent = useMemo(() => (isWide ? { eventId, at } : NOTHING_OPEN), [isWide, eventId, at]);
   const weekStart = useWeekStart();
   const calendars = useCalendars();
   const { view, hiddenIds, focus = dayOf(now) } = useCalendarView();
@@ -44,6 +47,7 @@ export function Board() {
   // A month does not wait for the few days of its neighbours.
   const ownMonth = useOccurrences(focus, focus);
   const { isComplete, error } = view === 'month' ? ownMonth : all;
+  const isLoading = !isComplete && !error;
   const occurrences = useMemo(() => {
     // A month read from disk can still hold the events of a calendar that is no longer shared.
     const shownIds = new Set(calendars.map(({ id }) => id).filter((id) => !hiddenIds.includes(id)));
@@ -67,7 +71,7 @@ export function Board() {
         view={view}
         focus={focus}
         days={days}
-        isLoading={!isComplete && !error}
+        isLoading={isLoading}
         onCreate={() => create({ day: focus })}
         onShowCalendars={() => show('/calendar/calendars')}
       />
@@ -93,14 +97,17 @@ export function Board() {
           }
         />
       )}
-      <Shown
-        focus={focus}
-        days={days}
-        occurrences={occurrences}
-        isComplete={isComplete}
-        onOpen={(occurrence) => show(eventPath(occurrence))}
-        onCreate={create}
-      />
+      <OpenEvent value={openEvent}>
+        <Shown
+          focus={focus}
+          days={days}
+          occurrences={occurrences}
+          isComplete={isComplete}
+          isLoading={isLoading}
+          onOpen={(occurrence) => show(eventPath(occurrence))}
+          onCreate={create}
+        />
+      </OpenEvent>
     </Screen>
   );
 }

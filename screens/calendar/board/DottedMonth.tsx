@@ -19,7 +19,7 @@ import { focusOn } from '@/stores/calendarView';
 import type { BoardViewProps } from './viewProps';
 
 /** A phone's month: a dot for each event, and the chosen day's events below. Pressing that day again adds one. */
-export function DottedMonth({ focus, days, occurrences, isComplete, onOpen, onCreate }: BoardViewProps) {
+export function DottedMonth({ focus, days, occurrences, isComplete, isLoading, onOpen, onCreate }: BoardViewProps) {
   const t = useTranslate();
   const calendars = useCalendars();
   const byDay = useMemo(() => groupByDay(occurrences, days), [occurrences, days]);
@@ -28,6 +28,7 @@ export function DottedMonth({ focus, days, occurrences, isComplete, onOpen, onCr
     <>
       <View className="bg-card pb-2 pt-1">
         <MonthGrid
+          isTrimmed
           month={focus}
           chosen={focus}
           onChoose={(day) => (day === focus ? onCreate({ day }) : focusOn(day))}
@@ -45,6 +46,13 @@ export function DottedMonth({ focus, days, occurrences, isComplete, onOpen, onCr
       <Button kind="link" icon={Plus} label={t('calendar.addEvent')} onPress={() => onCreate({ day: focus })} />
     </Card>
   );
+  const awaited = isLoading ? (
+    <SkeletonRows count={2} className="px-4" />
+  ) : (
+    <AppText tone="secondary" className="px-5 pb-4">
+      {t('calendar.notLoaded')}
+    </AppText>
+  );
   return (
     <LongList
       data={byDay.get(focus)}
@@ -55,7 +63,7 @@ export function DottedMonth({ focus, days, occurrences, isComplete, onOpen, onCr
         </View>
       )}
       ListHeaderComponent={grid}
-      ListEmptyComponent={isComplete ? nothing : <SkeletonRows count={2} className="px-4" />}
+      ListEmptyComponent={isComplete ? nothing : awaited}
     />
   );
 }

@@ -1,14 +1,18 @@
 import Hand from 'lucide-react-native/icons/hand';
+import { use } from 'react';
 import { Animated, View, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/design-system/AppText';
 import { Glyph } from '@/components/design-system/Glyph';
 import { Touchable } from '@/components/design-system/Touchable';
+import { isAddressed } from '@/domain/calendar/paths';
 import { useCalendarLook } from '@/hooks/calendar/useCalendarLook';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
-import { spokenSummary, titleOf } from '@/lib/calendar/wording';
+import { describeHours, spokenSummary, titleOf } from '@/lib/calendar/wording';
 import { classes } from '@/lib/classes';
 import { formatDate } from '@/lib/dates';
 import type { Occurrence } from '@/types/calendar';
+import { OpenEvent } from './OpenEvent';
 import type { ViewActions } from './viewProps';
 
 const LINE_HEIGHT = 14;
@@ -19,53 +23,74 @@ type EventBlockProps = Pick<ViewActions, 'onOpen'> & {
   /** For a view in which its place does not tell the time. */
   withTime?: boolean;
   /** Keeps the title of a block that is wider than the screen in view. */
-  titleShift?: Animated.Value;
+  titleShift?: Animated.AnimatedInterpolation<number>;
+  /** Puts the title of a block that is too narrow for it into this much free width beside it. */
+  roomBeside?: number;
 };
 
 export const percent = (share: number) => `${share * 100}%` as const;
 
 /** An event at its place in a grid. One that the user has yet to accept is drawn hollow. */
-export function EventBlock({ occurrence, frame, withTime, titleShift, onOpen }: EventBlockProps) {
+export function EventBlock({ occurrence, frame, withTime, titleShift, roomBeside, onOpen }: EventBlockProps) {
   const t = useTranslate();
   const { color, wash, ink } = useCalendarLook(occurrence.calendarId);
   const { answer, allDay, start, supportRequested, busyOnly } = occurrence;
   const isHollow = answer === 'pending' || answer === 'declined';
   const lines = Math.max(Math.floor((frame.height - 6) / LINE_HEIGHT), 1);
   const isTall = lines > 2;
+  const showsHours = useIsWide() && isTall;
+  const stacksHand = supportRequested && isTall && !showsHours;
+  const isOpen = isAddressed(occurrence, use(OpenEvent));
 
   // In a narrow block the words are clipped, rather than broken after every letter.
   const words = (
-    <View className={classes('min-w-10 items-start gap-0.5 py-0.5 pl-1 pr-0.5', !isTall && 'flex-row')}>
-      {supportRequested && <Glyph icon={Hand} tone="help" size={13} />}
-      <AppText
-        variant="tag"
-        weight="semibold"
-        numberOfLines={supportRequested && isTall ? lines - 1 : lines}
-        maxFontSizeMultiplier={1.2}
-        className={classes('shrink', answer === 'declined' && 'line-through')}
-        style={{ color: ink }}
-      >
-        {withTime && !allDay ? `${formatDate(t, start, 'time')} ${titleOf(t, occurrence)}` : titleOf(t, occurrence)}
-      </AppText>
+    <View className="min-w-10 py-0.5 pl-1 pr-0.5">
+      <View className={classes('items-start gap-0.5', !stacksHand && 'flex-row')}>
+        {supportRequested && <Glyph icon={Hand} tone="help" size={13} />}
+        <AppText
+          variant="tag"
+          weight="semibold"
+          numberOfLines={stacksHand || showsHours ? lines - 1 : lines}
+          maxFontSizeMultiplier={1.2}
+          className={classes('max-w-full shrink', answer === 'declined' && 'line-through')}
+          style={{ color: ink }}
+        >
+          {withTime && !allDay ? `${formatDate(t, start, 'time')} ${titleOf(t, occurrence)}` : titleOf(t, occurrence)}
+        </AppText>
+      </View>
+      {showsHours && (
+        <AppText variant="tag" weight="regular" numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ color: ink }}>
+          {describeHours(t, occurrence)}
+        </AppText>
+      )}
     </View>
   );
+  const title = titleShift ? (
+    <Animated.View style={{ transform: [{ translateX: titleShift }] }}>{words}</Animated.View>
+  ) : (
+    words
+  );
   const face = (
-    <View className="flex-1 overflow-hidden rounded-[6px] bg-card">
-      <View
-        className={classes(
-          'flex-1 border-l-[3px]',
-          lines === 1 && 'justify-center',
-          isHollow && 'rounded-[6px] border',
-        )}
-        style={{ borderColor: color, backgroundColor: isHollow ? undefined : wash }}
-      >
-        {titleShift ? (
-          <Animated.View style={{ transform: [{ translateX: titleShift }] }}>{words}</Animated.View>
-        ) : (
-          words
-        )}
+    <>
+      <View className="flex-1 overflow-hidden rounded-[6px] bg-card">
+        <View
+          className={classes(
+            'flex-1 border-l-[3px]',
+            lines === 1 && 'justify-center',
+            isHollow && 'rounded-[6px] border',
+          )}
+          style={{ borderColor: color, backgroundColor: isHollow ? undefined : wash }}
+        >
+          {!roomBeside && title}
+        </View>
+        {isOpen && <View className="absolute inset-0 rounded-[6px] border-2" style={{ borderColor: ink }} />}
       </View>
-    </View>
+      {!!roomBeside && (
+        <View className="pointer-events-none absolute left-full top-px" style={{ width: roomBeside }}>
+          {words}
+        </View>
+      )}
+    </>
   );
   const label = spokenSummary(t, occurrence);
   return busyOnly ? (

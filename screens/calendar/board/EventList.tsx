@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
+import { use, useMemo } from 'react';
 import { View } from 'react-native';
 import { OccurrenceCard } from '@/components/calendar/OccurrenceCard';
 import { AppText } from '@/components/design-system/AppText';
@@ -9,13 +9,14 @@ import { LongList } from '@/components/design-system/LongList';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { Tag } from '@/components/design-system/Tag';
 import { groupByDay, type Day } from '@/domain/calendar/days';
-import { keyOf } from '@/domain/calendar/paths';
+import { isAddressed, keyOf } from '@/domain/calendar/paths';
 import { colorOf } from '@/hooks/calendar/useCalendarLook';
 import { useCalendars } from '@/hooks/calendar/useCalendars';
 import { useNow } from '@/hooks/useNow';
 import { useTranslate } from '@/hooks/useTranslate';
 import { dayHeading } from '@/lib/calendar/wording';
 import type { Occurrence } from '@/types/calendar';
+import { OpenEvent } from './OpenEvent';
 import type { BoardViewProps } from './viewProps';
 
 type Line = { day: Day; count: number } | { day: Day; occurrence: Occurrence };
@@ -28,13 +29,21 @@ const linesOf = (occurrences: Occurrence[], days: Day[]) =>
       ...onDay.map((occurrence) => ({ day, occurrence })),
     ]);
 
-export function EventList({ focus, days, occurrences, isComplete, onOpen, onCreate }: BoardViewProps) {
+export function EventList({ focus, days, occurrences, isComplete, isLoading, onOpen, onCreate }: BoardViewProps) {
   const t = useTranslate();
   const now = useNow();
   const calendars = useCalendars();
+  const openEvent = use(OpenEvent);
   const lines = useMemo(() => linesOf(occurrences, days), [occurrences, days]);
 
-  if (lines.length === 0 && !isComplete) return <SkeletonRows className="p-4" />;
+  if (lines.length === 0 && isLoading) return <SkeletonRows className="p-4" />;
+  if (lines.length === 0 && !isComplete) {
+    return (
+      <AppText tone="secondary" className="p-6 text-center">
+        {t('calendar.notLoaded')}
+      </AppText>
+    );
+  }
   if (lines.length === 0) {
     const action = { icon: Plus, label: t('calendar.addEvent'), onPress: () => onCreate({ day: focus }) };
     return (
@@ -65,7 +74,11 @@ export function EventList({ focus, days, occurrences, isComplete, onOpen, onCrea
           <View className="w-0.5 flex-1 bg-inset" />
         </View>
         <View className="flex-1 pb-3">
-          <OccurrenceCard occurrence={line.occurrence} onOpen={onOpen} />
+          <OccurrenceCard
+            occurrence={line.occurrence}
+            isOpen={isAddressed(line.occurrence, openEvent)}
+            onOpen={onOpen}
+          />
         </View>
       </View>
     );

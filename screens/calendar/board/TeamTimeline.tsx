@@ -13,8 +13,9 @@ import { useNow } from '@/hooks/useNow';
 import { useTranslate } from '@/hooks/useTranslate';
 import { dayHeading } from '@/lib/calendar/wording';
 import { useCalendarView } from '@/stores/calendarView';
-import { HOUR_WIDTH, MemberLane, NAME_WIDTH, Pinned, type Lane } from './MemberLane';
-import { useMorningFirst } from './useMorningFirst';
+import { MemberLane, Pinned, type Lane } from './MemberLane';
+import { useLaneScale } from './useLaneScale';
+import { useOpeningHour } from './useOpeningHour';
 import type { BoardViewProps } from './viewProps';
 
 type Line = Lane | { day: Day; member?: undefined };
@@ -45,7 +46,8 @@ export function TeamTimeline({ days, occurrences, onOpen, onCreate }: BoardViewP
   const t = useTranslate();
   const now = useNow();
   const { lines, isAlone } = useLines({ days, occurrences });
-  const morningFirst = useMorningFirst('x', HOUR_WIDTH);
+  const { hourWidth, nameWidth } = useLaneScale();
+  const opening = useOpeningHour({ axis: 'x', days, hourSize: hourWidth, headingSize: nameWidth });
   const [scrolled] = useState(() => new Animated.Value(0));
   const [onScroll] = useState(() =>
     Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], { useNativeDriver: Platform.OS !== 'web' }),
@@ -66,11 +68,11 @@ export function TeamTimeline({ days, occurrences, onOpen, onCreate }: BoardViewP
 
   return (
     <View testID="timeline" className="flex-1 bg-card">
-      <Animated.ScrollView {...morningFirst} horizontal bounces={false} scrollEventThrottle={1} onScroll={onScroll}>
-        <View style={{ width: NAME_WIDTH + HOURS.length * HOUR_WIDTH }}>
+      <Animated.ScrollView {...opening} horizontal bounces={false} scrollEventThrottle={1} onScroll={onScroll}>
+        <View style={{ width: nameWidth + HOURS.length * hourWidth }}>
           <View aria-hidden className="flex-row border-b border-inset">
             <Pinned scrolled={scrolled}>
-              <View className="flex-1 bg-card" style={{ width: NAME_WIDTH }} />
+              <View className="flex-1 bg-card" style={{ width: nameWidth }} />
             </Pinned>
             {HOURS.map((hour) => (
               <AppText
@@ -79,7 +81,7 @@ export function TeamTimeline({ days, occurrences, onOpen, onCreate }: BoardViewP
                 weight="semibold"
                 tone="quiet"
                 className="py-1.5"
-                style={{ width: HOUR_WIDTH }}
+                style={{ width: hourWidth }}
               >
                 {String(hour).padStart(2, '0')}
               </AppText>

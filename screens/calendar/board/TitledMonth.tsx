@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/design-system/AppText';
 import { Touchable } from '@/components/design-system/Touchable';
 import { toneOfDay, WeekdayHeadings } from '@/components/pickers/MonthGrid';
+import { useDayKeys } from '@/components/pickers/useDayKeys';
 import { dayOf, isInMonthOf, type Day } from '@/domain/calendar/days';
 import { placeAcrossDays } from '@/domain/calendar/layout';
 import { useNow } from '@/hooks/useNow';
@@ -21,6 +22,7 @@ const LEAST_WEEK_HEIGHT = DATE_HEIGHT + 2 * BAR_HEIGHT + 2;
 export function TitledMonth({ focus, days, occurrences, onOpen, onCreate }: BoardViewProps) {
   const t = useTranslate();
   const today = dayOf(useNow());
+  const keys = useDayKeys(focus);
   const [height, setHeight] = useState(0);
   const weeks = useMemo(
     () =>
@@ -38,9 +40,10 @@ export function TitledMonth({ focus, days, occurrences, onOpen, onCreate }: Boar
     return (
       <View key={day} className="flex-1 border-r border-inset">
         <Touchable
+          {...keys.forDay(day)}
           label={t('calendar.newEventOn', { day: name })}
           onPress={() => onCreate({ day })}
-          className="flex-1 items-start px-1 py-0.5"
+          className="flex-1 items-start px-1 py-0.5 web:hover:bg-card-fade"
         >
           <View
             className={classes(
@@ -69,7 +72,7 @@ export function TitledMonth({ focus, days, occurrences, onOpen, onCreate }: Boar
   }
 
   return (
-    <View className="flex-1 bg-card">
+    <View className="flex-1 bg-card" {...keys.forGrid}>
       <WeekdayHeadings />
       <ScrollView onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
         {weeks.map(({ week, bars }) => {

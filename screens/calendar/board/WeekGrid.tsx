@@ -17,10 +17,11 @@ import { listFrom } from '@/stores/calendarView';
 import type { Occurrence } from '@/types/calendar';
 import { BAR_HEIGHT, DayBars } from './DayBars';
 import { EventBlock, percent } from './EventBlock';
-import { useMorningFirst } from './useMorningFirst';
+import { useOpeningHour } from './useOpeningHour';
 import { pressedMinute, type BoardViewProps, type ViewActions } from './viewProps';
 
 const HOUR_HEIGHT = 52;
+const HEADING_HEIGHT = 64;
 const LEAST_MINUTES = 30;
 const BARS_IN_VIEW = 3.5;
 
@@ -86,7 +87,7 @@ function HoursColumn({ day, occurrences, now, onOpen, onCreate }: HoursColumnPro
 export function WeekGrid({ days, occurrences, isComplete, onOpen, onCreate }: BoardViewProps) {
   const t = useTranslate();
   const now = useNow();
-  const morningFirst = useMorningFirst('y', HOUR_HEIGHT);
+  const opening = useOpeningHour({ axis: 'y', days, hourSize: HOUR_HEIGHT, headingSize: HEADING_HEIGHT });
   const { bars, columns } = useMemo(() => {
     const shorter = occurrences.filter((occurrence) => !fillsADay(occurrence));
     return { bars: placeAcrossDays(occurrences.filter(fillsADay), days), columns: [...groupByDay(shorter, days)] };
@@ -111,7 +112,7 @@ export function WeekGrid({ days, occurrences, isComplete, onOpen, onCreate }: Bo
   return (
     <View className="flex-1 bg-card">
       {/* The headings scroll with the hours, so that a scroll bar narrows both alike. */}
-      <ScrollView {...morningFirst} stickyHeaderIndices={[0]} contentContainerClassName="pr-1">
+      <ScrollView {...opening} stickyHeaderIndices={[0]} contentContainerClassName="pr-1">
         <View>{headings}</View>
         <View>
           {HOURS.map((hour) => (

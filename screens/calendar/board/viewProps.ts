@@ -17,6 +17,8 @@ export type BoardViewProps = ViewActions & {
   occurrences: Occurrence[];
   /** Until then, no day may be called empty. */
   isComplete: boolean;
+  /** False also once loading has failed, which the board itself says. */
+  isLoading: boolean;
 };
 
 /** The half hour that was pressed in a strip of one day's hours. A key press names none. */

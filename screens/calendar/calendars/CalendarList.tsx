@@ -80,7 +80,7 @@ export function CalendarList({ onBack }: CalendarListProps) {
                 <Row
                   tone="link"
                   label={t('calendar.calendars.create')}
-                  leading={<Glyph icon={Plus} tone="link" size={16} />}
+                  leading={<Glyph icon={Plus} tone="link" size={14} />}
                   trailing={null}
                   onPress={() => setIsCreating(true)}
                 />

@@ -20,7 +20,7 @@ export function ReadingSheet({ readings, onChoose, onClose }: ReadingSheetProps)
         <Row
           key={reading.encoding}
           label={reading.sample}
-          detail={reading.encoding}
+          detail={t(`contacts.file.encodings.${reading.encoding}`)}
           onPress={() => onChoose(reading)}
         />
       ))}

@@ -5,6 +5,7 @@ import { Glyph } from '@/components/design-system/Glyph';
 import { Sheet } from '@/components/design-system/Sheet';
 import { Touchable } from '@/components/design-system/Touchable';
 import { FormFailure } from '@/components/form/FormFailure';
+import { Labelled } from '@/components/form/Labelled';
 import { TextField } from '@/components/form/TextField';
 import { ACCENT_INKS, ACCENTS } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
@@ -38,23 +39,25 @@ export function LookSheet({ title, look, save, onClose }: LookSheetProps) {
   return (
     <Sheet title={title} onClose={onClose} footer={<ActionPair onCancel={onClose} action={action} />}>
       <View className="gap-3 px-4">
-        <TextField form={form} name="name" label={t('calendar.calendars.name')} />
-        <View role="radiogroup" aria-label={t('calendar.calendars.color')} className="flex-row flex-wrap">
-          {ACCENTS.map((color) => (
-            <Touchable
-              key={color}
-              role="radio"
-              aria-checked={color === form.values.color}
-              label={t(`calendar.calendars.colors.${ACCENT_INKS[color].name}`)}
-              onPress={() => void form.setFieldValue('color', color)}
-              className="p-1"
-            >
-              <View className="h-9 w-9 items-center justify-center rounded-full" style={{ backgroundColor: color }}>
-                {color === form.values.color && <Glyph icon={Check} tone="on-filled" />}
-              </View>
-            </Touchable>
-          ))}
-        </View>
+        <TextField form={form} name="name" label={t('calendar.calendars.name')} autoFocus={!look.name} />
+        <Labelled label={t('calendar.calendars.color')}>
+          <View role="radiogroup" aria-label={t('calendar.calendars.color')} className="flex-row">
+            {ACCENTS.map((color) => (
+              <Touchable
+                key={color}
+                role="radio"
+                aria-checked={color === form.values.color}
+                label={t(`calendar.calendars.colors.${ACCENT_INKS[color].name}`)}
+                onPress={() => void form.setFieldValue('color', color)}
+                className="h-11 w-11 shrink items-center justify-center"
+              >
+                <View className="h-9 w-9 items-center justify-center rounded-full" style={{ backgroundColor: color }}>
+                  {color === form.values.color && <Glyph icon={Check} tone="on-filled" />}
+                </View>
+              </Touchable>
+            ))}
+          </View>
+        </Labelled>
         <FormFailure form={form} />
       </View>
     </Sheet>

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { ActionPair } from '@/components/design-system/ActionPair';
+import { Banner } from '@/components/design-system/Banner';
 import { Button } from '@/components/design-system/Button';
 import { IconDisc } from '@/components/design-system/IconDisc';
 import { Row } from '@/components/design-system/Row';
@@ -11,6 +13,7 @@ import { Sheet } from '@/components/design-system/Sheet';
 import { OptionSheet } from '@/components/pickers/OptionSheet';
 import { PeoplePicker } from '@/components/pickers/PeoplePicker';
 import { useServices } from '@/contexts/ServicesContext';
+import { useUser } from '@/contexts/WorkspaceContext';
 import { useCalendarAction } from '@/hooks/calendar/useCalendarAction';
 import { useColleagues } from '@/hooks/calendar/useColleagues';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -70,11 +73,13 @@ type SharingRowsProps = { calendarId: string };
 export function SharingRows({ calendarId }: SharingRowsProps) {
   const t = useTranslate();
   const shares = useQuery(useServices().trpc.calendars.shares.queryOptions({ calendarId }));
+  const user = useUser();
   const colleagues = useColleagues();
   const sharing = useSharing(calendarId);
   const [isAdding, setIsAdding] = useState(false);
   const [edited, setEdited] = useState<Person>();
   const levels = new Map(shares.data?.map(({ userId, access }) => [userId, access]));
+  const isSharedWithAll = levels.size > 0 && colleagues.data?.every(({ id }) => id === user.id || levels.has(id));
   const failed = [shares, colleagues].find(({ data, error }) => error && !data);
 
   function change(person: Person, level: ShareLevel | 'none') {
@@ -91,13 +96,6 @@ export function SharingRows({ calendarId }: SharingRowsProps) {
   return (
     <>
       <RowGroup label={t('calendar.sharing.title')}>
-        {failed && (
-          <Row
-            label={t.failure(failed.error)}
-            tone="bad"
-            trailing={<Button kind="link" label={t('common.retry')} onPress={() => void failed.refetch()} />}
-          />
-        )}
         {colleagues.data?.map((person) => {
           const level = levels.get(person.id);
           return (
@@ -111,12 +109,21 @@ export function SharingRows({ calendarId }: SharingRowsProps) {
             )
           );
         })}
-        <Row
-          label={t('calendar.sharing.add')}
-          leading={<IconDisc icon={UserPlus} />}
-          onPress={() => setIsAdding(true)}
-        />
+        {!isSharedWithAll && (
+          <Row
+            label={t('calendar.sharing.add')}
+            leading={<IconDisc icon={UserPlus} />}
+            onPress={() => setIsAdding(true)}
+          />
+        )}
       </RowGroup>
+      {failed && (
+        <Banner
+          icon={CloudAlert}
+          message={t.failure(failed.error)}
+          action={<Button kind="link" label={t('common.retry')} onPress={() => void failed.refetch()} />}
+        />
+      )}
       {isAdding && (
         <NewSharesSheet calendarId={calendarId} excludedIds={[...levels.keys()]} onClose={() => setIsAdding(false)} />
       )}

@@ -1,19 +1,20 @@
 import { View } from 'react-native';
 import { ActionPair } from '@/components/design-system/ActionPair';
+import { AppText } from '@/components/design-system/AppText';
 import { Button } from '@/components/design-system/Button';
-import { Chip } from '@/components/design-system/Chip';
 import { RadioRow } from '@/components/design-system/ChoiceRows';
 import { Segments } from '@/components/design-system/Segments';
 import { Sheet } from '@/components/design-system/Sheet';
+import { Labelled } from '@/components/form/Labelled';
 import { TextField } from '@/components/form/TextField';
 import { WhenField } from '@/components/form/WhenField';
 import { dayOf, timeOn, type Day } from '@/domain/calendar/days';
-import { useWeekStart } from '@/hooks/calendar/useWeekStart';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useTranslate } from '@/hooks/useTranslate';
-import { describeMonthlyDay, weekdayName } from '@/lib/calendar/wording';
+import { describeMonthlyDay } from '@/lib/calendar/wording';
 import { FREQUENCIES, MONTHLY_DAYS, type CalendarEvent, type Recurrence } from '@/types/calendar';
 import { choicesOf, choicesSchemaFor, ENDINGS } from './repeatChoices';
+import { WeekdayChoice } from './WeekdayChoice';
 
 type RepeatSheetProps = {
   value: CalendarEvent['recurrence'];
@@ -25,7 +26,6 @@ type RepeatSheetProps = {
 
 export function RepeatSheet({ value, day, onChange, onClose }: RepeatSheetProps) {
   const t = useTranslate();
-  const weekStart = useWeekStart();
   const title = t('calendar.editor.fields.recurrence');
 
   function finish(recurrence: Recurrence | null) {
@@ -33,24 +33,8 @@ export function RepeatSheet({ value, day, onChange, onClose }: RepeatSheetProps)
     onClose();
   }
   const form = useSchemaForm({ schema: choicesSchemaFor(day), initialValues: choicesOf(value, day), onSubmit: finish });
-  const { frequency, weekdays, monthlyDay, ending, until } = form.values;
+  const { frequency, interval, weekdays, monthlyDay, ending, until } = form.values;
   const set = (changes: Partial<typeof form.values>) => void form.setValues({ ...form.values, ...changes });
-
-  function renderWeekday(weekday: number) {
-    const isChosen = weekdays.includes(weekday);
-    const toggled = isChosen ? weekdays.filter((each) => each !== weekday) : [...weekdays, weekday].sort();
-    return (
-      <Chip
-        key={weekday}
-        role="checkbox"
-        aria-checked={isChosen}
-        chosen={isChosen}
-        text={weekdayName(t, weekday)}
-        label={weekdayName(t, weekday, 'longWeekday')}
-        onPress={() => toggled.length > 0 && set({ weekdays: toggled })}
-      />
-    );
-  }
 
   return (
     <Sheet
@@ -68,15 +52,16 @@ export function RepeatSheet({ value, day, onChange, onClose }: RepeatSheetProps)
         <TextField
           form={form}
           name="interval"
-          label={t(`calendar.repeat.intervals.${frequency}`)}
+          label={t('calendar.repeat.interval')}
+          accessory={
+            <AppText variant="control" tone="secondary" className="pr-3">
+              {t(`calendar.repeat.units.${frequency}`, { count: Number(interval) || 0 })}
+            </AppText>
+          }
           inputMode="numeric"
           selectTextOnFocus
         />
-        {frequency === 'weekly' && (
-          <View className="flex-row flex-wrap gap-x-0.5">
-            {Array.from({ length: 7 }, (_, column) => renderWeekday((weekStart + column) % 7))}
-          </View>
-        )}
+        {frequency === 'weekly' && <WeekdayChoice chosen={weekdays} onChange={(chosen) => set({ weekdays: chosen })} />}
         {frequency === 'monthly' && (
           <View className="-mx-4">
             {MONTHLY_DAYS.map((each) => (
@@ -89,12 +74,14 @@ export function RepeatSheet({ value, day, onChange, onClose }: RepeatSheetProps)
             ))}
           </View>
         )}
-        <Segments
-          label={t('calendar.repeat.ending')}
-          options={ENDINGS.map((each) => ({ value: each, label: t(`calendar.repeat.endings.${each}`) }))}
-          value={ending}
-          onChange={(chosen) => set({ ending: chosen })}
-        />
+        <Labelled label={t('calendar.repeat.ending')}>
+          <Segments
+            label={t('calendar.repeat.ending')}
+            options={ENDINGS.map((each) => ({ value: each, label: t(`calendar.repeat.endings.${each}`) }))}
+            value={ending}
+            onChange={(chosen) => set({ ending: chosen })}
+          />
+        </Labelled>
         {ending === 'until' && (
           <WhenField
             label={t('calendar.repeat.lastDay')}

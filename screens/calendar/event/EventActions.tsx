@@ -36,7 +36,7 @@ export function EventActions({ event }: EventActionsProps) {
     const title = t('calendar.event.deleteTitle');
     const message = event.inviteeIds.length > 0 ? t('calendar.event.inviteesAreTold') : undefined;
     const scope = event.repeats
-      ? await question.ask(title, SCOPES)
+      ? await question.ask(title, SCOPES, { message, destructive: true })
       : (await askToConfirm({ title, message, confirmLabel: t('common.delete'), destructive: true })) && 'all';
     if (scope) removal.mutate(scope);
   }

@@ -12,16 +12,15 @@ type EventPeopleProps = { event: CalendarEvent };
 export function EventPeople({ event: { people, responses, createdBy } }: EventPeopleProps) {
   const t = useTranslate();
   const user = useUser();
-  const personWith = (id: string) => people.find((person) => person.id === id);
-  const organizer = createdBy === user.id ? undefined : personWith(createdBy);
+  const organizer = createdBy === user.id ? undefined : people.find(({ id }) => id === createdBy);
 
   return (
     <>
       <RowGroup label={t('calendar.event.invited', { count: responses.length })}>
-        {responses.map(({ userId, answer }) => {
-          const person = personWith(userId);
-          const tag = <Tag tone={TONES[answer]} label={t(`calendar.answers.${answer}`)} />;
-          return person && <PersonRow key={userId} person={person} trailing={tag} />;
+        {people.map((person) => {
+          const answer = responses.find(({ userId }) => userId === person.id)?.answer;
+          const tag = answer && <Tag tone={TONES[answer]} label={t(`calendar.answers.${answer}`)} />;
+          return tag && <PersonRow key={person.id} person={person} trailing={tag} />;
         })}
       </RowGroup>
       <RowGroup label={t('calendar.event.organizer')}>{organizer && <PersonRow person={organizer} />}</RowGroup>

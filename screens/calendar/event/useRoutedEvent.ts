@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useServices } from '@/contexts/ServicesContext';
+import { isAddressed } from '@/domain/calendar/paths';
 import { reasonOf } from '@/lib/api/failures';
 import type { Occurrence } from '@/types/calendar';
 
@@ -14,7 +15,7 @@ export function useRoutedEvent() {
     queryClient
       .getQueriesData<Occurrence[]>(trpc.events.list.pathFilter())
       .flatMap(([, month]) => month ?? [])
-      .find((each) => each.id === id && (!each.repeats || each.originalStart === originalStart));
+      .find((each) => isAddressed(each, { eventId: id, at: originalStart }));
 
   return {
     query,

@@ -44,7 +44,7 @@ function ContactEditor({ contact, initialType = 'person' }: ContactEditorProps) 
   return (
     <Screen>
       <CompactBar title={t(contact ? 'contacts.editor.edit' : 'contacts.editor.new')} onClose={goBack} />
-      <OfflineBanner />
+      <OfflineBanner message={t('calendar.editor.offline')} />
       <ScreenBody>
         <Segments
           label={t('contactFields.type')}

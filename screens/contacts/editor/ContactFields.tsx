@@ -1,9 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { Fragment, useState } from 'react';
-import type { TextInputProps } from 'react-native';
+import { View, type TextInputProps } from 'react-native';
 import { Button } from '@/components/design-system/Button';
+import { Glyph } from '@/components/design-system/Glyph';
 import { IconButton } from '@/components/design-system/IconButton';
 import { TextField } from '@/components/form/TextField';
 import { CONTACT_LIMITS, FIELDS_BY_TYPE } from '@/constants/contacts';
@@ -32,8 +34,8 @@ export function ContactFields({ form, isLocked }: ContactFieldsProps) {
   const { type } = form.values;
   const { main, more } = FIELDS_BY_TYPE[type];
   const [showsMore, setShowsMore] = useState(false);
-  // An error must not block saving from where it cannot be seen.
-  if (!showsMore && more.some((field) => form.errors[field])) setShowsMore(true);
+  // Neither a saved value nor an error that blocks saving stays out of sight.
+  if (!showsMore && more.some((field) => form.values[field].length > 0 || form.errors[field])) setShowsMore(true);
 
   function renderList(field: 'morePhones' | 'moreEmails') {
     const values = form.values[field];
@@ -83,7 +85,15 @@ export function ContactFields({ form, isLocked }: ContactFieldsProps) {
         form={form}
         name={field}
         label={labelOf(t, field, type)}
+        autoFocus={field === 'name' && !form.initialValues.name}
         readOnly={isLocked(field)}
+        accessory={
+          isLocked(field) && (
+            <View className="pr-3">
+              <Glyph icon={Lock} size={16} />
+            </View>
+          )
+        }
         hint={isLocked(field) ? t('contacts.link.follows') : undefined}
         autoComplete="off"
         {...INPUTS[field]}

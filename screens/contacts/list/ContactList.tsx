@@ -1,3 +1,4 @@
+import { useGlobalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -16,8 +17,10 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { useContactBook } from '@/hooks/contacts/useContactBook';
 import { useContactSearch } from '@/hooks/contacts/useContactSearch';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useTranslate } from '@/hooks/useTranslate';
+import type { Contact } from '@/types/contacts/contact';
 import { Awaiting } from '../Awaiting';
 import { toggled } from '../toggled';
 import { ExportSheet } from '../transfer/ExportSheet';
@@ -26,6 +29,8 @@ import { GroupFilter } from './GroupFilter';
 import { ListMenu } from './ListMenu';
 import { NoContacts, SEGMENTS, type Segment } from './NoContacts';
 import { SelectionBar } from './SelectionBar';
+
+const segmentOf = ({ type }: Contact): Segment => (type === 'person' ? 'people' : 'businesses');
 
 export function ContactList() {
   const t = useTranslate();
@@ -41,11 +46,20 @@ export function ContactList() {
   const [selectedIds, setSelectedIds] = useState<Set<string> | null>(null);
   const toggle = useCallback((id: string) => setSelectedIds((ids) => toggled(ids, id)), []);
 
+  // Beside an open contact, the list turns to the segment that holds it.
+  const { contactId } = useGlobalSearchParams<{ contactId?: string }>();
+  const opened = useIsWide() && contactId ? contacts.find(({ id }) => id === contactId) : undefined;
+  const [followed, setFollowed] = useState<Contact>();
+  if (opened?.id !== followed?.id || opened?.type !== followed?.type) {
+    setFollowed(opened);
+    if (opened) setSegment(segmentOf(opened));
+  }
+
   const groupId = groups.find(({ id }) => id === chosenGroupId)?.id;
   const found = useContactSearch(query);
   const { shown, elsewhere } = useMemo(() => {
     const inGroup = groupId ? found.filter(({ groupIds }) => groupIds.includes(groupId)) : found;
-    const inSegment = inGroup.filter(({ type }) => (type === 'person') === (segment === 'people'));
+    const inSegment = inGroup.filter((contact) => segmentOf(contact) === segment);
     return { shown: inSegment, elsewhere: inGroup.length - inSegment.length };
   }, [found, groupId, segment]);
   const selected = selectedIds && contacts.filter(({ id }) => selectedIds.has(id));
@@ -71,6 +85,7 @@ export function ContactList() {
         <RowGroup>
           <Row
             label={t('contacts.colleagues.title')}
+            terse
             detail={companyName}
             leading={<IconDisc icon={IdCard} />}
             onPress={() => open('colleagues')}
@@ -101,6 +116,7 @@ export function ContactList() {
         contacts={shown}
         filterKey={[segment, groupId, query].join()}
         header={directory}
+        openId={opened?.id}
         selectedIds={selectedIds}
         onOpen={open}
         onToggle={toggle}

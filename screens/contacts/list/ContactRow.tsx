@@ -32,6 +32,7 @@ export const ContactRow = memo(function ContactRow({ contact, isOpen, isSelected
   const content = {
     label: name,
     detail: summaryOf(contact),
+    terse: true,
     leading: <ContactAvatar contact={contact} />,
     tag: (
       <>
@@ -52,6 +53,7 @@ export const ContactRow = memo(function ContactRow({ contact, isOpen, isSelected
       <Row
         {...content}
         {...{ onContextMenu }}
+        tone={isOpen ? 'link' : 'main'}
         trailing={phone ? <View className="w-7" /> : null}
         onPress={() => onOpen(id)}
         onLongPress={toggle}

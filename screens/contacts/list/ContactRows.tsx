@@ -1,12 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useGlobalSearchParams } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LongList } from '@/components/design-system/LongList';
 import { GroupedItem } from '@/components/design-system/RowGroup';
 import { SectionLabel } from '@/components/design-system/SectionLabel';
 import { sectionOf } from '@/domain/contacts/order';
-import { useIsWide } from '@/hooks/useIsWide';
 import type { Contact } from '@/types/contacts/contact';
 import { ContactRow } from './ContactRow';
 
@@ -18,15 +16,15 @@ type ContactRowsProps = {
   /** The list goes back to its top when this changes. */
   filterKey: string;
   header: ReactElement | null;
+  /** The contact that is showing beside the list. */
+  openId: string | undefined;
   selectedIds: Set<string> | null;
   onOpen(id: string): void;
   onToggle(id: string): void;
 };
 
 /** Sorted contacts under their initials. */
-export function ContactRows({ contacts, filterKey, header, selectedIds, ...handlers }: ContactRowsProps) {
-  const isWide = useIsWide();
-  const { contactId: openId } = useGlobalSearchParams<{ contactId?: string }>();
+export function ContactRows({ contacts, filterKey, header, openId, selectedIds, ...handlers }: ContactRowsProps) {
   const list = useRef<FlashListRef<Contact>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 
@@ -42,12 +40,7 @@ export function ContactRows({ contacts, filterKey, header, selectedIds, ...handl
           </View>
         )}
         <GroupedItem isFirst={isFirst} isLast={differs(contacts[index + 1])}>
-          <ContactRow
-            contact={item}
-            isOpen={isWide && item.id === openId}
-            isSelected={selectedIds?.has(item.id)}
-            {...handlers}
-          />
+          <ContactRow contact={item} isOpen={item.id === openId} isSelected={selectedIds?.has(item.id)} {...handlers} />
         </GroupedItem>
       </>
     );

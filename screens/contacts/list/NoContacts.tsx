@@ -38,7 +38,7 @@ export function NoContacts({ segment, query, isInGroup, elsewhere, onSwitch, onA
       icon={segment === 'people' ? Users : Building2}
       title={t(`contacts.list.empty.${segment}`)}
       message={t('contacts.list.empty.message')}
-      action={{ icon: Plus, label: t('contacts.list.empty.action'), onPress: () => onAdd() }}
+      action={{ icon: Plus, label: t(`contacts.list.add.${segment}`), onPress: () => onAdd() }}
     />
   );
 }

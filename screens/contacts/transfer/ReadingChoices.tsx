@@ -6,7 +6,7 @@ import { TEXT_ENCODINGS } from '@/constants/files';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { FileLayout, FileReading } from '@/types/contacts/files';
 
-const ENCODINGS = [...TEXT_ENCODINGS, 'UTF-16LE'];
+const ENCODINGS = [...TEXT_ENCODINGS, 'UTF-16LE'] as const;
 
 type ReadingChoicesProps = { layout: FileLayout; onChange(choice: Partial<FileReading>): void; onMapColumns(): void };
 
@@ -48,7 +48,11 @@ export function ReadingChoices({ layout, onChange, onMapColumns }: ReadingChoice
       {choosing && (
         <OptionSheet
           title={t(`contacts.file.${choosing}`)}
-          options={(choosing === 'sheet' ? sheets : ENCODINGS).map((value) => ({ value, label: value }))}
+          options={
+            choosing === 'sheet'
+              ? sheets.map((value) => ({ value, label: value }))
+              : ENCODINGS.map((value) => ({ value, label: t(`contacts.file.encodings.${value}`) }))
+          }
           value={layout[choosing] ?? undefined}
           onChange={choose}
           onClose={() => setChoosing(null)}
