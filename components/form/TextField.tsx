@@ -37,7 +37,7 @@ export function TextField<Values>({ form, name, hint, accessory, ...input }: Tex
         onBlur={leave}
         onSubmitEditing={input.multiline ? undefined : form.submitForm}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={classes('flex-1 p-3', input.multiline && 'min-h-28')}
+        className={classes('flex-1 p-3 web:scroll-my-10', input.multiline && 'min-h-28')}
         {...input}
       />
       {accessory}

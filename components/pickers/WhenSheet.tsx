@@ -53,7 +53,7 @@ export function WhenSheet({ title, value, withTime, onChange, onClose }: WhenShe
   });
 
   function showChosenTime(stripWidth: number) {
-    const before = Math.floor(minuteOfDay(value) / 30) - 2;
+    const before = Math.floor(minuteOfDay(value) / 30) - (isShort ? 1 : 2);
     strip.current?.scrollTo({ x: (Math.max(before, 0) * stripWidth) / HALF_HOURS.length, animated: false });
   }
 
@@ -91,7 +91,7 @@ export function WhenSheet({ title, value, withTime, onChange, onClose }: WhenShe
           label={t('dates.time')}
           keyboardType="numbers-and-punctuation"
           selectTextOnFocus
-          {...(isShort && { className: 'w-24 border-r border-outline p-3', accessory: halfHours })}
+          {...(isShort && { className: 'w-24 shrink-0 border-r border-outline p-3', accessory: halfHours })}
         />
         {!isShort && halfHours}
       </View>

@@ -1,4 +1,4 @@
-import type { OccurrenceName } from '@/types/calendar';
+import type { Occurrence, OccurrenceName } from '@/types/calendar';
 
 /** An event that does not repeat goes by its id alone, which stays the same when it is moved. */
 export const nameOf = ({ id, originalStart, repeats }: OccurrenceName & { repeats?: boolean }): OccurrenceName => ({

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import iconv from 'iconv-lite';
 import { DAY, MINUTE } from '@/constants/time';
 import { airplaneMode, button, DESKTOP, expect, field, shown, tab, test } from '../support/browser';
 import { addEvent, createTeam, icsOf, listEvents, share } from '../support/calendar';
@@ -226,16 +227,20 @@ test('a new calendar takes an import, names what it skips, exports and is delete
   await button(page, 'Settings of Audits').click();
 
   const start = 'DTSTART:20410304T090000Z';
-  const buffer = Buffer.from(icsOf(['SUMMARY:Audit', start], ['SUMMARY:Ticker', start, 'RRULE:FREQ=SECONDLY']));
+  const buffer = iconv.encode(
+    icsOf(['SUMMARY:감사', start], ['SUMMARY:Ticker', start, 'RRULE:FREQ=SECONDLY']),
+    'cp949',
+  );
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, /^Import/).click()]);
   await chooser.setFiles({ name: 'old.ics', mimeType: 'text/calendar', buffer });
+  await button(page, '감사, Korean (EUC-KR)').click();
   await expect(page.getByRole('dialog')).toContainText(/1 event imported.*Ticker.*more often than hourly/);
   await button(page, 'Done').click();
 
   const [saved] = await Promise.all([page.waitForEvent('download'), button(page, /^Export/).click()]);
   expect([saved.suggestedFilename(), await readFile(await saved.path(), 'utf8')]).toEqual([
     'Audits.ics',
-    expect.stringContaining('SUMMARY:Audit'),
+    expect.stringContaining('SUMMARY:감사'),
   ]);
   await button(page, 'Delete calendar').click();
   await button(page, 'Delete').click();
