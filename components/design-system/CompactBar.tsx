@@ -8,6 +8,7 @@ import { classes } from '@/lib/classes';
 import { AppText } from './AppText';
 import { Fade } from './Card';
 import { IconButton } from './IconButton';
+import { useArrivalFocus } from './useArrivalFocus';
 
 type CompactBarProps = {
   title: string;
@@ -21,9 +22,10 @@ type CompactBarProps = {
 
 export function CompactBar({ title, subtitle, onBack, onClose, actions }: CompactBarProps) {
   const t = useTranslate();
+  const arrival = useArrivalFocus(!!(onBack ?? onClose));
   const { top } = useSafeAreaInsets();
   return (
-    <View className="border-b border-outline" style={{ paddingTop: top }}>
+    <View {...arrival} className="border-b border-outline web:outline-none" style={{ paddingTop: top }}>
       <Fade />
       <View className="min-h-16 flex-row items-center px-1.5 py-1">
         {onBack && <IconButton icon={ArrowLeft} tone="main" label={t('common.back')} onPress={() => onBack()} />}

@@ -44,7 +44,7 @@ export function Row({ detail, terse, tone, leading, tag, trailing, className, ..
   if (!props.onPress) return <View className={layout}>{content}</View>;
   return (
     <Touchable
-      className={classes(layout, 'web:hover:bg-card-fade')}
+      className={classes(layout, 'web:hover:bg-card-fade web:focus-visible:rounded-card')}
       {...props}
       label={[props.label, detail].filter(Boolean).join(', ')}
     >

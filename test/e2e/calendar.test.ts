@@ -177,7 +177,10 @@ test('a series is made, edited once, duplicated and cut short', async ({ server,
   await button(page, 'Save').click();
   await expect(event(page, 'Sync')).toHaveCount(4);
 
-  await event(page, 'Sync').nth(1).click();
+  await event(page, 'Sync').nth(1).press('Enter');
+  await expect(button(page, 'Edit')).toBeVisible();
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Back')).toBeFocused();
   await button(page, 'Edit').click();
   await field(page, 'Title').fill('Retro');
   await button(page, 'Save').click();

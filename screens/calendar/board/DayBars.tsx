@@ -6,14 +6,14 @@ import type { ViewActions } from './viewProps';
 
 export const BAR_HEIGHT = 24;
 
-type DayBarsProps = Pick<ViewActions, 'onOpen'> & { bars: Placed<Occurrence>[]; top?: number };
+type DayBarsProps = Pick<ViewActions, 'onOpen'> & { bars: Placed<Occurrence>[]; top?: number; withTime?: boolean };
 
 /** Events as bars across the seven columns of their parent. */
-export function DayBars({ bars, top = 0, onOpen }: DayBarsProps) {
+export function DayBars({ bars, top = 0, withTime = true, onOpen }: DayBarsProps) {
   return bars.map(({ event, from, to, track }) => (
     <EventBlock
       key={keyOf(event)}
-      withTime
+      withTime={withTime}
       occurrence={event}
       frame={{
         top: top + track * BAR_HEIGHT,

@@ -17,13 +17,16 @@ import type { BoardViewProps } from './viewProps';
 
 const DATE_HEIGHT = 26;
 const LEAST_WEEK_HEIGHT = DATE_HEIGHT + 2 * BAR_HEIGHT + 2;
+// In a narrower day, an event's time would leave no room for its title.
+const ROOMY_DAY_WIDTH = 100;
 
 /** A wide screen's month, with each event's title in its days. */
 export function TitledMonth({ focus, days, occurrences, onOpen, onCreate }: BoardViewProps) {
   const t = useTranslate();
   const today = dayOf(useNow());
   const keys = useDayKeys(focus);
-  const [height, setHeight] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: Infinity, height: 0 });
+  const isRoomy = width / 7 >= ROOMY_DAY_WIDTH;
   const weeks = useMemo(
     () =>
       Array.from({ length: days.length / 7 }, (_, index) => days.slice(7 * index, 7 * index + 7))
@@ -63,7 +66,7 @@ export function TitledMonth({ focus, days, occurrences, onOpen, onCreate }: Boar
             className="absolute left-7 right-0 items-end p-1.5"
           >
             <AppText variant="tag" tone="link" numberOfLines={1}>
-              {more}
+              {isRoomy ? more : `+${hidden}`}
             </AppText>
           </Touchable>
         )}
@@ -74,14 +77,19 @@ export function TitledMonth({ focus, days, occurrences, onOpen, onCreate }: Boar
   return (
     <View className="flex-1 bg-card" {...keys.forGrid}>
       <WeekdayHeadings />
-      <ScrollView onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <ScrollView onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
         {weeks.map(({ week, bars }) => {
           const overflow = bars.filter(({ track }) => track >= tracksShown);
           const hiddenIn = (column: number) => overflow.filter(({ from, to }) => from <= column && column < to).length;
           return (
             <View key={week[0]} className="flex-row border-t border-inset" style={{ height: weekHeight }}>
               {week.map((day, column) => renderDay(day, hiddenIn(column)))}
-              <DayBars bars={bars.filter(({ track }) => track < tracksShown)} top={DATE_HEIGHT} onOpen={onOpen} />
+              <DayBars
+                bars={bars.filter(({ track }) => track < tracksShown)}
+                top={DATE_HEIGHT}
+                withTime={isRoomy}
+                onOpen={onOpen}
+              />
             </View>
           );
         })}
