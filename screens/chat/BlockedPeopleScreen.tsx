@@ -8,6 +8,7 @@ import { Row } from '@/components/design-system/Row';
 import { RowGroup } from '@/components/design-system/RowGroup';
 import { Screen, ScreenBody } from '@/components/design-system/Screen';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { useServices } from '@/contexts/ServicesContext';
 import { affiliationOf } from '@/domain/names';
@@ -47,6 +48,7 @@ export function BlockedPeopleScreen() {
   return (
     <Screen>
       <CompactBar title={t('chat.blocking.title')} onBack={goBack} />
+      <OfflineBanner />
       <BlockedPeople />
     </Screen>
   );

@@ -7,10 +7,12 @@ import { ErrorState } from '@/components/design-system/ErrorState';
 import { IconDisc } from '@/components/design-system/IconDisc';
 import { Row } from '@/components/design-system/Row';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
+import { FormFailure } from '@/components/form/FormFailure';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSignInState } from '@/hooks/account/useSignInState';
 import { useLastPresent } from '@/hooks/useLastPresent';
 import { useTranslate } from '@/hooks/useTranslate';
+import { reasonOf } from '@/lib/api/failures';
 import { showToast } from '@/stores/overlays';
 import { usePendingSetup, type PendingSetup } from '@/stores/pendingSetup';
 import { EntranceFrame } from '../account/EntranceFrame';
@@ -55,6 +57,7 @@ function CompanySetup({ setupToken, credentials }: PendingSetup) {
     >
       {options.isPending && <SkeletonRows count={3} />}
       {options.isLoadingError && <ErrorState error={options.error} onRetry={options.refetch} />}
+      {options.isRefetchError && <FormFailure form={{ status: reasonOf(options.error) }} />}
       {invitations.map(({ companyId, companyName, inviterEmail }) => (
         <View
           key={companyId}

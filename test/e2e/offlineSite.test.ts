@@ -4,7 +4,7 @@ import { serve } from '@hono/node-server';
 import { siteRoutes } from '@/backend/http/site';
 import { writeServiceWorker } from '@/scripts/serviceWorker';
 import { createCompany, createRoom } from '../support/accounts';
-import { expect, shown, test } from '../support/browser';
+import { button, expect, shown, test } from '../support/browser';
 
 const untilKept = (page) =>
   expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
@@ -35,6 +35,17 @@ test('the site opens with its server gone, pages never visited too, and keeps no
   } finally {
     await server.start();
   }
+});
+
+test('a part of the site that failed to download comes after Retry', async ({ visit }) => {
+  const prepare = (page) => page.route(/SignUpScreen/, (route) => route.abort(), { times: 1 });
+  const page = await visit('/', null, { prepare, serviceWorkers: 'block' });
+  const openSignUp = () => page.getByRole('link', { name: 'Create an account' }).click();
+
+  await openSignUp();
+  await button(page, 'Retry').click();
+  await openSignUp();
+  await expect(shown(page, 'Create your account')).toBeVisible();
 });
 
 test('a new build takes over at a reload, but not while another tab is open', async ({ visit }, testInfo) => {

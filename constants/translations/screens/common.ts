@@ -55,7 +55,7 @@ export const common = bilingual({
     },
     update: {
       onPhone: 'This version is too old for your server. Install the latest one; unsent messages are kept.',
-      onSite: 'The server has been upgraded. Reload the page; unsent messages are kept.',
+      onSite: 'The server has been upgraded. Close any other Madang tabs, then reload; unsent messages are kept.',
       reload: 'Reload',
     },
     crash: {
@@ -109,7 +109,7 @@ export const common = bilingual({
     missingPage: { title: '없는 페이지입니다', message: '주소가 잘못되었거나 바뀌었을 수 있습니다.', action: '홈으로' },
     update: {
       onPhone: '서버에 비해 앱이 오래되었습니다. 최신 버전을 설치하세요. 보내지 못한 메시지는 보관됩니다.',
-      onSite: '서버가 업그레이드되었습니다. 페이지를 새로 고치세요. 보내지 못한 메시지는 보관됩니다.',
+      onSite: '서버가 업그레이드되었습니다. 다른 마당 탭을 모두 닫고 새로 고치세요. 보내지 못한 메시지는 보관됩니다.',
       reload: '새로 고침',
     },
     crash: {
