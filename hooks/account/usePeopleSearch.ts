@@ -2,8 +2,8 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import { containing } from '@/domain/textMatch';
 import { emailSchema } from '@/types/fields';
-import { useColleagues } from '../calendar/useColleagues';
 import { useSettled } from '../useSettled';
+import { useColleagues } from './useColleagues';
 
 /** Colleagues who match what was typed and, when that is a whole address, whoever has it at another company. */
 export function usePeopleSearch(query: string, { withOutsiders }: { withOutsiders: boolean }) {

@@ -1,8 +1,8 @@
 import { useServices } from '@/contexts/ServicesContext';
 import { askToConfirm } from '@/stores/overlays';
 import type { Person } from '@/types/account';
+import { useAttempt } from '../useAttempt';
 import { useTranslate } from '../useTranslate';
-import { useAttempt } from './useAttempt';
 import { useChatChange } from './useChatChange';
 
 export function useBlocking() {

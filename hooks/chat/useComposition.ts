@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { mentionIdsIn } from '@/domain/chat/messageText';
 import type { Message } from '@/types/chat';
-import { useAttempt } from './useAttempt';
+import { useAttempt } from '../useAttempt';
 import { useDraft, useMembers } from './useChat';
 import { useChatChange } from './useChatChange';
 

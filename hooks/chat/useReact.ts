@@ -1,7 +1,7 @@
 import { useUser } from '@/contexts/WorkspaceContext';
 import { haptic } from '@/lib/haptics';
 import type { Message } from '@/types/chat';
-import { useAttempt } from './useAttempt';
+import { useAttempt } from '../useAttempt';
 import { useChatChange } from './useChatChange';
 
 export function useReact({ id, reactions = [] }: Message) {

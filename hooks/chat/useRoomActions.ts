@@ -7,8 +7,8 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { askToConfirm } from '@/stores/overlays';
 import type { Room, RoomPreferences } from '@/types/chat';
+import { useAttempt } from '../useAttempt';
 import { useTranslate } from '../useTranslate';
-import { useAttempt } from './useAttempt';
 import { useChatChange } from './useChatChange';
 
 function effectOfLeaving({ type, memberIds }: Room) {

@@ -1,8 +1,8 @@
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import type { LocalFile } from '@/lib/device/files/DeviceFiles';
 import { askToConfirm } from '@/stores/overlays';
+import { useAttempt } from '../useAttempt';
 import { useTranslate } from '../useTranslate';
-import { useAttempt } from './useAttempt';
 
 /** Queues each file as a message of its own. */
 export function useSendFiles(roomId: string) {

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Subject } from '@/types/clients';
-import { useAttempt } from '../chat/useAttempt';
 import { useContactBook } from '../contacts/useContactBook';
+import { useAttempt } from '../useAttempt';
 import { useRefetchOn } from '../useRefetchOn';
 
 /** The client that a room, event or person is tied to, or else the one that is suggested. */

@@ -3,7 +3,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { matching, searchable } from '@/domain/contacts/search';
 import { deviceTimeZone } from '@/lib/dates';
-import { useColleagues } from '../calendar/useColleagues';
+import { useColleagues } from '../account/useColleagues';
 import { useRoomSearch } from '../chat/useRoomSearch';
 import { useContactSearch } from '../contacts/useContactSearch';
 import { useRefetchOn } from '../useRefetchOn';

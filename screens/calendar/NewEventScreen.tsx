@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useColleagues } from '@/hooks/calendar/useColleagues';
+import { useColleagues } from '@/hooks/account/useColleagues';
 import { useTranslate } from '@/hooks/useTranslate';
 import { NewEventEditor } from './editor/NewEventEditor';
 import { useEditorExits } from './editor/useEditorExits';

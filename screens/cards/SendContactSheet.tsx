@@ -10,7 +10,7 @@ import { Row } from '@/components/design-system/Row';
 import { Sheet } from '@/components/design-system/Sheet';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { cardFieldsOf, cardOf } from '@/domain/cards';
-import { useAttempt } from '@/hooks/chat/useAttempt';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Contact } from '@/types/contacts/contact';
 import { ContactChooser } from '../clients/ContactChooser';

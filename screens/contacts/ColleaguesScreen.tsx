@@ -9,7 +9,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { matching, searchable } from '@/domain/contacts/search';
-import { useColleagues } from '@/hooks/calendar/useColleagues';
+import { useColleagues } from '@/hooks/account/useColleagues';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Person } from '@/types/account';

@@ -16,7 +16,8 @@ import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useDraft } from '@/hooks/chat/useChat';
 import { useMessageEdit, useNewMessage } from '@/hooks/chat/useComposition';
 import { useSendFiles } from '@/hooks/chat/useSendFiles';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useBackButton } from '@/hooks/useBackButton';
+import { confirmDiscard, useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Message, Room } from '@/types/chat';
 import { SendContactSheet } from '../../cards/SendContactSheet';
@@ -85,7 +86,11 @@ function EditedMessage({ message, onEnd }: { message: Message; onEnd(): void }) 
   const t = useTranslate();
   const { id, roomId, text } = message;
   const composition = useMessageEdit(message, onEnd);
-  useLeaveGuard(composition.typed !== (text ?? ''));
+  const hasChanges = composition.typed !== (text ?? '');
+  useLeaveGuard(hasChanges);
+  useBackButton(async () => {
+    if (!hasChanges || (await confirmDiscard(t))) onEnd();
+  });
   return (
     <>
       <Subject

@@ -7,7 +7,7 @@ import { IconDisc } from '@/components/design-system/IconDisc';
 import { Row } from '@/components/design-system/Row';
 import { RowGroup } from '@/components/design-system/RowGroup';
 import { useUser } from '@/contexts/WorkspaceContext';
-import { useColleagues } from '@/hooks/calendar/useColleagues';
+import { useColleagues } from '@/hooks/account/useColleagues';
 import { useContactActions } from '@/hooks/contacts/useContactActions';
 import { useContactBook } from '@/hooks/contacts/useContactBook';
 import { useTranslate } from '@/hooks/useTranslate';

@@ -1,4 +1,4 @@
-import { showFailure } from '../showFailure';
+import { showFailure } from './showFailure';
 
 /** Shows the action's failure, and resolves with whether it worked. */
 export function useAttempt() {
