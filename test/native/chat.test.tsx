@@ -72,7 +72,7 @@ test('a long press shows who has read a message and deletes it; a picked file jo
   await press('File');
   await press('Chat menu');
   await press('Files');
-  await expectShown(/ B · Mina Kim/);
+  await expectShown(/ B · .+ · Mina Kim/);
 });
 
 test("a long press on a link opens its message's menu", async () => {
