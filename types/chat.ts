@@ -186,7 +186,7 @@ export type HistoryPage = Page<Message> & {
 /** How many of a room's changes were not new messages. While it stands still, older messages are as they were. */
 export const revisionsOf = (room: Pick<Room, 'rev' | 'lastSeq'>) => room.rev - room.lastSeq;
 
-export type RoomChange = {
+type RoomChange = {
   room: Room;
   /** Oldest first: the rows that changed since the client's `rev` or, with `reload`, the newest one alone. */
   messages: Message[];
