@@ -49,17 +49,17 @@ export function AnswerButtons(props: AnswerProps) {
       ? { kind: 'good', icon: Check, label: t('calendar.answers.accepted') }
       : { kind: answer === 'pending' ? 'filled' : 'outlined', label: t('calendar.accept') };
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-2">
       <ReplyButton
         {...props}
         {...declining}
-        className="flex-1"
+        className="grow"
         send={(target) => respond.mutate({ ...target, answer: 'declined' })}
       />
       <ReplyButton
         {...props}
         {...accepting}
-        className="flex-1"
+        className="grow"
         send={(target) => respond.mutate({ ...target, answer: 'accepted' })}
       />
     </View>

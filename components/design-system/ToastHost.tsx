@@ -45,7 +45,7 @@ export function ToastHost() {
       <Rise key={message} from={-24}>
         <View
           role="alert"
-          className="flex-row items-center gap-2 rounded-card border border-inset bg-card py-1 pl-4 pr-1 shadow-floating"
+          className="flex-row items-center gap-2 rounded-card border border-outline bg-card py-1 pl-4 pr-1 shadow-floating"
         >
           <Glyph icon={ICONS[tone]} tone={tone} />
           <AppText className="flex-1 py-2">{message}</AppText>

@@ -1,5 +1,5 @@
 import { createCompany, createRoom } from '../support/accounts';
-import { button, DESKTOP, expect, field, shown, test } from '../support/browser';
+import { button, DESKTOP, expect, field, shown, tab, test } from '../support/browser';
 import { listedRoom } from '../support/chat';
 import { wholeHistory } from '../support/history';
 import { download, upload } from '../support/files';
@@ -138,6 +138,15 @@ test('on a desktop a menu opens at its button, and the keyboard keeps its place 
   await page.keyboard.type('Audit\n');
   await expect(page.getByRole('heading', { name: 'Audit', exact: true })).toBeVisible();
   await expect(opener).toBeFocused();
+
+  await tab(page, 'Home').press('Space');
+  await button(page, 'Search everything').click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('Audit');
+  await button(page, 'Audit').click();
+  await expect(opener).toBeVisible();
+  // Home still lies beneath, and comes first in the document.
+  await button(page, 'Profile').press('Tab');
+  await expect(button(page, 'Search messages').first()).toBeFocused();
 });
 
 test('a link or a quote opens the thread at an old message without loading those between', async ({

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createCompany, createRoom } from '../support/accounts';
-import { airplaneMode, button, DESKTOP, expect, field, shown, tab, test, textsFromTop } from '../support/browser';
+import { airplaneMode, button, DESKTOP, expect, field, shown, tab, test } from '../support/browser';
 
 const add = (member, fields) => member.api.contacts.create.mutate({ type: 'person', ...fields });
 const stored = async (member) => (await member.api.contacts.list.query({})).items;
@@ -26,7 +26,7 @@ test('acceptance check 5: an outsider in a group chat sees their own company’s
   const page = await visit('/chats', sora);
   await expect(shown(page, 'Year-end').first()).toBeVisible();
   await tab(page, 'Contacts').click();
-  const names = () => textsFromTop(shown(page, /^(Ours|Theirs):/));
+  const names = () => shown(page, /^(Ours|Theirs):/).allTextContents();
   await expect.poll(names).toEqual(['Theirs: group', 'Theirs: person']);
   await radio(page, 'Businesses').click();
   await expect.poll(names).toEqual(['Theirs: group', 'Theirs: business']);

@@ -11,14 +11,6 @@ export const field = (page, name) => page.getByLabel(name, { exact: true }).filt
 export const tab = (page, name) => page.getByRole('tab', { name });
 export const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
-/** Texts from the top of the screen down. A long list reuses its rows, so their order in the document says nothing. */
-export const textsFromTop = (rows) =>
-  rows.evaluateAll((elements) =>
-    elements
-      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((row) => row.textContent),
-  );
-
 export async function submitSignIn(page, { email, password }) {
   await page.locator('input[autocomplete=username]').fill(email);
   await page.locator('input[autocomplete=current-password]').fill(password);

@@ -68,7 +68,7 @@ export function TextBox({ roomId, composition, action, subjectId, onDropSubject,
           tone={problem ? 'bad' : 'secondary'}
           className="px-4 pt-2 text-right"
         >
-          {[problem, `${length} / ${LIMITS.messageLength}`].filter(Boolean).join(' · ')}
+          {[problem, `${length}/${LIMITS.messageLength}`].filter(Boolean).join(' · ')}
         </AppText>
       )}
       <View className="flex-row items-end gap-2 p-3">

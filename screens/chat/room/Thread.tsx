@@ -74,11 +74,12 @@ export function Thread({ room, target, onJump }: ThreadProps) {
   const followOwn = useEffectEvent((roomId: string) => roomId === room.id && goToEnd());
   useEffect(() => chat.queue.queued.listen((roomId) => followOwn(roomId)), [chat]);
 
+  const isFarFromEnd = shown !== null && room.lastSeq - shown.newest > FAR_FROM_END;
+  const stayAtEnd = () => targetSeq === undefined && list.current?.scrollToEnd({ animated: false });
   // The keyboard or a growing composer must not cover the message that was last in view.
-  const keepEndInView = () =>
-    targetSeq === undefined && shown?.newest === room.lastSeq && list.current?.scrollToEnd({ animated: false });
-  // Nor must a card, which grows when it has loaded or is answered, push it out.
-  const growth = useGrowthAtEnd(keepEndInView);
+  const keepEndInView = () => shown?.newest === room.lastSeq && stayAtEnd();
+  // Nor must a card push it out by growing as it loads, which can be before the list has reported it as shown.
+  const growth = useGrowthAtEnd(() => !isFarFromEnd && stayAtEnd());
 
   if (rows.length === 0) {
     if (!lacksFirstPage)
@@ -119,7 +120,7 @@ export function Thread({ room, target, onJump }: ThreadProps) {
       {shown && firstNewSeq !== null && seqUnderNewLine(rows, firstNewSeq) < shown.oldestEver && (
         <JumpButton at="top" icon={ArrowUp} label={t('chat.room.jumpToUnread')} onPress={() => onJump(firstNewSeq)} />
       )}
-      {shown && room.lastSeq - shown.newest > FAR_FROM_END && (
+      {isFarFromEnd && (
         <JumpButton at="bottom" icon={ArrowDown} label={t('chat.room.jumpToLatest')} onPress={goToEnd} />
       )}
     </View>
