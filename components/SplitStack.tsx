@@ -1,12 +1,26 @@
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Stack, useIsFocused } from 'expo-router';
+import type { ComponentProps, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { useIsWide } from '@/hooks/useIsWide';
+import { classes } from '@/lib/classes';
 import { returnToOrigin } from '@/lib/tabOrigins';
+
+function HiddenWhileCovered({ children }: { children: ReactNode }) {
+  return <View className={classes('flex-1 bg-page', !useIsFocused() && 'invisible')}>{children}</View>;
+}
+
+const STACK_LOOK = Platform.select<ComponentProps<typeof Stack>>({
+  default: { screenOptions: { headerShown: false } },
+  // Under an opaque screen, the one below has no layout. Its list would lose its place, and draw every row that it has.
+  web: {
+    screenOptions: { headerShown: false, presentation: 'transparentModal' },
+    screenLayout: ({ children }) => <HiddenWhileCovered>{children}</HiddenWhileCovered>,
+  },
+});
 
 /** The screens of one tab, each of which draws its own bar. */
 export function PlainStack() {
-  return <Stack screenOptions={{ headerShown: false }} screenListeners={returnToOrigin} />;
+  return <Stack {...STACK_LOOK} screenListeners={returnToOrigin} />;
 }
 
 type SplitStackProps = { list: ReactNode };

@@ -5,7 +5,7 @@ import { contactDetailsSchema, contactRules } from './contacts/details';
 import { idSchema } from './fields';
 
 /** Checked as a contact is. A memo is dropped, whatever the sender's app put in. */
-export const cardContactSchema = contactDetailsSchema
+const cardContactSchema = contactDetailsSchema
   .omit({ memo: true })
   .transform((details): unknown => ({ ...details, memo: null }))
   .pipe(contactRules)

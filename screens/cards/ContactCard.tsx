@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import BookUser from 'lucide-react-native/icons/book-user';
 import { View } from 'react-native';
 import { AppText } from '@/components/design-system/AppText';
@@ -9,9 +9,9 @@ import { Tag } from '@/components/design-system/Tag';
 import { useServices } from '@/contexts/ServicesContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { cardFieldsOf, cardOf } from '@/domain/cards';
+import { useDuplicateOf } from '@/hooks/cards/useDuplicateOf';
 import { showFailure } from '@/hooks/showFailure';
 import { useOpenInTab } from '@/hooks/useOpenInTab';
-import { useRefetchOn } from '@/hooks/useRefetchOn';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { CardContact } from '@/types/cards';
 import { labelOf } from '../contacts/wording';
@@ -20,11 +20,9 @@ import { fieldText } from './fieldText';
 function Saving({ contact }: { contact: CardContact }) {
   const t = useTranslate();
   const open = useOpenInTab();
-  const { api, trpc } = useServices();
+  const { api } = useServices();
   const { put } = useWorkspace().contacts;
-  const check = trpc.cards.duplicateOf.queryOptions(contact, { staleTime: 0 });
-  const { data: duplicate, isLoading } = useQuery(check);
-  useRefetchOn(check.queryKey, ({ type }) => type === 'contacts.changed');
+  const { duplicate, isLoading } = useDuplicateOf(contact);
   const saving = useMutation({
     mutationFn: () => api.contacts.create.mutate(contact),
     onSuccess: (saved) => put(saved),

@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { Suspense, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSearchShortcut } from '@/hooks/search/useSearchShortcut';
 import { closeSearch, useIsSearchOpen } from '@/stores/oneSearch';
 import { OneSearch } from './pages';
@@ -13,5 +13,5 @@ export function OneSearchHost() {
   useEffect(() => closeSearch, [pathname]);
   useSearchShortcut();
 
-  return <Suspense>{isOpen && <OneSearch typed={typed} onType={setTyped} />}</Suspense>;
+  return isOpen && <OneSearch typed={typed} onType={setTyped} />;
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { shallow } from 'zustand/vanilla/shallow';
 import { UPDATE_REQUIRED } from '@/constants/versions';
 import { parseJsonAs } from '@/domain/json';
 import { Failure } from '@/lib/api/failures';
@@ -95,7 +96,9 @@ export class Account {
   }
 
   async updateUser(user: User) {
-    if (user.id !== this.store.getState().user?.id) return;
+    const held = this.store.getState().user;
+    // A new object would redraw all that reads the user, which every message does.
+    if (user.id !== held?.id || shallow(user, held)) return;
     this.store.setState({ user });
     await this.device.storage.set(USER_KEY, JSON.stringify(user));
   }

@@ -1,10 +1,9 @@
-import { findDuplicate } from '@/backend/services/cards/contacts';
 import { inviteRoom, readEventCard } from '@/backend/services/cards/events';
 import { setKeeper } from '@/backend/services/clients/keepers';
 import { readClientPage } from '@/backend/services/clients/page';
 import { readTie, setTie } from '@/backend/services/clients/ties';
 import { previewHandover } from '@/backend/services/company/members';
-import { cardContactSchema, eventCardRequestSchema, roomInvitationSchema } from '@/types/cards';
+import { eventCardRequestSchema, roomInvitationSchema } from '@/types/cards';
 import { clientPageRequestSchema, keeperChangeSchema, subjectSchema, tieChangeSchema } from '@/types/clients';
 import { oneMemberSchema } from '@/types/company';
 import { memberProcedure, router } from '../procedures';
@@ -30,7 +29,4 @@ export const cardsRouter = router({
   inviteRoom: memberProcedure
     .input(roomInvitationSchema)
     .mutation(({ ctx, input }) => inviteRoom(ctx.services, ctx.actor, input)),
-  duplicateOf: memberProcedure
-    .input(cardContactSchema)
-    .query(({ ctx, input }) => findDuplicate(ctx.services, ctx.actor, input)),
 });
