@@ -1,3 +1,4 @@
+import { BLANK_DETAILS } from '@/domain/contacts/details';
 import { createCompany, createRoom } from '../support/accounts';
 import { button, DESKTOP, expect, field, tab, test } from '../support/browser';
 import { addEvent } from '../support/calendar';
@@ -87,4 +88,22 @@ test('Back retraces a way that led across tabs', async ({ server, visit }) => {
     await leave();
     await expect(button(page, 'Chat menu')).toBeVisible();
   }
+});
+
+test('under an opened contact, the list keeps its place and draws no more rows', async ({ server, visit }) => {
+  const [mina] = await createCompany(server, 'Hanul Tax', ['Mina Kim']);
+  const contacts = Array.from({ length: 200 }, (_, index) => ({ ...BLANK_DETAILS, name: `Person ${100 + index}` }));
+  await mina.api.contacts.createMany.mutate({ contacts });
+  const page = await visit('/contacts', mina);
+  const row = button(page, /^Person 299/);
+  await button(page, /^Person 100/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(row).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [100] });
+
+  await row.click();
+  await button(page, 'Back').click();
+  await expect(row).toBeInViewport();
+  expect(await button(page, /^Person/).count()).toBeLessThan(50);
 });
