@@ -2,6 +2,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { showToast } from '@/stores/overlays';
 import type { Person } from '@/types/account';
+import { showFailure } from '../showFailure';
 import { useTranslate } from '../useTranslate';
 import { useContactBook } from './useContactBook';
 
@@ -17,7 +18,7 @@ export function useSaveAsContact({ displayName: name, email, companyName }: Pers
       put(await api.contacts.create.mutate({ type: 'person', name, email, orgName: companyName, linkEnabled: true }));
       showToast({ tone: 'good', message: t('contacts.colleagues.added', { name }) });
     } catch (error) {
-      showToast({ tone: 'bad', message: t.failure(error) });
+      showFailure(error);
     }
   }
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/design-system/Button';
 import { useServices } from '@/contexts/ServicesContext';
+import { showFailure } from '@/hooks/showFailure';
 import { useTranslate } from '@/hooks/useTranslate';
 import { showToast } from '@/stores/overlays';
 import type { CodeRequest } from '@/types/account';
@@ -29,7 +30,7 @@ export function MailedCodeFlow({ purpose, children }: MailedCodeFlowProps) {
   const resend = useMutation(
     trpc.account.requestCode.mutationOptions({
       onSuccess: () => showToast({ tone: 'good', message: t('account.code.resent') }),
-      onError: (error) => showToast({ tone: 'bad', message: t.failure(error) }),
+      onError: showFailure,
     }),
   );
 

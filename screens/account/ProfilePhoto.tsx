@@ -12,9 +12,10 @@ import { PersonAvatar } from '@/components/PersonAvatar';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { useUploads } from '@/hooks/files/useUploads';
+import { showFailure } from '@/hooks/showFailure';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { LocalFile } from '@/lib/device/files/DeviceFiles';
-import { askToConfirm, showToast } from '@/stores/overlays';
+import { askToConfirm } from '@/stores/overlays';
 
 export function ProfilePhoto() {
   const t = useTranslate();
@@ -24,7 +25,7 @@ export function ProfilePhoto() {
   const setPhoto = useMutation(
     trpc.account.setPhoto.mutationOptions({
       onSuccess: (changed) => account.updateUser(changed),
-      onError: (error) => showToast({ tone: 'bad', message: t.failure(error) }),
+      onError: showFailure,
     }),
   );
   const { uploads, add } = useUploads(({ id }) => setPhoto.mutate({ attachmentId: id }));

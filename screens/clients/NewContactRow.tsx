@@ -4,8 +4,8 @@ import { IconDisc } from '@/components/design-system/IconDisc';
 import { Row } from '@/components/design-system/Row';
 import { useServices } from '@/contexts/ServicesContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { showFailure } from '@/hooks/showFailure';
 import { useTranslate } from '@/hooks/useTranslate';
-import { showToast } from '@/stores/overlays';
 import type { Contact } from '@/types/contacts/contact';
 
 type NewContactRowProps = Pick<Contact, 'type' | 'name'> & { onAdded(contact: Contact): void };
@@ -19,7 +19,7 @@ export function NewContactRow({ type, name, onAdded }: NewContactRowProps) {
         put(contact);
         onAdded(contact);
       },
-      onError: (error) => showToast({ tone: 'bad', message: t.failure(error) }),
+      onError: showFailure,
     }),
   );
 

@@ -10,10 +10,10 @@ import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { FormFailure } from '@/components/form/FormFailure';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSignInState } from '@/hooks/account/useSignInState';
+import { showFailure } from '@/hooks/showFailure';
 import { useLastPresent } from '@/hooks/useLastPresent';
 import { useTranslate } from '@/hooks/useTranslate';
 import { reasonOf } from '@/lib/api/failures';
-import { showToast } from '@/stores/overlays';
 import { usePendingSetup, type PendingSetup } from '@/stores/pendingSetup';
 import { EntranceFrame } from '../account/EntranceFrame';
 import { FooterLink } from '../account/FooterLink';
@@ -30,7 +30,6 @@ function CompanySetup({ setupToken, credentials }: PendingSetup) {
   const options = useQuery(
     trpc.company.setupOptions.queryOptions({ setupToken }, { refetchInterval: LOOK_FOR_INVITATIONS_MS }),
   );
-  const showFailure = (error: unknown) => showToast({ tone: 'bad', message: t.failure(error) });
 
   function leave() {
     usePendingSetup.setState({ setup: null });

@@ -14,6 +14,7 @@ import { ScreenBody } from '@/components/design-system/Screen';
 import { SectionLabel } from '@/components/design-system/SectionLabel';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { useServices } from '@/contexts/ServicesContext';
+import { showFailure } from '@/hooks/showFailure';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDate } from '@/lib/dates';
@@ -45,7 +46,6 @@ export function Invitations() {
     }),
   );
 
-  const showFailure = (error: unknown) => showToast({ tone: 'bad', message: t.failure(error) });
   const resend = (email: string) => invite.mutate({ emails: [email] }, { onError: showFailure });
 
   async function revoke(email: string) {

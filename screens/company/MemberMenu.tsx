@@ -8,8 +8,9 @@ import type { Icon } from '@/components/design-system/Glyph';
 import { MenuSheet, type MenuItem } from '@/components/design-system/MenuSheet';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUser } from '@/contexts/WorkspaceContext';
+import { showFailure } from '@/hooks/showFailure';
 import { useTranslate } from '@/hooks/useTranslate';
-import { askToConfirm, showToast } from '@/stores/overlays';
+import { askToConfirm } from '@/stores/overlays';
 import type { Member } from '@/types/company';
 
 type MemberAct = 'makeAdmin' | 'makeMember' | 'deactivate' | 'reactivate';
@@ -30,7 +31,7 @@ export function MemberMenu({ member, onHandOver, onClose }: MemberMenuProps) {
 
     async function onPress() {
       if (!(await askToConfirm({ ...question, confirmLabel: label, destructive }))) return;
-      await perform().catch((error: unknown) => showToast({ tone: 'bad', message: t.failure(error) }));
+      await perform().catch(showFailure);
       await queryClient.invalidateQueries(trpc.company.members.queryFilter());
     }
     return { icon, label, destructive, onPress };
