@@ -44,6 +44,12 @@ test('an admin runs the company, and the log tells of it', async ({ server, visi
   for (const act of ['made Jun Park an admin', 'reactivated Jun Park', 'revoked an invitation', 'switched off chat']) {
     await expect(shown(page, `Mina Kim ${act}`)).toBeVisible();
   }
+
+  await mina.api.account.updateProfile.mutate({ displayName: 'Mina '.repeat(12).trim() });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.reload();
+  const line = shown(page, 'Mina Mina edited the company profile');
+  await expect.poll(() => line.evaluate(({ scrollHeight, clientHeight }) => scrollHeight - clientHeight)).toBe(0);
 });
 
 test('someone who created a company by mistake deletes it and joins the one that invited them', async ({

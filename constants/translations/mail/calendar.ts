@@ -31,7 +31,7 @@ export const calendar = bilingual({
     },
     change: {
       subject: '일정 변경: %{title}',
-      text: '%{sender}(%{senderEmail}) 님이 초대받은 일정을 변경했습니다.\n\n%{summary}\n\n마당에서 내용과 응답을 확인하세요.\n%{link}',
+      text: '초대받은 일정을 %{sender}(%{senderEmail}) 님이 변경했습니다.\n\n%{summary}\n\n마당에서 내용과 응답을 확인하세요.\n%{link}',
     },
     cancellation: {
       subject: '일정 취소: %{title}',

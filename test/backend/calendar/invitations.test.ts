@@ -64,13 +64,14 @@ test('invitations, changes and cancellations are mailed with an .ics, to those w
   await mina.api.events.update.mutate({ id, version: 2, inviteeIds: [jun.id], location: 'Gate 2' });
   await mina.api.events.delete.mutate({ id });
 
+  expect(eventMailsTo(hana)[0].text).toMatch(/요일 \d+:00/);
   const mails = eventMailsTo(jun);
   expect(mails.map(({ subject, ics }) => [subject, ...ics.match(/^(METHOD|SEQUENCE|UID):.*/gm)])).toEqual([
     ['Invitation: Stock count', 'METHOD:REQUEST', `UID:${id}`, 'SEQUENCE:0'],
     ['Changed: Stock count', 'METHOD:REQUEST', `UID:${id}`, 'SEQUENCE:2'],
     ['Cancelled: Stock count', 'METHOD:CANCEL', `UID:${id}`, 'SEQUENCE:3'],
   ]);
-  expect(mails[0].text).toMatch(new RegExp(`March 4, 2041, 9:00.*Asia/Seoul[^]*/calendar/event/${id}`));
+  expect(mails[0].text).toMatch(new RegExp(`March 4, 2041, 09:00.*Asia/Seoul[^]*/calendar/event/${id}`));
   expect(eventMailsTo(hana).map(({ subject }) => subject)).toEqual([
     '일정 초대: Stock count',
     '일정 취소: Stock count',
