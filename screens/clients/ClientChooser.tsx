@@ -25,6 +25,7 @@ export function ClientChooser({ client, effect, onChange, onClose }: ClientChoos
       title={t('clients.tie.action')}
       whenNone={t('clients.tie.noBusinesses')}
       offers={({ type }) => type !== 'person'}
+      chosenId={client?.id}
       newType="corporation"
       note={<Banner tone="link" icon={Lock} message={effect} />}
       footer={client && <Button kind="outlined" label={t('clients.tie.remove')} onPress={() => choose(undefined)} />}

@@ -1,5 +1,7 @@
+import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Glyph } from '@/components/design-system/Glyph';
 import { LongList } from '@/components/design-system/LongList';
 import { Row } from '@/components/design-system/Row';
 import { SearchBox } from '@/components/design-system/SearchBox';
@@ -16,6 +18,7 @@ type ContactChooserProps = {
   offers?(contact: Contact): boolean;
   /** With it, a name that is typed can become a new contact of this type. */
   newType?: Contact['type'];
+  chosenId?: string;
   note?: ReactNode;
   footer?: ReactNode;
   onChoose(contact: Contact): void;
@@ -26,6 +29,7 @@ export function ContactChooser({
   whenNone,
   offers = () => true,
   newType,
+  chosenId,
   note,
   onChoose,
   ...sheet
@@ -45,7 +49,13 @@ export function ContactChooser({
       <LongList
         data={found}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ContactLink contact={item} onPress={() => onChoose(item)} />}
+        renderItem={({ item }) => (
+          <ContactLink
+            contact={item}
+            trailing={item.id === chosenId && <Glyph icon={Check} tone="link" />}
+            onPress={() => onChoose(item)}
+          />
+        )}
         ListFooterComponent={newType && isNew ? <NewContactRow type={newType} name={name} onAdded={onChoose} /> : null}
         ListEmptyComponent={<Row label={query ? t('common.noMatches') : whenNone} tone="secondary" />}
       />

@@ -17,7 +17,7 @@ export const stepFrom = (view: ViewName, focus: Day, direction: 1 | -1) =>
 export function describePeriod(t: Translate, view: ViewName, focus: Day, days: Day[], now: number) {
   if (view === 'month') return formatDate(t, focus, 'month');
   const [first = focus, last = focus] = [days[0], days.at(-1)];
-  const inFull = (day: Day) => formatDate(t, day, moment(day).isSame(now, 'year') ? 'dayAndMonth' : 'fullDate');
+  const inFull = (day: Day) => formatDate(t, day, moment(day).isSame(now, 'year') ? 'shortDay' : 'fullDate');
   if (view === 'list') return t('calendar.fromDay', { day: inFull(first) });
 
   // English gives the month and year at the end of a range, and Korean at its beginning.

@@ -1,6 +1,4 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { ScrollView } from 'react-native';
-import { Banner } from '@/components/design-system/Banner';
+import { ChangesNote } from '@/components/form/ChangesNote';
 import { dayOf } from '@/domain/calendar/days';
 import type { EventDraft } from '@/domain/calendar/draft';
 import { useCalendarLook } from '@/hooks/calendar/useCalendarLook';
@@ -31,11 +29,7 @@ function TheirChanges({ theirs, parts }: Exclude<Interference, 'gone'>) {
   const t = useTranslate();
   const words = inWords(t, theirs, useCalendarLook(theirs.calendarId).label);
   const changes = parts.map((part) => `${t(`calendar.editor.fields.${part}`)}: ${words[part] || '—'}`);
-  return (
-    <ScrollView className="max-h-40">
-      <Banner tone="external" icon={TriangleAlert} message={[t('calendar.editor.conflict'), ...changes].join('\n')} />
-    </ScrollView>
-  );
+  return <ChangesNote lines={[t('calendar.editor.conflict'), ...changes]} />;
 }
 
 type InterferenceNoteProps = { interference: Interference };
@@ -43,5 +37,5 @@ type InterferenceNoteProps = { interference: Interference };
 export function InterferenceNote({ interference }: InterferenceNoteProps) {
   const t = useTranslate();
   if (interference !== 'gone') return <TheirChanges {...interference} />;
-  return <Banner tone="external" icon={TriangleAlert} message={t('calendar.editor.gone')} />;
+  return <ChangesNote lines={[t('calendar.editor.gone')]} />;
 }

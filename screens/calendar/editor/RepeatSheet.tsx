@@ -49,18 +49,21 @@ export function RepeatSheet({ value, day, onChange, onClose }: RepeatSheetProps)
           value={frequency}
           onChange={(chosen) => set({ frequency: chosen })}
         />
-        <TextField
-          form={form}
-          name="interval"
-          label={t('calendar.repeat.interval')}
-          accessory={
-            <AppText variant="control" tone="secondary" className="pr-3">
-              {t(`calendar.repeat.units.${frequency}`, { count: Number(interval) || 0 })}
-            </AppText>
-          }
-          inputMode="numeric"
-          selectTextOnFocus
-        />
+        <View className="w-44">
+          {' '}
+          <TextField
+            form={form}
+            name="interval"
+            label={t('calendar.repeat.interval')}
+            accessory={
+              <AppText variant="control" tone="secondary" className="pr-3">
+                {t(`calendar.repeat.units.${frequency}`, { count: Number(interval) || 0 })}
+              </AppText>
+            }
+            inputMode="numeric"
+            selectTextOnFocus
+          />
+        </View>
         {frequency === 'weekly' && <WeekdayChoice chosen={weekdays} onChange={(chosen) => set({ weekdays: chosen })} />}
         {frequency === 'monthly' && (
           <View className="-mx-4">

@@ -1,5 +1,4 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { Banner } from '@/components/design-system/Banner';
+import { ChangesNote } from '@/components/form/ChangesNote';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ContactField, ContactType } from '@/types/contacts/details';
 import { labelOf } from '../wording';
@@ -25,5 +24,5 @@ export function ConflictNote({ changes, type }: ConflictNoteProps) {
     linkEnabled !== undefined && `${t('contacts.link.toggle')}: ${onOrOff(linkEnabled)}`,
     shared !== undefined && `${t('contacts.sharing.share')}: ${onOrOff(shared)}`,
   ];
-  return <Banner icon={RefreshCw} tone="external" message={lines.filter(Boolean).join('\n')} />;
+  return <ChangesNote lines={lines} />;
 }

@@ -87,7 +87,6 @@ export function TransferPicker({ title, direction, rows, isNumbered, children, r
       ? { label: t('contacts.picker.selectNone'), onPress: () => setTicked(new Set()) }
       : {
           label: t('contacts.picker.selectNew'),
-          disabled: unticked.length === 0,
           onPress: () => setTicked(new Set([...ticked, ...unticked])),
         };
   const label =
@@ -97,7 +96,11 @@ export function TransferPicker({ title, direction, rows, isNumbered, children, r
 
   return (
     <Screen>
-      <CompactBar title={title} onClose={goBack} actions={!isPending && <Button kind="link" {...tickMany} />} />
+      <CompactBar
+        title={title}
+        onClose={goBack}
+        actions={!isPending && count + unticked.length > 0 && <Button kind="link" {...tickMany} />}
+      />
       <OfflineBanner />
       <ColumnList
         header={
