@@ -95,5 +95,7 @@ module.exports = defineConfig([
     },
   },
   { files: TOOLING.map((folder) => `${folder}/**`), rules: { 'no-console': 'off' } },
+  // Neither the type checker nor a test would notice a missing import here.
+  { files: ['bench/**'], languageOptions: { globals: { Buffer: 'readonly' } }, rules: { 'no-undef': 'error' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

@@ -1,4 +1,4 @@
-import { and, gte, lt, not, sql, type SQL } from 'drizzle-orm';
+import { and, gte, isNotNull, isNull, lt, not, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
 import { isAnyId } from '@/backend/db/queries';
 import { events } from '@/backend/db/schema/calendar';
@@ -10,16 +10,33 @@ import { nearestOccurrence, type EventRow } from './series/series';
 import { withExceptions } from './series/store';
 import { ianaClock } from './time/clocks';
 
-// A running series sorts by its first start, so more rows are read than shown.
-const COMING_ROWS = 200;
+// Only expanding a running series tells when it is next, so more are read than shown.
+const RUNNING_SERIES = 200;
 
 export type Outlook = { now: Date; timeZone: string; limit: number };
 type Choice = { calendars: Calendar[]; which: SQL | undefined };
 
-/** The first rows in this order. Each calendar is read apart, so that its index can stop at the count. */
-function firstRows(db: Database, actor: Actor, { calendars, which }: Choice, order: SQL, count: number) {
-  const firstAmong = (some: SQL) =>
-    sql`(select id, series_id, span_start, span_end from ${events} where ${and(some, which)} order by ${order} limit ${count})`;
+/** `isNearer` compares an exception with another of its series, `own`. */
+type Direction = { order: SQL; isNearer: SQL };
+const FORWARDS = { order: sql`span_start`, isNearer: sql`original_start < own.original and span_start < own.actual` };
+const BACKWARDS = {
+  order: sql`span_end desc`,
+  isNearer: sql`original_start > own.original and span_start > own.actual`,
+};
+
+/** Of a series' chosen exceptions only the nearest can be shown, and the rest would crowd other events out. */
+const standsForItsSeries = (isChosen: SQL | undefined, { isNearer }: Direction) =>
+  sql`(series_id is null or not exists (
+    select from (select series_id, original_start, span_start) own(series, original, actual),
+      lateral (select * from ${events} where series_id = own.series and ${isNearer} offset 0) events
+    where ${isChosen}))`;
+
+/** The first rows in this direction. Each calendar is read apart, so that its index can stop at the count. */
+function firstRows(db: Database, actor: Actor, { calendars, which }: Choice, direction: Direction, count: number) {
+  const { order } = direction;
+  const firstAmong = (some: SQL) => sql`(
+    select id, series_id, span_start, span_end from ${events}
+    where ${and(some, which, standsForItsSeries(and(some, which), direction))} order by ${order} limit ${count})`;
   const calendarIds = sql.param(calendars.map(({ id }) => id));
   return db
     .select({ id: sql<string>`id`, seriesId: sql<string | null>`series_id` })
@@ -48,15 +65,21 @@ export async function nearestOccurrences(db: Database, actor: Actor, wanted: Cho
   const isComing = and(gte(events.spanEnd, Math.min(instant, wall)), not(isOver));
   const isPast = and(lt(events.spanEnd, Math.max(instant, wall)), isOver);
 
-  const coming = await firstRows(db, actor, { calendars, which: and(isComing, which) }, sql`span_start`, COMING_ROWS);
-  const past = await firstRows(db, actor, { calendars, which: and(isPast, which) }, sql`span_end desc`, limit);
+  const first = (when: SQL | undefined, direction: Direction, count: number) =>
+    firstRows(db, actor, { calendars, which: and(when, which) }, direction, count);
 
-  const eventIds = [...coming, ...past].map(({ id, seriesId }) => seriesId ?? id);
+  // A series can take two rows, its own and an exception's, and a running one is never shown as past.
+  const running = await first(and(isComing, isNotNull(events.repetition)), FORWARDS, RUNNING_SERIES);
+  const coming = await first(and(isComing, isNull(events.repetition)), FORWARDS, 2 * limit);
+  const past = await first(isPast, BACKWARDS, 2 * limit + running.length);
+  const chosen = [...running, ...coming, ...past];
+
+  const eventIds = chosen.map(({ id, seriesId }) => seriesId ?? id);
   const allSeries = await withExceptions(db, await db.select().from(events).where(isAnyId(events.id, eventIds)));
 
   // A series can have ended before its span does, so only the occurrence says whether it is past.
   const nowFor = ({ allDay }: EventRow) => (allDay ? wall : instant);
-  const ids = new Set([...coming, ...past].map(({ id }) => id));
+  const ids = new Set(chosen.map(({ id }) => id));
   const nearest = allSeries
     .flatMap((series) => {
       const isChosen = (row: EventRow) => ids.has(series.exceptions.includes(row) ? row.id : series.event.id);

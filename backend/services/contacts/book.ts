@@ -5,6 +5,7 @@ import type { Database } from '@/backend/db/database';
 import { SNAPSHOT } from '@/backend/db/queries';
 import { contactGroups, contacts } from '@/backend/db/schema/contacts';
 import { listDigests } from '@/backend/db/schema/digests';
+import { serverState } from '@/backend/db/schema/server';
 import { BOOK_SLICES, SLICE_WIDTH } from '@/constants/contacts';
 import type { BookChanges } from '@/types/contacts/contact';
 import { readCompany } from '../company/gate';
@@ -20,10 +21,11 @@ const withFirstByte = (id: string, byte: number) => byte.toString(16).padStart(2
 const isInSlice = (slice: number) =>
   between(contacts.id, withFirstByte(NIL, slice * SLICE_WIDTH), withFirstByte(MAX, (slice + 1) * SLICE_WIDTH - 1));
 
-/** A digest of each slice's ids, versions and group memberships. */
+/** A digest of each slice's ids, versions and group memberships, and of the epoch, as versions repeat after a restore. */
 async function summariseSlices(db: Database, actor: Actor) {
   const { rows } = await db.execute<{ slice: number; digest: string; size: number }>(sql`
-    select slice, right(to_hex(bit_xor(hash)), 8) as digest, sum(case list when 'contacts' then size else 0 end)::int as size
+    select slice, right(to_hex(uuid_hash_extended((select epoch from ${serverState}), bit_xor(hash))), 8) as digest,
+      sum(case list when 'contacts' then size else 0 end)::int as size
     from ${listDigests}
     where list = 'contacts' and holder_id in (${actor.id}, ${actor.companyId})
       or list = 'grouped_contacts' and holder_id = any(array(select id from ${contactGroups} where ${isGroupVisibleTo(actor)}))

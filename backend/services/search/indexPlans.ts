@@ -16,6 +16,8 @@ const MERGE_RATIO = 1.5;
 const PAUSE_MS = 2 * SECOND;
 // Most of a person's rooms fall silent in time. Merged into the fewest segments, they add little to a search.
 export const DORMANT_AFTER_MS = 7 * DAY;
+// Planning for every room of a large server, as when the index is rebuilt, would leave a run no time to index any.
+export const ROOMS_PER_PLAN = 1000;
 
 type HeldSegment = Span & { id: number; isStale: boolean };
 type DueRoom = {
@@ -82,6 +84,8 @@ export async function planIndexing({ db, now }: ServiceContext) {
         case when room.last_message_at < ${pausedBefore} then ${MIN_SEGMENT}::int else ${MAX_SEGMENT} end
       or room.rev - room.last_seq <> progress.revisions
       or ${isDormant} and (room.last_seq > progress.seq or not progress.compacted)
+    -- Sorting by both tables keeps the limit from turning one pass over them into a look-up for each room.
+    order by (room.last_message_at, progress.seq) desc limit ${ROOMS_PER_PLAN}
   `);
   return rows.map(planFor);
 }

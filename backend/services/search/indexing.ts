@@ -6,7 +6,7 @@ import { SECOND } from '@/constants/time';
 import type { ServiceContext } from '../context';
 import { FILE_NAME, WHOLE_MESSAGE } from './fields';
 import { SHARD_BYTES } from './filter';
-import { planIndexing, sizeOf, type IndexPlan } from './indexPlans';
+import { planIndexing, ROOMS_PER_PLAN, sizeOf, type IndexPlan } from './indexPlans';
 import { buildSegment, IS_IN_SPAN, type BuiltSegment, type Entry, type Span } from './segments';
 
 export const INDEX_EVERY_MS = 3 * SECOND;
@@ -81,12 +81,10 @@ function takeBatch(plans: IndexPlan[]) {
 /** Brings the index closer to the messages. Searches are right however far behind it is; they are only slower. */
 export async function advanceSearchIndex(context: ServiceContext) {
   const deadline = performance.now() + RUN_FOR_MS;
-  let plans = await planIndexing(context);
-  let hasBacklog = false;
-  while (plans.length > 0 && performance.now() < deadline) {
-    const batch = takeBatch(plans);
-    await carryOut(context.db, batch);
-    hasBacklog ||= batch.some(({ leavesBacklog }) => leavesBacklog);
-    if (plans.length === 0 && hasBacklog) [plans, hasBacklog] = [await planIndexing(context), false];
+  let hasBacklog = true;
+  while (hasBacklog && performance.now() < deadline) {
+    const plans = await planIndexing(context);
+    hasBacklog = plans.length === ROOMS_PER_PLAN || plans.some(({ leavesBacklog }) => leavesBacklog);
+    while (plans.length > 0 && performance.now() < deadline) await carryOut(context.db, takeBatch(plans));
   }
 }

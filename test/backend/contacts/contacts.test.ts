@@ -141,3 +141,17 @@ test('a long import holds up no other save, and the digests count both', async (
   await member.api.contacts.delete.mutate({ ids });
   expect(new Set((await sync.query({ digests: after.digests })).digests)).toEqual(new Set(['']));
 });
+
+test('after a restore, a device is sent a contact that has reached its held version by another edit', async () => {
+  const [member] = await createCompany(server, 'Nuri Law', ['Bo']);
+  const { sync } = member.api.contacts;
+  const contact = await add(member);
+  await change(member, contact, { name: 'Lost with the old server' });
+  const { digests } = await sync.query({ digests: [] });
+
+  await server.context.db.execute(
+    `update contacts set version = 1 where id = '${contact.id}'; update server_state set epoch = gen_random_uuid()`,
+  );
+  await change(member, contact, { name: 'Edited since' });
+  expect((await sync.query({ digests })).contacts).toMatchObject([{ name: 'Edited since' }]);
+});

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { HOUR } from '@/constants/time';
+import { DAY, HOUR } from '@/constants/time';
 import { addEvent, createTeam, icsOf, importText } from '../../support/calendar';
 import { searchFor } from '../../support/clients';
 import { upload } from '../../support/files';
@@ -7,6 +7,7 @@ import { suiteServer } from '../../support/suiteServer';
 
 const server = await suiteServer({ RATE_LIMIT_SCALE: '100' });
 
+const icsTime = (instant) => new Date(instant).toISOString().replace(/[-:]|\.\d+/g, '');
 const titlesFound = async (member, query) => (await searchFor(member, query)).events.map(({ title }) => title);
 
 test('an event is found by any part of a word in its text or in a file’s name', async () => {
@@ -37,11 +38,34 @@ test('a changed event is found by its new words only', async () => {
 
 test('of very many matching events, the nearest are found', async () => {
   const [ana] = await createTeam(server, ['Ana']);
-  const startOf = (index) => new Date(Date.now() + (2.5 - index) * HOUR).toISOString().replace(/[-:]|\.\d+/g, '');
+  const startOf = (index) => icsTime(Date.now() + (2.5 - index) * HOUR);
   const oldestFirst = Array.from({ length: 700 }, (_, index) => index).reverse();
   const events = oldestFirst.map((index) => [`UID:${index}`, `SUMMARY:Audit ${index}`, `DTSTART:${startOf(index)}`]);
   await importText(ana, icsOf(...events));
 
   const past = Array.from({ length: 17 }, (_, index) => 3 + index);
   expect(await titlesFound(ana, 'audit')).toEqual([2, 1, 0, ...past].map((index) => `Audit ${index}`));
+});
+
+test('neither a series with many changed occurrences, nor many series, hide a single event', async () => {
+  const [ana] = await createTeam(server, ['Ana']);
+  const now = Date.now();
+  const at = (days) => icsTime(now + Math.round(days * DAY));
+  const event = (title, days, ...more) => [`UID:${title}`, `SUMMARY:${title}`, `DTSTART:${at(days)}`, ...more];
+  const many = (length, make) => Array.from({ length }, (_, index) => make(index));
+  await importText(
+    ana,
+    icsOf(
+      event('Audit, daily', -50.5, 'RRULE:FREQ=DAILY'),
+      ...many(300, (day) => event('Audit, daily', day - 50.4, `RECURRENCE-ID:${at(day - 50.5)}`)),
+      event('Audit, last year', -365),
+      event('Audit, next year', 365),
+      ...many(210, (index) => event(`Meeting ${index}`, -2, 'RRULE:FREQ=WEEKLY')),
+      event('Meeting, tomorrow', 1),
+    ),
+  );
+
+  expect(await titlesFound(ana, 'audit')).toEqual(['Audit, daily', 'Audit, next year', 'Audit, last year']);
+  expect(icsTime((await searchFor(ana, 'daily')).events[0].start)).toBe(at(0.6));
+  expect((await titlesFound(ana, 'meeting'))[0]).toBe('Meeting, tomorrow');
 });

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { messages, rooms } from '@/backend/db/schema/chat';
-import { searchSegments } from '@/backend/db/schema/search';
+import { searchProgress, searchSegments } from '@/backend/db/schema/search';
 import { jobs } from '@/backend/jobs';
 import { runJob } from '@/backend/jobs/scheduler';
 import { cellsOf, maskFor } from '@/backend/services/search/candidates';
 import { FILE_NAME, WHOLE_MESSAGE } from '@/backend/services/search/fields';
 import { gramsCovering } from '@/backend/services/search/grams';
-import { DORMANT_AFTER_MS, MIN_SEGMENT, planIndexing } from '@/backend/services/search/indexPlans';
+import { DORMANT_AFTER_MS, MIN_SEGMENT, planIndexing, ROOMS_PER_PLAN } from '@/backend/services/search/indexPlans';
 import { searchMessages } from '@/backend/services/search/searchMessages';
 import { proseWriter } from '@/bench/support/prose';
 import { MINUTE } from '@/constants/time';
@@ -210,6 +210,21 @@ test('the worst search reads every cell in as few statements as any other', asyn
   const { DATABASE_URL } = server.context.settings;
   expect(await countQueries(DATABASE_URL, searchMessages, ana, { query: 'ox up' })).toBe(2);
 }, 120_000);
+
+test('when very many rooms are due, they are planned a part at a time', async () => {
+  const [ana] = await createCompany(server, 'Many', ['Ana']);
+  const room = { type: 'group', createdBy: ana.id, lastMessageAt: new Date(0) };
+  const count = ROOMS_PER_PLAN + 1;
+  // Within a transaction, where the server's own job cannot get to them first.
+  await db.transaction(async (tx) => {
+    const added = await tx.insert(rooms).values(Array(count).fill(room)).returning();
+    await tx.insert(searchProgress).values(added.map(({ id }) => ({ roomId: id, seq: 0, rev: 1, revisions: 1 })));
+    expect(await planIndexing({ ...server.context, db: tx })).toHaveLength(ROOMS_PER_PLAN);
+  });
+
+  await indexEverything();
+  expect(await db.$count(searchProgress, sql`compacted and seq = 0`)).toBe(count);
+});
 
 test('a bad search is refused with its reason', async () => {
   const [ana] = await createCompany(server, 'Solo', ['Ana']);
