@@ -50,7 +50,7 @@ export function HitRow({ message: { roomId, text, attachment, sentAt }, sender, 
       <PersonAvatar person={sender} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
-          <AppText variant="label" numberOfLines={1} className="shrink">
+          <AppText variant="label" numberOfLines={1} className={place ? 'max-w-[50%]' : 'shrink'}>
             {sender?.displayName}
           </AppText>
           <AppText variant="detail" tone="secondary" numberOfLines={1} className="flex-1">
