@@ -10,8 +10,8 @@ import type { ExportedContact } from './formats/exportTable';
 const CONTACTS_PER_STATEMENT = 2000;
 const GOOGLES_OWN_GROUPS = /^(\* )?(my ?contacts|starred)$/i;
 
-/** `saved` is the user's contacts. They cross between threads as JSON, which is far cheaper to copy than objects. */
-type Job<Options> = { bytes: Uint8Array; saved: string; options: Options & ReadOptions };
+/** `saved` is the user's contacts. They cross between processes as JSON, which is far cheaper to copy than objects. */
+type Job<Options> = { bytes: Buffer; saved: string; options: Options & ReadOptions };
 
 const parseSaved = (json: string) =>
   (JSON.parse(json) as ExportedContact[]).map((contact) => ({ ...BLANK_DETAILS, ...contact }));
@@ -20,7 +20,7 @@ const groupsOf = ({ groups = [] }: Entry) =>
   groups.map((name) => name.trim().normalize('NFC')).filter((name) => name && !GOOGLES_OWN_GROUPS.test(name));
 
 async function review({ bytes, saved, options }: Job<unknown>) {
-  const { entries, layout } = await readContactFile(Buffer.from(bytes), options);
+  const { entries, layout } = await readContactFile(bytes, options);
   const known = new KnownContacts(options.region, parseSaved(saved));
   const reviewed = entries.map(({ row, entry, damage }) => {
     const groups = groupsOf(entry);

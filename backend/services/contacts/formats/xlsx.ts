@@ -41,7 +41,7 @@ function cellOf(value: unknown): Cell {
 
 /** The sheets that hold anything, without their blank rows. */
 export async function readXlsx(bytes: Uint8Array): Promise<{ name: string; rows: TableRow[] }[]> {
-  // Each task starts a thread of its own, and the two workbook libraries would double the time that takes.
+  // Each task starts a process of its own, and the two workbook libraries would double the time that takes.
   const { default: readWorkbook } = await import('read-excel-file/node');
   try {
     const sheets = await readWorkbook(unpackWithinLimits(bytes));
