@@ -62,6 +62,7 @@ export type LoggedAct = {
   kind: ActKind;
   actorName: string;
   personName: string | null;
+  successorName: string | null;
   emails: string[];
   count: number | null;
   at: string;

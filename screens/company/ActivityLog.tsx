@@ -16,16 +16,15 @@ import { formatDate } from '@/lib/dates';
 import type { LoggedAct } from '@/types/company';
 
 /** Unlike a `Row`, it cuts nothing short: what was done comes after the name, and is told nowhere else. */
-function ActRow({ act: { kind, actorName, personName, count, emails, at } }: { act: LoggedAct }) {
+function ActRow({ act: { kind, actorName, personName, successorName, count, emails, at } }: { act: LoggedAct }) {
   const t = useTranslate();
+  const names = { actor: actorName, person: personName ?? '', successor: successorName ?? '' };
   const isExport = kind === 'contactsExported' || kind === 'calendarExported';
   return (
     <View className="flex-row gap-3 px-4 py-3">
       {isExport ? <IconDisc icon={Download} tone="caution" /> : <IconDisc icon={Shield} />}
       <View className="flex-1">
-        <AppText variant="label">
-          {t(`admin.log.acts.${kind}`, { actor: actorName, person: personName ?? '', count: count ?? 0 })}
-        </AppText>
+        <AppText variant="label">{t(`admin.log.acts.${kind}`, { ...names, count: count ?? 0 })}</AppText>
         {emails.length > 0 && <AppText variant="detail">{emails.join(', ')}</AppText>}
         <AppText variant="detail" tone="secondary">
           {`${formatDate(t, at, 'fullDate')} · ${formatDate(t, at, 'time')}`}

@@ -15,6 +15,7 @@ export const loggedActs = pgTable(
       .notNull()
       .references(() => users.id),
     personId: uuid().references(() => users.id),
+    successorId: uuid().references(() => users.id),
     emails: text().array().notNull().default([]),
     count: integer(),
     at: instant().notNull(),

@@ -100,5 +100,5 @@ export async function handOver(inside: ServiceContext, admin: Actor, leaver: Mem
   for (const { id } of await tiedGroups(db, leaver)) {
     await withLockedRoom(inside, leaver.id, id, (room) => passPlaceTo(room, successorId));
   }
-  await recordAct(inside, admin, { kind: 'handedOver', personId: leaver.id });
+  await recordAct(inside, admin, { kind: 'handedOver', personId: leaver.id, successorId });
 }

@@ -10,7 +10,7 @@ import { requireAdmin } from './gate';
 
 const ACTS_PER_PAGE = 50;
 
-type Act = { kind: ActKind; personId?: string; emails?: string[]; count?: number };
+type Act = { kind: ActKind; personId?: string; successorId?: string; emails?: string[]; count?: number };
 
 /** Adds a line to the log that the company's admins read. An export gives only its `count`, never what was in it. */
 export async function recordAct({ db, now }: Pick<ServiceContext, 'db' | 'now'>, actor: Actor, act: Act) {
@@ -22,11 +22,14 @@ export async function readLog({ db }: ServiceContext, actor: Actor, cursor?: str
   requireAdmin(actor);
   const { id, kind, emails, count, at } = loggedActs;
   const people = alias(users, 'people');
+  const successors = alias(users, 'successors');
+  const names = { actorName: users.displayName, personName: people.displayName, successorName: successors.displayName };
   const found = await db
-    .select({ id, kind, emails, count, at, actorName: users.displayName, personName: people.displayName })
+    .select({ id, kind, emails, count, at, ...names })
     .from(loggedActs)
     .innerJoin(users, eq(users.id, loggedActs.actorId))
     .leftJoin(people, eq(people.id, loggedActs.personId))
+    .leftJoin(successors, eq(successors.id, loggedActs.successorId))
     .where(and(eq(loggedActs.companyId, actor.companyId), cursor ? lt(id, Number(cursor)) : undefined))
     .orderBy(desc(id))
     .limit(ACTS_PER_PAGE + 1);

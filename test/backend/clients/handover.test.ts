@@ -59,6 +59,11 @@ test('a successor gets what is tied to shared clients, and nothing else', async 
   expect(await listEvents(jun)).toEqual([]);
   expect(await pageOf(admin, client)).toMatchObject({ roomIds: [], coming: [] });
   expect(await preview(admin, mina)).toEqual({ clients: 0, contacts: 0, groups: 0, events: 0 });
+  expect((await admin.api.company.log.query({})).items[0]).toMatchObject({
+    kind: 'handedOver',
+    personName: 'Mina Kim',
+    successorName: 'Hana Seo',
+  });
 });
 
 test('a successor sees a group from where they or the leaver did, and no further back', async () => {

@@ -1,0 +1,2 @@
+ALTER TABLE "logged_acts" ADD COLUMN "successor_id" uuid;--> statement-breakpoint
+ALTER TABLE "logged_acts" ADD CONSTRAINT "logged_acts_successor_id_users_id_fk" FOREIGN KEY ("successor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;
