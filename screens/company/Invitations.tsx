@@ -1,26 +1,18 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import Mail from 'lucide-react-native/icons/mail';
-import MailX from 'lucide-react-native/icons/mail-x';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/design-system/Button';
 import { ErrorState } from '@/components/design-system/ErrorState';
-import { IconButton } from '@/components/design-system/IconButton';
-import { IconDisc } from '@/components/design-system/IconDisc';
-import { Row } from '@/components/design-system/Row';
 import { RowGroup } from '@/components/design-system/RowGroup';
 import { ScreenBody } from '@/components/design-system/Screen';
 import { SectionLabel } from '@/components/design-system/SectionLabel';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { useServices } from '@/contexts/ServicesContext';
 import { showFailure } from '@/hooks/showFailure';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
-import { formatDate } from '@/lib/dates';
 import type { Translate } from '@/lib/i18n';
 import { askToConfirm, showToast } from '@/stores/overlays';
 import type { InvitationOutcome } from '@/types/company';
+import { InvitationRow } from './InvitationRow';
 import { InviteForm } from './InviteForm';
 
 const summarize = (t: Translate, outcome: InvitationOutcome) =>
@@ -31,7 +23,6 @@ const summarize = (t: Translate, outcome: InvitationOutcome) =>
 
 export function Invitations() {
   const t = useTranslate();
-  const isWide = useIsWide();
   const { api, trpc } = useServices();
   const invitations = useQuery(trpc.company.invitations.queryOptions());
   const [unmailed, setUnmailed] = useState<string[]>([]);
@@ -64,33 +55,17 @@ export function Invitations() {
       {invitations.isPending && <SkeletonRows count={2} />}
       {invitations.isLoadingError && <ErrorState error={invitations.error} onRetry={invitations.refetch} />}
       <RowGroup label={t('company.invite.waiting')}>
-        {invitations.data?.map(({ email, expiresAt }) => {
-          const hasFailed = unmailed.includes(email);
-          const isSending = invite.isPending && invite.variables.emails.includes(email);
-          return (
-            <Row
-              key={email}
-              label={email}
-              detail={
-                hasFailed
-                  ? t('errors.mail_failed')
-                  : t('company.invite.expires', { date: formatDate(t, expiresAt, 'shortDay') })
-              }
-              leading={hasFailed ? <IconDisc icon={MailX} tone="bad" /> : isWide && <IconDisc icon={Mail} />}
-              trailing={
-                <View className="-ml-2 -mr-3 flex-row">
-                  <Button kind="link" label={t('common.resend')} busy={isSending} onPress={() => resend(email)} />
-                  <IconButton
-                    icon={X}
-                    tone="secondary"
-                    label={t('admin.revoke.action')}
-                    onPress={() => revoke(email)}
-                  />
-                </View>
-              }
-            />
-          );
-        })}
+        {invitations.data?.map(({ email, expiresAt }) => (
+          <InvitationRow
+            key={email}
+            email={email}
+            expiresAt={expiresAt}
+            hasFailed={unmailed.includes(email)}
+            isSending={invite.isPending && invite.variables.emails.includes(email)}
+            onResend={() => resend(email)}
+            onRevoke={() => revoke(email)}
+          />
+        ))}
       </RowGroup>
     </ScreenBody>
   );

@@ -1,4 +1,4 @@
-import { createCompany, newAddress } from '../support/accounts';
+import { createCompany } from '../support/accounts';
 import { button, DESKTOP, expect, field, shown, tab, test } from '../support/browser';
 
 const openSection = (page, name) => page.getByRole('radio', { name, exact: true }).click();
@@ -12,7 +12,8 @@ async function actOn(page, member, act) {
 
 test('an admin runs the company, and the log tells of it', async ({ server, visit }) => {
   const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina Kim', 'Jun Park']);
-  await mina.api.company.invite.mutate({ emails: [newAddress()] });
+  const invited = 'seojin.lee@hanul.example';
+  await mina.api.company.invite.mutate({ emails: [invited] });
   const page = await visit('/admin', mina, { viewport: DESKTOP });
   const colleague = await visit('/', jun, { viewport: DESKTOP });
 
@@ -28,8 +29,14 @@ test('an admin runs the company, and the log tells of it', async ({ server, visi
   await openSection(page, 'Company');
   await field(page, 'Company name').fill('Hanul Partners');
   await openSection(page, 'Invitations');
+  const addressHeight = async () => (await shown(page, invited).boundingBox())?.height;
+  const oneLine = await addressHeight();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(tab(page, 'Admin')).toHaveCount(0);
+  await expect.poll(addressHeight).toBe(oneLine);
   await button(page, 'Revoke').click();
   await confirm(page, 'Revoke');
+  await page.setViewportSize(DESKTOP);
   await expect(shown(page, 'Waiting to join')).toHaveCount(0);
 
   await openSection(page, 'Company');
