@@ -110,6 +110,7 @@ test('the four views place events, follow the switches, and create at an empty s
   await share(jun, mina, 'view');
   await addEvent(mina, { title: 'Review', ...hours(0, 9, 11) });
   await addEvent(jun, { title: 'Payroll', ...hours(0, 10, 12) });
+  await addEvent(mina, { title: 'Flight', ...hours(0, 2, 4) });
   await addEvent(mina, { title: 'Night shift', ...hours(1, 22, 26) });
   const page = await visit('/calendar', mina, ON_DESKTOP);
   await expect(event(page, 'Payroll')).toContainText('10:00 Payroll');
@@ -133,6 +134,11 @@ test('the four views place events, follow the switches, and create at an empty s
   await field(page, 'Title').fill('Call');
   await page.keyboard.press('Enter');
   await expect(event(page, 'Call, 13:30 – 14:30')).toBeVisible();
+
+  await expect(event(page, 'Flight')).not.toBeInViewport();
+  await button(page, /earlier in the day$/).click();
+  await expect(event(page, 'Flight')).toBeInViewport();
+  await expect(button(page, /earlier in the day$/)).toHaveCount(0);
 });
 
 test('an all-day event keeps its day, and a weekly 09:00 its hour, for a viewer far away', async ({

@@ -1,13 +1,14 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import moment from 'moment';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { createStore } from 'zustand';
 import { AppText } from '@/components/design-system/AppText';
 import { Banner } from '@/components/design-system/Banner';
 import { Touchable } from '@/components/design-system/Touchable';
 import { DAY } from '@/constants/time';
 import { dayOf, groupByDay, HOURS, minuteOfDay, type Day } from '@/domain/calendar/days';
-import { placeAcrossDays, placeInDay } from '@/domain/calendar/layout';
+import { placeAcrossDays, placeInDay, type Placed } from '@/domain/calendar/layout';
 import { keyOf } from '@/domain/calendar/paths';
 import { useNow } from '@/hooks/useNow';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -16,6 +17,7 @@ import { formatDate } from '@/lib/dates';
 import { listFrom } from '@/stores/calendarView';
 import type { Occurrence } from '@/types/calendar';
 import { BAR_HEIGHT, DayBars } from './DayBars';
+import { EarlierEvents } from './EarlierEvents';
 import { EventBlock, percent } from './EventBlock';
 import { useOpeningHour } from './useOpeningHour';
 import { pressedMinute, type BoardViewProps, type ViewActions } from './viewProps';
@@ -49,9 +51,9 @@ function ColumnHeading({ day, isToday }: ColumnHeadingProps) {
   );
 }
 
-type HoursColumnProps = ViewActions & { day: Day; occurrences: Occurrence[]; now: number };
+type HoursColumnProps = ViewActions & { day: Day; blocks: Placed<Occurrence>[]; now: number };
 
-function HoursColumn({ day, occurrences, now, onOpen, onCreate }: HoursColumnProps) {
+function HoursColumn({ day, blocks, now, onOpen, onCreate }: HoursColumnProps) {
   const t = useTranslate();
   return (
     <View className="flex-1 border-l border-inset">
@@ -60,7 +62,7 @@ function HoursColumn({ day, occurrences, now, onOpen, onCreate }: HoursColumnPro
         onPress={(press) => onCreate({ day, minute: pressedMinute(press, 'Y', HOUR_HEIGHT) })}
         className="flex-1"
       />
-      {placeInDay(occurrences, day, LEAST_MINUTES).map(({ event, from, to, track, tracks }) => (
+      {blocks.map(({ event, from, to, track, tracks }) => (
         <EventBlock
           key={keyOf(event)}
           occurrence={event}
@@ -90,13 +92,23 @@ export function WeekGrid({ days, occurrences, isComplete, onOpen, onCreate }: Bo
   const opening = useOpeningHour({ axis: 'y', days, hourSize: HOUR_HEIGHT, headingSize: HEADING_HEIGHT });
   const { bars, columns } = useMemo(() => {
     const shorter = occurrences.filter((occurrence) => !fillsADay(occurrence));
-    return { bars: placeAcrossDays(occurrences.filter(fillsADay), days), columns: [...groupByDay(shorter, days)] };
+    return {
+      bars: placeAcrossDays(occurrences.filter(fillsADay), days),
+      columns: [...groupByDay(shorter, days)].map(([day, onDay]) => ({
+        day,
+        blocks: placeInDay(onDay, day, LEAST_MINUTES),
+      })),
+    };
   }, [occurrences, days]);
   const barTracks = Math.max(0, ...bars.map(({ tracks }) => tracks));
-  const isEmpty = isComplete && bars.length === 0 && columns.every(([, onDay]) => onDay.length === 0);
+  const tops = columns.flatMap(({ blocks }) => blocks.map(({ from }) => heightOf(from)));
+  const isEmpty = isComplete && bars.length === 0 && tops.length === 0;
+  const [scrolled] = useState(() => createStore(() => 0));
+  const showFrom = (top: number) => opening.ref.current?.scrollTo({ y: Math.max(0, top - HOUR_HEIGHT / 4) });
 
   const headings = (
     <View className="gap-1 border-b border-inset bg-card pb-0.5 pl-11 pt-2">
+      <EarlierEvents tops={tops} scrolled={scrolled} onShow={showFrom} />
       <View className="flex-row">
         {days.map((day) => (
           <ColumnHeading key={day} day={day} isToday={day === dayOf(now)} />
@@ -112,7 +124,13 @@ export function WeekGrid({ days, occurrences, isComplete, onOpen, onCreate }: Bo
   return (
     <View className="flex-1 bg-card">
       {/* The headings scroll with the hours, so that a scroll bar narrows both alike. */}
-      <ScrollView {...opening} stickyHeaderIndices={[0]} contentContainerClassName="pr-1">
+      <ScrollView
+        {...opening}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => scrolled.setState(nativeEvent.contentOffset.y)}
+        stickyHeaderIndices={[0]}
+        contentContainerClassName="pr-1"
+      >
         <View>{headings}</View>
         <View>
           {HOURS.map((hour) => (
@@ -129,8 +147,8 @@ export function WeekGrid({ days, occurrences, isComplete, onOpen, onCreate }: Bo
             </View>
           ))}
           <View className="absolute inset-0 left-11 flex-row">
-            {columns.map(([day, onDay]) => (
-              <HoursColumn key={day} day={day} occurrences={onDay} now={now} onOpen={onOpen} onCreate={onCreate} />
+            {columns.map(({ day, blocks }) => (
+              <HoursColumn key={day} day={day} blocks={blocks} now={now} onOpen={onOpen} onCreate={onCreate} />
             ))}
           </View>
         </View>
