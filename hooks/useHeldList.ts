@@ -2,7 +2,10 @@ import { useQuery, type QueryKey } from '@tanstack/react-query';
 import type { ListCheck } from '@/types/fields';
 
 type HeldList<Item> = { digest: string; items: Item[] };
-export type HeldListOptions = { enabled?: boolean; staleTime?: number };
+export type HeldListOptions = {
+  enabled?: boolean | ((query: { state: { data: unknown } }) => boolean);
+  staleTime?: number;
+};
 
 /** A list that is held whole, so that it is searched at each key. The server sends it again only when it has changed. */
 export const useHeldList = <Item>(

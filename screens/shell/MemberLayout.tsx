@@ -6,6 +6,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { LowerTrustNotice } from '../account/qr/LowerTrustNotice';
 import { SignInScreen } from '../account/SignInScreen';
 import { CalendarKeeper } from '../calendar/CalendarKeeper';
+import { ColleaguesKeeper } from '../contacts/ColleaguesKeeper';
 import { NotificationKeeper } from '../notifications/NotificationKeeper';
 import { OneSearchHost } from '../search/OneSearchHost';
 import { StorageFailedScreen } from './StorageFailedScreen';
@@ -27,6 +28,7 @@ export function MemberLayout() {
   return (
     <>
       <CalendarKeeper key={`calendar-${user.id}`} />
+      <ColleaguesKeeper key={`colleagues-${user.id}`} />
       <NotificationKeeper key={`notifications-${user.id}`} />
       <OneSearchHost key={`search-${user.id}`} />
       <LowerTrustNotice />

@@ -119,6 +119,9 @@ test('several contacts are grouped, shared, deleted and restored, and are search
   await offline.set(true);
   await page.getByRole('searchbox').fill('ㄱㅁㅅ');
   await expect(names).toHaveText(['김민수']);
+  await page.getByRole('searchbox').clear();
+  await button(page, /^Colleagues/).click();
+  await expect(button(page, /^Jun Park/)).toBeVisible();
 });
 
 test('saving over a newer change shows it, keeps what was typed, and then loses neither', async ({ server, visit }) => {
