@@ -25,7 +25,7 @@ export function Row({ detail, terse, tone, leading, tag, trailing, className, ..
     <>
       {leading}
       <View className="flex-1">
-        <View className="flex-row items-center gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
           <AppText variant="label" tone={tone} numberOfLines={2} className="min-w-0 shrink">
             {props.label}
           </AppText>

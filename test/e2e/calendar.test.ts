@@ -169,6 +169,14 @@ test('an all-day event keeps its day, and a weekly 09:00 its hour, for a viewer 
   ]);
 });
 
+test('on a small phone an invitee’s tags give way to the name', async ({ server, visit }) => {
+  const [[mina], [sora]] = await Promise.all([newTeam(server), createTeam(server, ['Sora Yoon'], 'Daon Foods')]);
+  const { id } = await addEvent(mina, { inviteeIds: [sora.id], ...hours(1, 9, 10) });
+  const page = await visit(`/calendar/event/${id}`, mina, { viewport: { width: 320, height: 640 } });
+  const heightOf = async (text) => (await shown(page, text).boundingBox()).height;
+  expect(await heightOf('Sora Yoon')).toBe(await heightOf('My reminder'));
+});
+
 test('a series is made, edited once, duplicated and cut short', async ({ server, visit }) => {
   const [mina] = await createTeam(server, ['Mina Kim']);
   const page = await visit('/calendar', mina, ON_DESKTOP);

@@ -1,10 +1,12 @@
 import { button, expect } from './browser';
 
+const rowOf = (label) => new RegExp(`^${label}, `);
+
 /**
  * For each route, the ways to its sheets in the office that `openLongNamedOffice` made: a button of the page, then a
  * button in each sheet that opens. To have a sheet checked, add its way here.
  */
-export const waysToSheets = ({ cards, chat, clients, files, search }) => ({
+export const waysToSheets = ({ calendar, cards, chat, clients, contacts, files, search }) => ({
   '/': [[search.one.title]],
   '/chats/[roomId]': [
     [chat.message.actions, chat.readers.title],
@@ -16,6 +18,14 @@ export const waysToSheets = ({ cards, chat, clients, files, search }) => ({
     [chat.menu.title, clients.tie.change],
   ],
   '/calendar/event/[eventId]': [[cards.share.askTitle, /^Donau/]],
+  '/calendar/new': [
+    [rowOf(calendar.editor.fields.start)],
+    [rowOf(calendar.editor.fields.recurrence)],
+    [calendar.editor.invite],
+  ],
+  '/calendar/calendars/[calendarId]': [[rowOf(calendar.calendars.look)]],
+  '/contacts': [[contacts.list.menu, contacts.file.export]],
+  '/contacts/groups': [[contacts.groups.new]],
 });
 
 async function closeSheets(page) {
