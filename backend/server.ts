@@ -27,6 +27,8 @@ const IDLE_SWEEP_MS = 100;
 const REQUEST_TIMEOUT_MS = HOUR;
 // A transfer that stands still holds a file open.
 const STANDSTILL_MS = 5 * MINUTE;
+// After a restart every client connects at once, and those beyond this many wait for TCP's ever slower retries.
+const WAITING_CONNECTIONS = 8192;
 
 export type ServerParts = {
   settings: Settings;
@@ -66,7 +68,7 @@ export async function startServer({ settings, log, migrationsFolder, site, ...op
     else if (site.upgrade) site.upgrade(request, stream, head);
     else stream.destroy();
   });
-  await once(http.listen(settings.PORT, settings.HOST), 'listening');
+  await once(http.listen(settings.PORT, settings.HOST, WAITING_CONNECTIONS), 'listening');
   const stopJobs = scheduleJobs(context, timedJobs);
 
   function dropStragglers() {
