@@ -25,14 +25,14 @@ export function createHonoApp(context: ServiceContext, site: Hono) {
     allowMethodOverride: true,
     maxBatchSize: 20,
     createContext: (_options, c): CallContext => ({
-      services: context,
+      services: c.var.services,
       caller: callerOf(c),
       accessToken: bearerTokenOf(c),
     }),
   });
 
   return new Hono()
-    .use(logRequests(context.log), findClientAddress(context.settings.TRUSTED_PROXIES))
+    .use(logRequests(context), findClientAddress(context.settings.TRUSTED_PROXIES))
     .use(
       secureHeaders({
         strictTransportSecurity: context.settings.PUBLIC_URL.startsWith('https:') && 'max-age=15552000',
@@ -44,16 +44,16 @@ export function createHonoApp(context: ServiceContext, site: Hono) {
       if (!c.res.headers.has('Cache-Control')) c.res.headers.set('Cache-Control', 'no-store');
     })
     .use(refuseOutdatedApps)
-    .route('/health', healthRoutes(context))
-    .route('/auth', authRoutes(context))
-    .route('/qr', qrLoginRoutes(context))
-    .route('/weather', weatherRoutes(context))
-    .route('/attachments', attachmentRoutes(context))
+    .route('/health', healthRoutes)
+    .route('/auth', authRoutes)
+    .route('/qr', qrLoginRoutes)
+    .route('/weather', weatherRoutes())
+    .route('/attachments', attachmentRoutes)
     .use('/api/trpc/*', limitJsonBody, compress(), api)
     .route('/', site)
     .notFound((c) => c.json({ error: 'not_found' }, 404))
     .onError((error, c) => {
-      const { body, status } = describeFailure(context, error);
+      const { body, status } = describeFailure(c.var.services, error);
       return c.json(body, status);
     });
 }

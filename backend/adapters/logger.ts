@@ -1,4 +1,3 @@
-import { AsyncLocalStorage } from 'node:async_hooks';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { pino, type DestinationStream, type LevelWithSilent } from 'pino';
 
@@ -14,8 +13,5 @@ function describe(error: unknown) {
   return { code, message: safeMessage, stack: stack?.replace(message, () => safeMessage) };
 }
 
-/** Fields that every line logged within the scope carries. */
-export const logScope = new AsyncLocalStorage<{ requestId: string }>();
-
 export const createLogger = (level: LevelWithSilent = 'info', destination?: DestinationStream) =>
-  pino({ level, mixin: () => ({ ...logScope.getStore() }), serializers: { err: describe } }, destination);
+  pino({ level, serializers: { err: describe } }, destination);

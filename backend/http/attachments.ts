@@ -3,7 +3,6 @@ import { ReadableStream } from 'node:stream/web';
 import type { HttpBindings } from '@hono/node-server';
 import { Hono } from 'hono';
 import { authenticate } from '@/backend/services/account/signIns';
-import type { ServiceContext } from '@/backend/services/context';
 import { openAttachment } from '@/backend/services/files/gate';
 import { storeUpload } from '@/backend/services/files/storing';
 import type { Allowance } from '@/backend/services/limiter';
@@ -27,33 +26,34 @@ function servedTypeOf({ kind, mime }: Attachment, rendition: Rendition) {
   return rendition === 'thumbnail' ? 'image/webp' : mime;
 }
 
-export const attachmentRoutes = (context: ServiceContext) =>
-  new Hono<{ Bindings: HttpBindings }>()
-    .post('/', async (c) => {
-      const actor = await authenticate(context, bearerTokenOf(c));
-      try {
-        await context.limiter.spend(UPLOADS, actor.id);
-        const file = await receiveFile(c.env.incoming);
-        // A phone's uploader names the part after its own copy of the file, so the app gives the name apart.
-        const details = new URLSearchParams(c.req.header('x-file'));
-        const name = details.get('name') ?? file.name;
-        return c.json(await storeUpload(context, actor, { ...file, name, isPhoto: details.get('as') === 'photo' }));
-      } catch (error) {
-        await hearOut(c.env.incoming);
-        throw error;
-      }
-    })
-    .get('/:id', async (c) => {
-      const actor = await authenticate(context, bearerTokenOf(c));
-      const id = idSchema.safeParse(c.req.param('id')).data;
-      const rendition = renditionSchema.safeParse(c.req.query('size') ?? 'full').data;
-      if (!id || !rendition) throw notFound('attachment_not_found');
+export const attachmentRoutes = new Hono<{ Bindings: HttpBindings }>()
+  .post('/', async (c) => {
+    const actor = await authenticate(c.var.services, bearerTokenOf(c));
+    try {
+      await c.var.services.limiter.spend(UPLOADS, actor.id);
+      const file = await receiveFile(c.env.incoming);
+      // A phone's uploader names the part after its own copy of the file, so the app gives the name apart.
+      const details = new URLSearchParams(c.req.header('x-file'));
+      const name = details.get('name') ?? file.name;
+      return c.json(
+        await storeUpload(c.var.services, actor, { ...file, name, isPhoto: details.get('as') === 'photo' }),
+      );
+    } catch (error) {
+      await hearOut(c.env.incoming);
+      throw error;
+    }
+  })
+  .get('/:id', async (c) => {
+    const actor = await authenticate(c.var.services, bearerTokenOf(c));
+    const id = idSchema.safeParse(c.req.param('id')).data;
+    const rendition = renditionSchema.safeParse(c.req.query('size') ?? 'full').data;
+    if (!id || !rendition) throw notFound('attachment_not_found');
 
-      const { attachment, sizeBytes, chunks } = await openAttachment(context, actor, id, rendition);
-      c.header('Content-Type', servedTypeOf(attachment, rendition));
-      c.header('Content-Length', String(sizeBytes));
-      c.header('Content-Disposition', `attachment; filename*=UTF-8''${encodeName(attachment.name)}`);
-      c.header('Content-Security-Policy', "sandbox; default-src 'none'");
-      finished(c.env.outgoing, () => void chunks.return());
-      return c.body(ReadableStream.from(chunks) as globalThis.ReadableStream);
-    });
+    const { attachment, sizeBytes, chunks } = await openAttachment(c.var.services, actor, id, rendition);
+    c.header('Content-Type', servedTypeOf(attachment, rendition));
+    c.header('Content-Length', String(sizeBytes));
+    c.header('Content-Disposition', `attachment; filename*=UTF-8''${encodeName(attachment.name)}`);
+    c.header('Content-Security-Policy', "sandbox; default-src 'none'");
+    finished(c.env.outgoing, () => void chunks.return());
+    return c.body(ReadableStream.from(chunks) as globalThis.ReadableStream);
+  });

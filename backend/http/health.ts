@@ -1,8 +1,6 @@
 import { Hono } from 'hono';
-import type { ServiceContext } from '@/backend/services/context';
 import { isDatabaseUp } from '@/backend/services/health';
 
-export const healthRoutes = (context: ServiceContext) =>
-  new Hono().get('/', async (c) =>
-    (await isDatabaseUp(context)) ? c.json({ service: 'madang' }) : c.json({ error: 'server_unavailable' }, 503),
-  );
+export const healthRoutes = new Hono().get('/', async (c) =>
+  (await isDatabaseUp(c.var.services)) ? c.json({ service: 'madang' }) : c.json({ error: 'server_unavailable' }, 503),
+);

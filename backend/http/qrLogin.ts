@@ -7,7 +7,6 @@ import {
   rejectQrSession,
 } from '@/backend/services/account/qrLogin';
 import { authenticate } from '@/backend/services/account/signIns';
-import type { ServiceContext } from '@/backend/services/context';
 import { notFound, Refusal } from '@/backend/services/refusal';
 import { idSchema } from '@/types/fields';
 import { qrApprovalSchema, qrRedemptionSchema } from '@/types/qrLogin';
@@ -20,34 +19,32 @@ function sessionIdOf(c: Context) {
   return id.data;
 }
 
-export function qrLoginRoutes(context: ServiceContext) {
-  const actorOf = (c: Context) => authenticate(context, bearerTokenOf(c));
+const actorOf = (c: Context) => authenticate(c.var.services, bearerTokenOf(c));
 
-  return new Hono()
-    .use(limitJsonBody)
-    .post('/', async (c) => c.json(await createQrSession(context, callerOf(c))))
-    .get('/:id', async (c) => {
-      await actorOf(c);
-      return c.json(await readQrRequest(context, callerOf(c), sessionIdOf(c)));
-    })
-    .post('/:id/approve', async (c) => {
-      await approveQrSession(context, await actorOf(c), sessionIdOf(c), await readBody(c, qrApprovalSchema));
-      return c.json({ state: 'approved' });
-    })
-    .post('/:id/reject', async (c) => {
-      await actorOf(c);
-      await rejectQrSession(context, sessionIdOf(c));
-      return c.json({ state: 'rejected' });
-    })
-    .post('/:id/redeem', async (c) => {
-      const { webNonce, cookie } = await readBody(c, qrRedemptionSchema);
-      const reply = await redeemQrSession(context, sessionIdOf(c), webNonce);
-      if (!reply) return c.json({ state: 'pending' }, 202);
-      return c.json(cookie ? moveTokenToCookie(c, context.settings, reply) : reply);
-    })
-    .onError((error, c) => {
-      // Refusals are named as tRPC names them, and it has no name for this status.
-      if (error instanceof Refusal && error.reason === 'qr_expired') return c.json({ error: error.reason }, 410);
-      throw error;
-    });
-}
+export const qrLoginRoutes = new Hono()
+  .use(limitJsonBody)
+  .post('/', async (c) => c.json(await createQrSession(c.var.services, callerOf(c))))
+  .get('/:id', async (c) => {
+    await actorOf(c);
+    return c.json(await readQrRequest(c.var.services, callerOf(c), sessionIdOf(c)));
+  })
+  .post('/:id/approve', async (c) => {
+    await approveQrSession(c.var.services, await actorOf(c), sessionIdOf(c), await readBody(c, qrApprovalSchema));
+    return c.json({ state: 'approved' });
+  })
+  .post('/:id/reject', async (c) => {
+    await actorOf(c);
+    await rejectQrSession(c.var.services, sessionIdOf(c));
+    return c.json({ state: 'rejected' });
+  })
+  .post('/:id/redeem', async (c) => {
+    const { webNonce, cookie } = await readBody(c, qrRedemptionSchema);
+    const reply = await redeemQrSession(c.var.services, sessionIdOf(c), webNonce);
+    if (!reply) return c.json({ state: 'pending' }, 202);
+    return c.json(cookie ? moveTokenToCookie(c, c.var.services.settings, reply) : reply);
+  })
+  .onError((error, c) => {
+    // Refusals are named as tRPC names them, and it has no name for this status.
+    if (error instanceof Refusal && error.reason === 'qr_expired') return c.json({ error: error.reason }, 410);
+    throw error;
+  });

@@ -53,9 +53,12 @@ export class Limiter {
     let counter = this.counters.get(allowance);
     if (!counter) {
       const { name, points, perMs, inMemory } = allowance;
-      const rule = { keyPrefix: name, points: this.scaled(points), duration: perMs / SECOND };
+      const rule = { points: this.scaled(points), duration: perMs / SECOND };
       const table = { storeClient: this.pool, storeType: 'pool', tableName: 'rate_limits', tableCreated: true };
-      counter = inMemory ? new RateLimiterMemory(rule) : new RateLimiterPostgres({ ...rule, ...table });
+      // Only counters that share the table need a prefix, and adding one to each frame's key costs more than counting it.
+      counter = inMemory
+        ? new RateLimiterMemory({ ...rule, keyPrefix: '' })
+        : new RateLimiterPostgres({ ...rule, ...table, keyPrefix: name });
       this.counters.set(allowance, counter);
     }
     return counter;

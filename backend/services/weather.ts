@@ -13,18 +13,18 @@ const REQUESTS_PER_USER: Allowance = { name: 'weather', points: 300, perMs: HOUR
 const unavailable = () => new Refusal('SERVICE_UNAVAILABLE', 'weather_unavailable');
 
 /** Tells the weather. Everyone at one place shares one answer, also while it is on its way. */
-export function createWeatherReader({ settings, limiter, log, now }: ServiceContext) {
+export function createWeatherReader() {
   const answers = new Map<string, { askedAt: number; weather: Promise<Weather> }>();
 
-  function forgetStale() {
+  function forgetStale(now: Date) {
     // A map keeps its order, so the oldest come first.
     for (const [key, { askedAt }] of answers) {
-      if (askedAt > now().getTime() - FRESH_FOR_MS) break;
+      if (askedAt > now.getTime() - FRESH_FOR_MS) break;
       answers.delete(key);
     }
   }
 
-  async function ask(url: string, key: string, position: Coordinates) {
+  async function ask({ log }: ServiceContext, url: string, key: string, position: Coordinates) {
     try {
       const [current, place] = await Promise.all([fetchCurrentWeather(url, position), nearestTown(position)]);
       return { ...current, place };
@@ -35,14 +35,18 @@ export function createWeatherReader({ settings, limiter, log, now }: ServiceCont
     }
   }
 
-  return async (actor: Actor, exactPosition: Coordinates) => {
+  return async (context: ServiceContext, actor: Actor, exactPosition: Coordinates) => {
+    const { settings, limiter, now } = context;
     if (!settings.WEATHER_URL) throw unavailable();
     await limiter.spend(REQUESTS_PER_USER, actor.id);
-    forgetStale();
+    forgetStale(now());
 
     const position = blurred(exactPosition);
     const key = `${position.lat},${position.lng}`;
-    const answer = answers.get(key) ?? { askedAt: now().getTime(), weather: ask(settings.WEATHER_URL, key, position) };
+    const answer = answers.get(key) ?? {
+      askedAt: now().getTime(),
+      weather: ask(context, settings.WEATHER_URL, key, position),
+    };
     answers.set(key, answer);
     return answer.weather;
   };

@@ -80,7 +80,7 @@ export class MessageWriter {
   /** Returns the sends that have to be judged again. */
   private async commit(batch: Waiting[]) {
     const { publisher, now } = this.context;
-    const sentAt = now();
+    const sentAt = now().toISOString();
     const sends = batch.map(({ send }) => send);
     const [first] = batch;
     const withFile = first?.file && (await this.storeWithFile(first.send, first.file, sentAt));
@@ -95,7 +95,21 @@ export class MessageWriter {
       switch (outcome?.verdict) {
         case 'stored': {
           const { seq, rev } = outcome;
-          const message = toMessage({ seq, rev, sentAt, attachment, deletedAt: null, notice: null, ...send });
+          const { id, roomId, senderId, clientId, text, extras } = send;
+          const message = toMessage({
+            id,
+            roomId,
+            seq,
+            rev,
+            senderId,
+            clientId,
+            text,
+            attachment,
+            extras,
+            sentAt,
+            deletedAt: null,
+            notice: null,
+          });
           deliveries.push({ userIds: audiences?.[send.roomId] ?? [], event: { type: 'message.new', message } });
           return waiting.resolve(send.id);
         }
@@ -114,7 +128,7 @@ export class MessageWriter {
   }
 
   /** The file is attached only to a message that was stored just now, and a refused file undoes the message. */
-  private storeWithFile(send: Send, { sender, attachmentId }: WantedFile, sentAt: Date) {
+  private storeWithFile(send: Send, { sender, attachmentId }: WantedFile, sentAt: string) {
     const { db, publisher } = this.context;
     return db.transaction(async (tx) => {
       const result = await prepareSendStatement(tx)([send], sentAt, publisher.processId);

@@ -120,6 +120,6 @@ export function prepareSendStatement(db: Database) {
     .from(sql`notified`)
     .prepare('store_messages');
 
-  return async (batch: Send[], at: Date, processId: string): Promise<BatchResult> =>
-    onlyRow(await statement.execute({ sends: JSON.stringify(batch), sentAt: at.toISOString(), processId }));
+  return async (batch: Send[], at: string, processId: string): Promise<BatchResult> =>
+    onlyRow(await statement.execute({ sends: JSON.stringify(batch), sentAt: at, processId }));
 }
