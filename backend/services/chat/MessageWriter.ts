@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate as afterPendingInput } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
+import { timeOrderedId } from '@/backend/db/ids';
 import { isUniqueViolation, onlyRow } from '@/backend/db/queries';
 import { messages } from '@/backend/db/schema/chat';
 import type { SendFrame } from '@/types/events/chat';
@@ -43,7 +43,7 @@ export class MessageWriter {
     const extras = Object.keys(rest).length > 0 ? rest : null;
     const lane = this.lanes[roomId.charCodeAt(0) % 2 === 0 ? 0 : 1];
     const send = {
-      id: randomUUID(),
+      id: timeOrderedId(),
       roomId,
       senderId: sender.id,
       clientId: clientId.toLowerCase(),
