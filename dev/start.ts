@@ -8,7 +8,7 @@ import { spawnExpo } from '@/scripts/expo';
 import { runCommand } from '@/scripts/runCommand';
 import { prepareDevDatabase } from './database';
 import { expoSite } from './expoSite';
-import { freePort } from './ports';
+import { freePort, requireFreePort } from './ports';
 import { addSampleData } from './sample';
 import { describeLogins } from './sample/companies';
 import { startMailServer, type ReceivedMail } from './standIns/mailServer';
@@ -33,7 +33,7 @@ runCommand(async () => {
   const port = process.env.PORT || '3000';
   const siteUrl = `http://localhost:${port}`;
   const host = addressOnNetwork();
-  const expoPort = await freePort(USUAL_EXPO_PORT).catch(() => freePort());
+  const expoPort = await requireFreePort(USUAL_EXPO_PORT).catch(() => freePort());
   const database = await prepareDevDatabase();
 
   let isSeeding = true;
