@@ -36,14 +36,11 @@ export function prepareSendStatement(db: Database) {
   const step = (name: string, query: ReturnType<typeof sql>) => db.$with(name, {}).as(query);
   const sentAt = sql`${sql.placeholder('sentAt')}::timestamptz`;
 
-  const idsIn = (name: string) => sql`string_to_array(${sql.placeholder(name)}, ',')::uuid[]`;
-
-  // By column: PostgreSQL reads arrays faster than JSON records.
   const sends = step(
     'sends',
-    sql`select * from unnest(
-          ${idsIn('ids')}, ${idsIn('roomIds')}, ${idsIn('senderIds')}, ${idsIn('clientIds')},
-          ${sql.placeholder('texts')}::text[], ${sql.placeholder('extras')}::jsonb[]
+    sql`select * from rows from (
+          json_to_recordset(${sql.placeholder('sends')}::json)
+          as (id uuid, "roomId" uuid, "senderId" uuid, "clientId" uuid, text text, extras jsonb)
         ) with ordinality as send(id, room_id, sender_id, client_id, text, extras, position)`,
   );
 
@@ -124,16 +121,5 @@ export function prepareSendStatement(db: Database) {
     .prepare('store_messages');
 
   return async (batch: Send[], at: string, processId: string): Promise<BatchResult> =>
-    onlyRow(
-      await statement.execute({
-        ids: batch.map((send) => send.id).join(),
-        roomIds: batch.map((send) => send.roomId).join(),
-        senderIds: batch.map((send) => send.senderId).join(),
-        clientIds: batch.map((send) => send.clientId).join(),
-        texts: batch.map((send) => send.text),
-        extras: batch.map((send) => send.extras),
-        sentAt: at,
-        processId,
-      }),
-    );
+    onlyRow(await statement.execute({ sends: JSON.stringify(batch), sentAt: at, processId }));
 }
