@@ -1,5 +1,5 @@
 import { startTransition, useOptimistic, type Ref } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type FocusEvent, type TextInputProps } from 'react-native';
 import { TEXT_GROWTH } from '@/constants/tokens';
 import { usePalette } from '@/contexts/PaletteContext';
 import { classes } from '@/lib/classes';
@@ -12,6 +12,18 @@ const KEEPS_COLOR_WHEN_EMPTY = 'web:placeholder-shown:text-main';
 const ONE_LINE = Platform.select({ ios: { lineHeight: undefined } });
 
 export type AppTextInputProps = TextInputProps & { label: string; ref?: Ref<TextInput> };
+
+/** react-native-web selects on a timer, which a busy page runs after the first keys: the next would replace them. */
+function selectingAtOnce({ selectTextOnFocus, onFocus }: TextInputProps) {
+  if (Platform.OS !== 'web' || !selectTextOnFocus) return undefined;
+  return {
+    selectTextOnFocus: false,
+    onFocus(event: FocusEvent) {
+      (event.target as unknown as HTMLInputElement).select();
+      onFocus?.(event);
+    },
+  };
+}
 
 /** A bare input in the app's type. The frame around it shows focus. */
 export function AppTextInput({ label, className, value, onChangeText, ...props }: AppTextInputProps) {
@@ -40,6 +52,7 @@ export function AppTextInput({ label, className, value, onChangeText, ...props }
         className,
       )}
       {...props}
+      {...selectingAtOnce(props)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { MINUTE, SECOND } from '@/constants/time';
 import { createCompany, createRoom } from '../support/accounts';
 import { button, DESKTOP, expect, field, shown, tab, test } from '../support/browser';
 import { listedRoom } from '../support/chat';
@@ -147,6 +148,21 @@ test('on a desktop a menu opens at its button, and the keyboard keeps its place 
   // Home still lies beneath, and comes first in the document.
   await button(page, 'Profile').press('Tab');
   await expect(button(page, 'Search messages').first()).toBeFocused();
+});
+
+test('keys that overtake a busy page’s timers still replace a selected title whole', async ({ server, visit }) => {
+  const { mina, path } = await setUp(server);
+  const page = await visit(path, mina, { viewport: DESKTOP, prepare: (opening) => opening.clock.install() });
+  await button(page, 'Chat menu').click();
+  await expect(button(page, 'Members')).toBeFocused();
+
+  await page.clock.pauseAt(Date.now() + MINUTE);
+  await button(page, 'Rename').press('Enter');
+  await expect(field(page, 'Group title')).toBeFocused();
+  await page.keyboard.type('Au');
+  await page.clock.runFor(SECOND);
+  await page.keyboard.type('dit');
+  await expect(field(page, 'Group title')).toHaveValue('Audit');
 });
 
 test('a link or a quote opens the thread at an old message without loading those between', async ({
