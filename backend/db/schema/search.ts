@@ -1,15 +1,15 @@
-import { bigint, bit, boolean, customType, index, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { bigint, bit, boolean, customType, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { rooms } from './chat';
 
-// Together these make a shard just small enough for PostgreSQL to keep in its row, uncompressed.
-export const CELLS = 128;
-export const SLOTS = 120;
+export const MAX_CELLS = 128;
+// Just small enough for PostgreSQL to keep in its row, uncompressed.
+export const SHARD_BITS = 15_360;
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 const wholeNumber = () => bigint({ mode: 'number' });
 const roomReference = () => uuid().references(() => rooms.id, { onDelete: 'cascade' });
 
-/** How far a room is indexed: its messages up to `seq`, as they were at `rev`. */
+/** How far a room is indexed: its messages up to `seq` in segments and `tailSize` more in its tail, as they were at `rev`. */
 export const searchProgress = pgTable('search_progress', {
   roomId: roomReference().primaryKey(),
   seq: integer().notNull(),
@@ -17,6 +17,15 @@ export const searchProgress = pgTable('search_progress', {
   revisions: integer().notNull(),
   // Set when the room had fallen silent, and was put into as few segments as can be.
   compacted: boolean().notNull().default(false),
+  tailSize: integer().notNull().default(0),
+});
+
+/** A room's last messages, too few for a segment. Each has a line of text in one letter case, a `seq` and a time. */
+export const searchTails = pgTable('search_tails', {
+  roomId: roomReference().primaryKey(),
+  lines: text().notNull(),
+  seqs: integer().array().notNull(),
+  times: wholeNumber().array().notNull(),
 });
 
 /** A run of one room's messages, divided into cells. Times are in milliseconds. */
@@ -30,12 +39,13 @@ export const searchSegments = pgTable(
     oldest: wholeNumber().notNull(),
     newest: wholeNumber().notNull(),
     shardCount: integer().notNull(),
+    width: integer().notNull().default(MAX_CELLS),
     cells: bytea().notNull(),
   },
   (table) => [index().on(table.roomId, table.lastSeq)],
 );
 
-/** A segment's Bloom filter, in pieces of `SLOTS` slots. A slot has one bit for each cell. */
+/** A segment's Bloom filter, in pieces. It is a row of slots that are `width` bits wide, a bit for each cell. */
 export const searchShards = pgTable(
   'search_shards',
   {
@@ -43,7 +53,7 @@ export const searchShards = pgTable(
       .notNull()
       .references(() => searchSegments.id, { onDelete: 'cascade' }),
     shard: integer().notNull(),
-    slots: bit({ dimensions: SLOTS * CELLS }).notNull(),
+    slots: bit({ dimensions: SHARD_BITS }).notNull(),
   },
   (table) => [primaryKey({ columns: [table.segmentId, table.shard] })],
 );

@@ -5,7 +5,7 @@ import { CELL_COUNT, CELL_SPAN } from './segments';
 
 /** For a query with `place`: its rooms' segments that may hold a message sent by `latest`, newest first. */
 export const segmentsUpTo = (latest: number) => sql`
-  select * from place join ${searchSegments} using (room_id)
+  select id, newest, shard_count, width, since_seq from place join ${searchSegments} using (room_id)
   where last_seq > since_seq and oldest <= ${latest}
   order by newest desc`;
 
@@ -24,10 +24,13 @@ function joinProbe(gram: number, index: number) {
 export const maskFor = (grams: number[]) =>
   sql`(select ${probeName(grams.length - 1)}.mask from (select) start ${sql.join(grams.map(joinProbe), sql` `)})`;
 
-/** The cells that the masks of these segments leave, as dated spans. */
+/** The cells that the masks of these segments leave, as dated spans. Few have any, so only they are read whole. */
 export const cellsOf = (segments: SQL, latest: number) => sql`
   select * from (
-    select ${CELL_SPAN} from (${segments}) segment, generate_series(0, ${CELL_COUNT} - 1) cell
-    where mask is not null and get_bit(mask, cell) = 1
+    select ${CELL_SPAN}
+    from (select id, since_seq, mask from (${segments}) segment where mask is not null) passed,
+      lateral (select * from ${searchSegments} where id = passed.id offset 0) segment,
+      generate_series(0, ${CELL_COUNT} - 1) cell
+    where get_bit(mask, cell) = 1
     offset 0
   ) cell where oldest <= ${latest}`;

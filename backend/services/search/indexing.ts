@@ -1,31 +1,38 @@
 import { inArray, sql } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
+import { isAnyId } from '@/backend/db/queries';
 import { messages } from '@/backend/db/schema/chat';
-import { CELLS, searchProgress, searchSegments, searchShards, SLOTS } from '@/backend/db/schema/search';
+import { searchProgress, searchSegments, searchShards, searchTails, SHARD_BITS } from '@/backend/db/schema/search';
 import { SECOND } from '@/constants/time';
 import type { ServiceContext } from '../context';
 import { FILE_NAME, WHOLE_MESSAGE } from './fields';
-import { SHARD_BYTES } from './filter';
+import { asBitString } from './filter';
 import { planIndexing, ROOMS_PER_PLAN, sizeOf, type IndexPlan } from './indexPlans';
 import { buildSegment, IS_IN_SPAN, type BuiltSegment, type Entry, type Span } from './segments';
+import { buildTail } from './tails';
 
 export const INDEX_EVERY_MS = 3 * SECOND;
 // A backlog is worked off over many runs, so that a server which is stopping never waits long for one.
 const RUN_FOR_MS = 2.5 * SECOND;
 const BATCH_MESSAGES = 2000;
 
-async function buildSegments(db: Database, spans: Span[]) {
-  const { rows } = await db.execute<Span & { entries: Entry[] | null }>(sql`
-    select span.*, (
-      select json_agg(json_build_array(
-        seq, (date_part('epoch', sent_at) * 1000)::bigint, ${WHOLE_MESSAGE.text}, ${FILE_NAME.text}
-      ) order by seq)
-      from ${messages} where ${IS_IN_SPAN}
-    ) as entries
-    from json_to_recordset(${JSON.stringify(spans)}::json) as span("roomId" uuid, "afterSeq" int, "lastSeq" int)
+/** Those of the spans that have messages, each with its own. */
+async function readSpans(db: Database, spans: Span[]) {
+  const { rows } = await db.execute<Span & { entries: Entry[] }>(sql`
+    select * from json_to_recordset(${JSON.stringify(spans)}::json) as span("roomId" uuid, "afterSeq" int, "lastSeq" int),
+      lateral (
+        select json_agg(json_build_array(
+          seq, (date_part('epoch', sent_at) * 1000)::bigint, ${WHOLE_MESSAGE.text}, ${FILE_NAME.text}
+        ) order by seq) as entries
+        from ${messages} where ${IS_IN_SPAN} having count(*) > 0
+      ) found
   `);
+  return rows;
+}
+
+async function buildSegments(db: Database, spans: Span[]) {
   const built: BuiltSegment[] = [];
-  for (const { entries, ...span } of rows) if (entries) built.push(await buildSegment(span, entries));
+  for (const { entries, ...span } of await readSpans(db, spans)) built.push(await buildSegment(span, entries));
   return built;
 }
 
@@ -34,27 +41,27 @@ async function insertSegments(db: Database, built: BuiltSegment[]) {
   const inserted = await db
     .insert(searchSegments)
     .values(built.map(({ row }) => row))
-    .returning({ id: searchSegments.id, shardCount: searchSegments.shardCount });
-  const segmentIds = inserted.flatMap(({ id, shardCount }) => Array<number>(shardCount).fill(id));
-  const shards = inserted.flatMap(({ shardCount }) => [...Array(shardCount).keys()]);
-  const filters = Buffer.concat(built.map(({ filter }) => filter));
-
-  const bytes = sql`substring(${filters}::bytea from (place::int - 1) * ${SHARD_BYTES} + 1 for ${SHARD_BYTES})`;
+    .returning({ id: searchSegments.id });
+  const filters = built.map(({ filter }, index) => sql`(${inserted[index]?.id}::bigint, ${asBitString(filter)})`);
   await db.execute(sql`
     insert into ${searchShards} (segment_id, shard, slots)
-    select segment_id, shard, ('x' || encode(${bytes}, 'hex'))::${sql.raw(`bit(${SLOTS * CELLS})`)}
-    from unnest(${sql.param(segmentIds)}::bigint[], ${sql.param(shards)}::int[])
-      with ordinality as piece(segment_id, shard, place)
+    select id, shard, substring(bits from shard * ${SHARD_BITS} + 1 for ${SHARD_BITS})
+    from (values ${sql.join(filters, sql`, `)}) segment(id, bits), generate_series(0, length(bits) / ${SHARD_BITS} - 1) shard
   `);
 }
 
 async function carryOut(db: Database, plans: IndexPlan[]) {
   const spans = plans.flatMap((plan) => plan.spans);
+  const tailSpans = plans.map((plan) => plan.tail);
+  const roomIds = plans.map((plan) => plan.progress.roomId);
   const replacedIds = plans.flatMap((plan) => plan.replacedIds);
   const built = await buildSegments(db, spans);
+  const tails = (await readSpans(db, tailSpans)).map(buildTail);
   await db.transaction(async (tx) => {
     await tx.delete(searchSegments).where(inArray(searchSegments.id, replacedIds));
     await insertSegments(tx, built);
+    await tx.delete(searchTails).where(isAnyId(searchTails.roomId, roomIds));
+    if (tails.length > 0) await tx.insert(searchTails).values(tails);
     await tx
       .insert(searchProgress)
       .values(plans.map(({ progress }) => progress))
@@ -65,6 +72,7 @@ async function carryOut(db: Database, plans: IndexPlan[]) {
           rev: sql`excluded.rev`,
           revisions: sql`excluded.revisions`,
           compacted: sql`excluded.compacted`,
+          tailSize: sql`excluded.tail_size`,
         },
       });
   });
@@ -73,7 +81,7 @@ async function carryOut(db: Database, plans: IndexPlan[]) {
 function takeBatch(plans: IndexPlan[]) {
   let size = 0;
   const last = plans.findIndex(
-    ({ spans }) => (size += spans.reduce((sum, span) => sum + sizeOf(span), 1)) >= BATCH_MESSAGES,
+    ({ spans, tail }) => (size += [...spans, tail].reduce((sum, span) => sum + sizeOf(span), 1)) >= BATCH_MESSAGES,
   );
   return plans.splice(0, last < 0 ? plans.length : last + 1);
 }

@@ -12,6 +12,16 @@ const FOLDED = Uint16Array.from({ length: 0x10000 }, (_, unit) => {
 /** The same number for a character in any case. The stored index depends on it. */
 export const foldedAt = (text: string, index: number) => FOLDED[text.charCodeAt(index)] ?? BETWEEN_WORDS;
 
+/** The same for a text in any case, with a space for each break between words. The stored index depends on it. */
+export function foldedLine(text: string) {
+  let line = '';
+  for (let index = 0; index < text.length; index++) {
+    const unit = foldedAt(text, index);
+    line += unit === BETWEEN_WORDS ? ' ' : String.fromCharCode(unit);
+  }
+  return line;
+}
+
 /** The character in each of its cases. */
 export function spellingsOf(character: string) {
   if (character.length > 1) return [character];

@@ -11,6 +11,7 @@ import type { Field } from './fields';
 import { gramsCovering } from './grams';
 import { hasEveryTerm } from './letterCase';
 import { IS_IN_SPAN } from './segments';
+import { tailLinesWith } from './tails';
 
 // More grams than these rule out too little to pay for reading them.
 const MAX_GRAMS = 6;
@@ -38,10 +39,10 @@ export async function findMessages(db: Database, actor: Actor, { query, roomId, 
   const matchesAmong = (some: SQL) =>
     sql`(select id, sent_at, room_id, seq from ${messages} where ${some} and ${isMatch} offset 0)`;
   const matchesInSpan = matchesAmong(sql`${IS_IN_SPAN} and seq > span.since_seq`);
-  const isNewerThanIndex = sql`room_id = place.room_id and seq > greatest(place.since_seq, progress.seq)`;
+  const isNewerThanIndex = sql`room_id = ahead.room_id and seq > greatest(since_seq, indexed_seq)`;
   // `+ 0` leaves the index by `rev` as the only one that fits.
-  const isChangedSinceIndexed = sql`room_id = place.room_id and revised and rev > progress.rev
-    and seq + 0 between place.since_seq + 1 and progress.seq`;
+  const isChangedSinceIndexed = sql`room_id = ahead.room_id and revised and rev > indexed_rev
+    and seq + 0 between since_seq + 1 and indexed_seq`;
 
   const hitIds = sql`
     with place as materialized (
@@ -57,14 +58,24 @@ export async function findMessages(db: Database, actor: Actor, { query, roomId, 
         lateral ${matchesInSpan} hit
       limit ${limit}
     ),
-    known as materialized (
-      select * from sampled
-      union
-      select hit.* from place join ${rooms} room on room.id = place.room_id
-        left join ${searchProgress} progress using (room_id),
-        lateral (${matchesAmong(isNewerThanIndex)} union all ${matchesAmong(isChangedSinceIndexed)}) hit
-      where (room.last_seq, room.rev) is distinct from (progress.seq, progress.rev)
+
+    -- The newest hits that no segment holds.
+    in_tails as (
+      select hit.* from (${tailLinesWith(terms, latest)} ${NEWEST_FIRST}) line,
+        lateral ${matchesAmong(sql`room_id = line.room_id and seq = line.seq`)} hit
+      order by line.sent_at desc, line.room_id desc, line.seq desc limit ${limit}
     ),
+    ahead as materialized (
+      select place.*, progress.seq + tail_size as indexed_seq, progress.rev as indexed_rev
+      from place join ${rooms} room on room.id = place.room_id left join ${searchProgress} progress using (room_id)
+      where (room.last_seq, room.rev) is distinct from (progress.seq + tail_size, progress.rev)
+    ),
+    unindexed as (
+      select hit.* from ahead,
+        lateral (${matchesAmong(isNewerThanIndex)} union all ${matchesAmong(isChangedSinceIndexed)}) hit
+      ${NEWEST_FIRST} limit ${limit}
+    ),
+    known as materialized (table sampled union table in_tails union table unindexed),
 
     -- No older message can be on the page. A sample that fell short has read every cell, and sets no bound.
     bound as materialized (

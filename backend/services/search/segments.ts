@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
-import { CELLS } from '@/backend/db/schema/search';
+import { MAX_CELLS } from '@/backend/db/schema/search';
 import { FILE_NAME, WHOLE_MESSAGE } from './fields';
 import { emptyFilter, markCell, SHARD_BYTES } from './filter';
 import { gramsIn } from './grams';
@@ -19,6 +19,10 @@ const CELL_BYTES = 6;
 const STEPS = 0xffff;
 const stepOf = ({ oldest, newest }: DatedSpan) => Math.max(1, Math.ceil((newest - oldest) / STEPS));
 
+// With much less text to a cell, one long message would fill its cell's filter, which would then pass for any word.
+const CELL_CHARACTERS = 512;
+const widthFor = (cellCount: number) => [8, 16, 32, 64].find((width) => width >= cellCount) ?? MAX_CELLS;
+
 const GRAMS_BETWEEN_PAUSES = 30_000;
 
 function periodOf(entries: Entry[]) {
@@ -26,16 +30,17 @@ function periodOf(entries: Entry[]) {
   return { oldest: Math.min(...times), newest: Math.max(...times) };
 }
 
-/** At most `CELLS` runs of messages, each with about as much text, so that long messages do not crowd a filter. */
+/** At most `width` runs of messages, each with about as much text. */
 function divide(entries: Entry[]) {
   const total = entries.reduce((sum, [, , text]) => sum + text.length + 1, 0);
+  const width = widthFor(Math.min(entries.length, total / CELL_CHARACTERS));
   const cells: Entry[][] = [];
   let passed = 0;
   for (const entry of entries) {
-    (cells[Math.floor((passed * CELLS) / total)] ??= []).push(entry);
+    (cells[Math.floor((passed * width) / total)] ??= []).push(entry);
     passed += entry[2].length + 1;
   }
-  return cells.filter(Boolean);
+  return { width, cells: cells.filter(Boolean) };
 }
 
 function packCells(segment: DatedSpan, cells: Entry[][]) {
@@ -72,7 +77,7 @@ function gramsOf(entries: Entry[]) {
 
 /** Indexes the messages of a span, pausing often so that no send waits for it. */
 export async function buildSegment(span: Span, entries: Entry[]) {
-  const cells = divide(entries);
+  const { width, cells } = divide(entries);
   let sincePause = 0;
   function isPauseDue({ length }: Int32Array) {
     sincePause = (sincePause + length) % GRAMS_BETWEEN_PAUSES;
@@ -86,13 +91,13 @@ export async function buildSegment(span: Span, entries: Entry[]) {
     if (isPauseDue(grams)) await letOthersRun();
   }
 
-  const filter = emptyFilter(gramsByCell.reduce((sum, { length }) => sum + length, 0) / cells.length);
+  const filter = emptyFilter(width, gramsByCell.reduce((sum, { length }) => sum + length, 0) / cells.length);
   for (const [cell, grams] of gramsByCell.entries()) {
-    markCell(filter, cell, grams);
+    markCell(filter, width, cell, grams);
     if (isPauseDue(grams)) await letOthersRun();
   }
 
-  const segment = { ...span, ...periodOf(entries) };
+  const segment = { ...span, ...periodOf(entries), width };
   return { row: { ...segment, shardCount: filter.length / SHARD_BYTES, cells: packCells(segment, cells) }, filter };
 }
 

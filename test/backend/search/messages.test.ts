@@ -2,13 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { messages, rooms } from '@/backend/db/schema/chat';
-import { searchProgress, searchSegments } from '@/backend/db/schema/search';
+import { searchProgress, searchSegments, searchTails } from '@/backend/db/schema/search';
 import { jobs } from '@/backend/jobs';
 import { runJob } from '@/backend/jobs/scheduler';
 import { cellsOf, maskFor } from '@/backend/services/search/candidates';
 import { FILE_NAME, WHOLE_MESSAGE } from '@/backend/services/search/fields';
 import { gramsCovering } from '@/backend/services/search/grams';
-import { DORMANT_AFTER_MS, MIN_SEGMENT, planIndexing, ROOMS_PER_PLAN } from '@/backend/services/search/indexPlans';
+import {
+  DORMANT_AFTER_MS,
+  MIN_SEGMENT,
+  planIndexing,
+  ROOMS_PER_PLAN,
+  SETTLED_AFTER_MS,
+} from '@/backend/services/search/indexPlans';
 import { searchMessages } from '@/backend/services/search/searchMessages';
 import { proseWriter } from '@/bench/support/prose';
 import { MINUTE } from '@/constants/time';
@@ -23,7 +29,7 @@ const server = await suiteServer({ RATE_LIMIT_SCALE: '100' });
 const { db } = server.context;
 const indexJob = jobs.find(({ name }) => name === 'index-messages');
 
-function indexEverything(silenceMs = MINUTE) {
+function indexEverything(silenceMs = 2 * SETTLED_AFTER_MS) {
   const later = { ...server.context, now: () => new Date(Date.now() + silenceMs) };
   return until('the index', () => runJob(later, indexJob).then(async () => (await planIndexing(later)).length === 0));
 }
@@ -39,6 +45,8 @@ async function searchAll(member, query, roomId) {
   return found;
 }
 
+const newestFirst = (a, b) => b.sentAt - a.sentAt || b.roomId.localeCompare(a.roomId) || b.seq - a.seq;
+const idsOf = (rows) => rows.map(({ id }) => id);
 const textsFound = async (...search) => (await searchAll(...search)).map((hit) => hit.text ?? hit.attachment.name);
 
 async function countCells(room, word, { seed }) {
@@ -61,7 +69,7 @@ async function openGroup() {
   return { ana, ben, cho, room, say, bury };
 }
 
-test('any part of a word or file name is found, the same before and after it is indexed', async () => {
+test('any part of a word or file name is found, the same before it is indexed, in a tail and in a segment', async () => {
   const { ana, ben, say, bury } = await openGroup();
   const korean = '내일 계약서를 보내겠습니다';
   const english = 'Signed the Subcontractor’s\nagreement 🎉';
@@ -87,6 +95,8 @@ test('any part of a word or file name is found, the same before and after it is 
   }
 
   await expectEachFound();
+  await indexEverything();
+  await expectEachFound();
   await bury();
   await expectEachFound();
 });
@@ -103,6 +113,8 @@ test('people find only what they may see', async () => {
   await say('margin, shared');
   const oldest = (await searchAll(ana, 'margin')).at(-1);
   await ana.api.messages.edit.mutate({ id: oldest.id, text: 'margin, edited after the join' });
+  expect(await textsFound(outsider, 'margin')).toEqual(['margin, shared']);
+  await indexEverything();
   expect(await textsFound(outsider, 'margin')).toEqual(['margin, shared']);
   await bury();
   expect(await textsFound(outsider, 'margin', room.id)).toEqual(['margin, shared']);
@@ -133,6 +145,50 @@ test('edited and deleted words are never found again, and leave the index', asyn
   expect(await cellCounts(FILE_NAME)).toEqual([0, 0, 0, 0]);
 });
 
+test('a room’s last few messages are found as they stand now, and their old words leave the index', async () => {
+  const { ana, room, say } = await openGroup();
+  const tail = async () => (await db.select().from(searchTails).where(eq(searchTails.roomId, room.id)))[0].lines;
+  const edited = await say('Walrus');
+  const deleted = await say('penguin');
+  await indexEverything();
+  expect(await tail()).toContain('walrus\npenguin');
+
+  await ana.api.messages.edit.mutate({ id: edited.id, text: 'otter' });
+  await ana.api.messages.delete.mutate({ id: deleted.id });
+  await say('another otter');
+  const found = () => Promise.all(['walrus', 'penguin', 'otter'].map((word) => textsFound(ana, word)));
+  expect(await found()).toEqual([[], [], ['another otter', 'otter']]);
+
+  await indexEverything(DORMANT_AFTER_MS + MINUTE);
+  expect(await found()).toEqual([[], [], ['another otter', 'otter']]);
+  expect(await tail()).not.toMatch(/walrus|penguin/);
+});
+
+test('several pages of hits in small rooms come whole and in order', async () => {
+  const { ana, ben, cho } = await openGroup();
+  const lastSeq = MIN_SEGMENT - 1;
+  const written = [];
+  for (let index = 0; index < 5; index++) {
+    const { id: roomId } = await createRoom(ana, [ben, cho], 'Small');
+    const rows = Array.from({ length: lastSeq }, (_, before) => ({
+      roomId,
+      seq: before + 1,
+      rev: before + 2,
+      sentAt: new Date(1e12 + (before % 2)),
+      senderId: ana.id,
+      clientId: randomUUID(),
+      text: 'heron',
+    }));
+    written.push(...(await db.insert(messages).values(rows).returning()));
+    await db
+      .update(rooms)
+      .set({ lastSeq, rev: lastSeq + 1 })
+      .where(eq(rooms.id, roomId));
+  }
+  await indexEverything();
+  expect(idsOf(await searchAll(ana, 'heron'))).toEqual(idsOf(written.sort(newestFirst)));
+});
+
 test('page by page, a search equals reading every message, however the rooms grew and after they fall silent', async () => {
   const { ana, ben, cho, room } = await openGroup();
   const roomIds = [room.id, (await createRoom(ana, [ben])).id, (await createRoom(ana, [cho])).id];
@@ -140,7 +196,7 @@ test('page by page, a search equals reading every message, however the rooms gre
   const written = [];
   let lastSeq = 0;
 
-  for (const count of [2300, 300, 20, 20, 100, 17, 30]) {
+  for (const count of [2300, 300, 20, 20, 100, 17, 30, 14]) {
     await indexEverything();
     for (const roomId of roomIds) {
       const rows = Array.from({ length: count }, (_, index) => {
@@ -158,20 +214,19 @@ test('page by page, a search equals reading every message, however the rooms gre
     lastSeq += count;
   }
 
-  written.sort((a, b) => b.sentAt - a.sentAt || b.roomId.localeCompare(a.roomId) || b.seq - a.seq);
+  written.sort(newestFirst);
   async function expectEachFound() {
     for (const [query, roomId] of [['계약'], ['invoice'], ['po-12'], ['the meeting'], ['tractform'], ['견', room.id]]) {
       const matching = written
         .filter((row) => !roomId || row.roomId === roomId)
         .filter(({ text }) => query.split(' ').every((word) => text.toLowerCase().includes(word)));
       expect(matching.length, query).toBeGreaterThan(0);
-      expect(
-        (await searchAll(ana, query, roomId)).map(({ id }) => id),
-        query,
-      ).toEqual(matching.map(({ id }) => id));
+      expect(idsOf(await searchAll(ana, query, roomId)), query).toEqual(idsOf(matching));
     }
   }
 
+  await expectEachFound();
+  await indexEverything();
   await expectEachFound();
   await indexEverything(DORMANT_AFTER_MS + MINUTE);
   const segments = await db
@@ -185,8 +240,7 @@ test('page by page, a search equals reading every message, however the rooms gre
 
 test('the worst search reads every cell in as few statements as any other', async () => {
   const { ana, ben, cho } = await openGroup();
-  const CELLS_PER_ROOM = 128;
-  const lastSeq = 2 * CELLS_PER_ROOM;
+  const lastSeq = 256;
   for (let index = 0; index < 64; index++) {
     const { id: roomId } = await createRoom(ana, [ben, cho], 'More');
     const rows = Array.from({ length: lastSeq }, (_, before) => ({
@@ -223,7 +277,8 @@ test('when very many rooms are due, they are planned a part at a time', async ()
   });
 
   await indexEverything();
-  expect(await db.$count(searchProgress, sql`compacted and seq = 0`)).toBe(count);
+  const isAdded = sql`room_id in (select id from ${rooms} where created_by = ${ana.id})`;
+  expect(await db.$count(searchProgress, sql`compacted and ${isAdded}`)).toBe(count);
 });
 
 test('a bad search is refused with its reason', async () => {
