@@ -27,6 +27,8 @@ const IDLE_SWEEP_MS = 100;
 const REQUEST_TIMEOUT_MS = HOUR;
 // A transfer that stands still holds a file open.
 const STANDSTILL_MS = 5 * MINUTE;
+// Longer than proxies keep an idle connection: a request that is sent on one just as we close it is lost.
+const KEEP_ALIVE_MS = 3 * MINUTE;
 // After a restart every client connects at once, and those beyond this many wait for TCP's ever slower retries.
 const WAITING_CONNECTIONS = 8192;
 
@@ -63,6 +65,7 @@ export async function startServer({ settings, log, migrationsFolder, site, ...op
   const http = createServer(getRequestListener(createHonoApp(context, site.routes).fetch));
   http.requestTimeout = REQUEST_TIMEOUT_MS;
   http.timeout = STANDSTILL_MS;
+  http.keepAliveTimeout = KEEP_ALIVE_MS;
   http.on('upgrade', (request, stream, head) => {
     if (request.url?.split('?')[0] === '/ws') void sockets.upgrade(request, stream, head);
     else if (site.upgrade) site.upgrade(request, stream, head);

@@ -33,3 +33,14 @@ export const onServer = (statement: string, values?: unknown[]) =>
 
 export const createDatabase = (name: string) =>
   onServer(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+
+export const cutConnectionsTo = (database: string) =>
+  onServer('select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user', [
+    database,
+  ]);
+
+/** Not `with (force)`, which refuses an ordinary role whenever autovacuum happens to be at work in the database. */
+export async function dropDatabase(name: string) {
+  await cutConnectionsTo(name);
+  await onServer(`drop database if exists ${pg.escapeIdentifier(name)}`);
+}

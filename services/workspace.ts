@@ -1,5 +1,6 @@
 import { SECOND } from '@/constants/time';
 import type { ApiClient } from '@/lib/api/client';
+import { fetchAllAnew } from '@/lib/api/fetchAnew';
 import type { Device } from '@/lib/device/Device';
 import { unsubscribeAll } from '@/lib/Signal';
 import type { ServerEvent } from '@/types/events';
@@ -38,7 +39,7 @@ export async function openWorkspace({ device, account, api, queryClient }: Found
   /** The one path for whatever may have been missed. */
   function catchUp() {
     void chat.sync.catchUp();
-    void queryClient.invalidateQueries();
+    fetchAllAnew(queryClient);
     refreshUser();
   }
 
@@ -52,12 +53,13 @@ export async function openWorkspace({ device, account, api, queryClient }: Found
       queries.start(storedQueries),
       files.start(),
       chat.start(),
+      // Ahead of the contacts, which are read at the same moment and would be fetched twice.
+      device.clock.after(SOCKET_AWAITED_MS, () => socket.isOpen || catchUp()),
       contacts.start(),
       socket.opened.listen(catchUp),
       socket.events.listen(hear),
       device.onForeground(catchUp),
       socket.start(),
-      device.clock.after(SOCKET_AWAITED_MS, () => socket.isOpen || catchUp()),
       () => queryClient.clear(),
     );
     // With no rooms to show meanwhile, they are worth asking for twice.

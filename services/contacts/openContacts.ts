@@ -77,7 +77,6 @@ export function openContacts({ device, api, queryClient }: Parts, socket: LiveSo
     return unsubscribeAll(
       observer.subscribe(({ data }) => data && archive.save(data)),
       device.clock.after(READ_AFTER_MS, () => observer.setOptions({ ...observer.options, enabled: true })),
-      socket.opened.listen(() => void (observer.getCurrentResult().isLoading && refresh())),
       socket.events.listen(hear),
     );
   }

@@ -127,6 +127,7 @@ test('the four views place events, follow the switches, and create at an empty s
   await page.getByRole('checkbox', { name: 'Jun Park' }).click();
 
   await radio(page, 'Week').click();
+  await expect(button(page, /earlier in the day$/)).toBeVisible();
   await expect(page.getByTestId('now')).toBeInViewport();
   const [review, payroll] = [await event(page, 'Review').boundingBox(), await event(page, 'Payroll').boundingBox()];
   expect(payroll.x).toBeCloseTo(review.x + review.width, 0);
@@ -174,7 +175,7 @@ test('on a small phone an invitee’s tags give way to the name', async ({ serve
   const { id } = await addEvent(mina, { inviteeIds: [sora.id], ...hours(1, 9, 10) });
   const page = await visit(`/calendar/event/${id}`, mina, { viewport: { width: 320, height: 640 } });
   const heightOf = async (text) => (await shown(page, text).boundingBox()).height;
-  expect(await heightOf('Sora Yoon')).toBe(await heightOf('My reminder'));
+  await expect.poll(async () => (await heightOf('Sora Yoon')) - (await heightOf('My reminder'))).toBe(0);
 });
 
 test('a series is made, edited once, duplicated and cut short', async ({ server, visit }) => {

@@ -17,6 +17,7 @@ test.describe.configure({ mode: 'parallel' });
 async function waitUntilLoaded(page) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect.poll(() => page.evaluate(() => document.fonts.size > 0 && document.fonts.status)).toBe('loaded');
 }
 
 for (const { language, ...look } of LOOKS) {

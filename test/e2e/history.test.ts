@@ -85,6 +85,7 @@ test('Back retraces a way that led across tabs', async ({ server, visit }) => {
   for (const leave of [() => page.goBack(), () => button(page, 'Back').click()]) {
     await button(page, /^Late filing/).click();
     await expect(button(page, 'Edit')).toBeVisible();
+    await expect(page).toHaveURL(/\/calendar\/event\//);
     await leave();
     await expect(button(page, 'Chat menu')).toBeVisible();
   }

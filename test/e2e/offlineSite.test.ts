@@ -65,9 +65,11 @@ test('a new build takes over at a reload, but not while another tab is open', as
     await writeFile(`${folder}/index.html`, html.replace('<body', '<body data-build="next"'));
     await rm(`${folder}/sw.js`);
     await writeServiceWorker(folder);
-    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+    // The browser also looks by itself, and a look that began before the build was whole answers for ours too.
+    const lookForBuild = () =>
+      page.evaluate(async () => void (await Promise.allSettled([(await navigator.serviceWorker.ready).update()])));
     const isWaiting = () => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null);
-    await expect.poll(isWaiting).toBe(true);
+    await expect.poll(() => lookForBuild().then(isWaiting)).toBe(true);
 
     await page.reload();
     await expect(page.locator('input[autocomplete=username]')).toBeVisible();

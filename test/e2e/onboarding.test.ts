@@ -5,6 +5,7 @@ async function createAccount(page, server, { email, name }) {
   await expect(field(page, 'Email')).toHaveValue(email);
   await button(page, 'Email me a code').click();
   await expect(shown(page, 'Check your email')).toBeVisible();
+  await expect(page).toHaveURL(/step=code/);
   await page.reload();
   await field(page, '6-digit code').fill(server.mail.latestCode(email));
   await field(page, 'Your name').fill(name);

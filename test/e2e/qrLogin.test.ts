@@ -75,6 +75,7 @@ test('scanning the real code rejects one sign-in and approves the next, with not
   await button(phone, /^QR login/).click();
   await button(phone, 'Reject').click();
   await expect(shown(computer, 'The sign-in was rejected on the phone')).toBeVisible();
+  await expect(phone.locator('video')).toHaveCount(0);
 
   await button(computer, 'Refresh code').click();
   await pointCameraAt(computer);

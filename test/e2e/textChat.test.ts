@@ -85,6 +85,7 @@ test('a pasted address opens a long room at its end, and history pages in up to 
   }).toPass({ intervals: [100] });
 
   // The rows have been reused many times, and still stand in the document as they do on the screen.
+  await expect(thread.getByText('Note 3.')).toBeInViewport();
   const notes = await thread.getByText(/^Note/).allTextContents();
   expect(notes.slice(0, 3)).toEqual(['Note 1.', 'Note 2.', 'Note 3.']);
   expect(notes).toEqual(notes.toSorted(new Intl.Collator('en', { numeric: true }).compare));

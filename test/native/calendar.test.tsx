@@ -45,6 +45,7 @@ test('a repeating event puts its nearest reminders on the phone, and signing out
   await press(/^My reminder/);
   await press('10 minutes before', 'radio');
   await press('Save');
+  await expectShown('Timeline');
 
   await eventually(() => expect(phone.reminders.scheduled).toHaveLength(60));
   const [{ at, path, ...words }] = phone.reminders.scheduled;

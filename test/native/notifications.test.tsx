@@ -6,6 +6,13 @@ import { testPhone } from '../support/device';
 import { createCompany, createRoom, eventually, expectShown, openPhoneApp, press, server } from './support/phoneApp';
 
 const withPush = () => localPush(testPhone(server, globalThis.backend.network));
+const heldSettings = ({ queryClient, trpc }) => queryClient.getQueryData(trpc.notifications.settings.queryKey());
+
+const untilPushesArrive = (services) =>
+  eventually(() => {
+    expect(services.current.getState().workspace.socket.isOpen).toBe(true);
+    expect(heldSettings(services)).toBeDefined();
+  });
 
 async function askForHelp(asker, helper) {
   const [{ id: calendarId }] = await asker.api.calendars.list.query();
@@ -20,7 +27,7 @@ test('a help request leads Home, and the push of another opens its event', async
   const { services } = await openPhoneApp('/', mina, withPush());
   await expectShown('One colleague is asking for help.');
   await expectShown('No events today — add one');
-  await eventually(() => expect(services.current.getState().workspace.socket.isOpen).toBe(true));
+  await untilPushesArrive(services);
 
   await askForHelp(jun, mina);
   await press('Open');
@@ -34,8 +41,8 @@ test('pushes follow the settings, and open their room', async () => {
   const { services } = await openPhoneApp('/more/notifications', mina, withPush());
   await press('Other group messages', 'switch');
   await press(/^Show text/, 'switch');
-  const held = () => services.queryClient.getQueryData(services.trpc.notifications.settings.queryKey());
-  await eventually(() => expect(held()).toMatchObject({ groupPush: false, showText: false }));
+  await eventually(() => expect(heldSettings(services)).toMatchObject({ groupPush: false, showText: false }));
+  await untilPushesArrive(services);
 
   const alerts = [];
   const stopWatching = useOverlays.subscribe(({ toast }) => toast && alerts.push(toast.message));
@@ -66,7 +73,7 @@ test('a card is named in its push, and in a reply’s quote', async () => {
   const room = await createRoom(jun, [mina]);
   const { services } = await openPhoneApp('/more/notifications', mina, withPush());
   await expectShown('Other group messages');
-  await eventually(() => expect(services.current.getState().workspace.socket.isOpen).toBe(true));
+  await untilPushesArrive(services);
 
   const line = await jun.connect();
   const { id } = await line.say(room.id, undefined, { card: { kind: 'event', eventId: randomUUID() } });

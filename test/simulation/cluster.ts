@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { freePort } from '@/dev/ports';
-import { onServer } from '@/dev/postgres';
+import { cutConnectionsTo } from '@/dev/postgres';
 import { until } from '../support/client';
 import { createInstallation } from '../support/installation';
 
@@ -54,10 +54,7 @@ export async function startCluster() {
     mail: installation.mail,
     servers,
     untilUp,
-    cutDatabaseConnections: () =>
-      onServer('select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user', [
-        installation.database,
-      ]),
+    cutDatabaseConnections: () => cutConnectionsTo(installation.database),
     stop: () => Promise.all(servers.map((server) => server.stop())).then(installation.remove),
   };
 }

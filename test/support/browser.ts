@@ -6,7 +6,9 @@ export { expect };
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 760 };
 
-export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+/** One that is busy would ignore a press, so it is not found until it is done. */
+export const button = (page, name) =>
+  page.getByRole('button', { name, exact: typeof name === 'string' }).and(page.locator(':not([aria-busy=true])'));
 export const field = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true });
 export const tab = (page, name) => page.getByRole('tab', { name });
 export const shown = (page, text) => page.getByText(text).filter({ visible: true });

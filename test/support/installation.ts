@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createDatabase, databaseUrl, onServer } from '@/dev/postgres';
+import { createDatabase, databaseUrl, dropDatabase } from '@/dev/postgres';
 import { startMailServer } from '@/dev/standIns/mailServer';
 
 /** What a server needs around it: an empty database, a folder for files and a mail server. */
@@ -29,7 +29,7 @@ export async function createInstallation() {
     }),
     async remove() {
       await mail.close();
-      await onServer(`drop database ${database} with (force)`);
+      await dropDatabase(database);
       await rm(filesDir, { recursive: true, force: true });
     },
   };

@@ -22,8 +22,8 @@ export function watchMail(server, { email }) {
   };
 }
 
-/** Quiet hours that began an hour ago and end in an hour, far from the company's zone. */
-export function quietNow(timeZone = 'America/St_Johns') {
+/** Quiet hours that began an hour ago and end in an hour, in a zone far from the company's whose clocks never change. */
+export function quietNow(timeZone = 'Pacific/Marquesas') {
   const clock = new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short' });
   return { from: clock.format(Date.now() - HOUR), to: clock.format(Date.now() + HOUR), timeZone };
 }

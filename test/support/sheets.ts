@@ -32,6 +32,8 @@ async function closeSheets(page) {
   const open = page.locator('[aria-modal]');
   for (let count = await open.count(); count > 0; count--) {
     await expect(page.getByRole('dialog')).toBeVisible();
+    // A modal begins to listen for Escape in an effect, which may still be queued when it shows.
+    await page.evaluate(() => globalThis.scheduler.postTask(() => {}, { priority: 'background' }));
     await page.keyboard.press('Escape');
     await expect(open).toHaveCount(count - 1);
   }

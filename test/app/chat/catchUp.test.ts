@@ -1,15 +1,24 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { systemClock } from '@/lib/clock';
 import { applyEvent, shedAround } from '@/stores/chat/reducer';
 import { countUnreadMessages } from '@/stores/chat/state';
 import { addColleague, createCompany, createRoom } from '../../support/accounts';
 import { launchApp, newPhone } from '../../support/app';
+import { until } from '../../support/client';
 import { suiteServer } from '../../support/suiteServer';
 
 const server = await suiteServer();
 
 const loadOlder = (app, roomId) => app.chat.sync.loadBefore(roomId, app.room(roomId).thread[0].seq);
+const neverOpens = () => ({ send() {}, close() {} });
+
+/** A clock whose timers also wait for a condition. */
+const heldClock = (isReleased) => ({
+  ...systemClock,
+  after: (milliseconds, task) => systemClock.after(milliseconds, () => until('the clock', isReleased).then(task)),
+});
 
 async function setUp() {
   const [mina, jun] = await createCompany(server, 'Hanul', ['Mina', 'Jun']);
@@ -65,8 +74,8 @@ test('a message that arrives while a catch-up is under way is not undone by its 
   const { app, phone, junSays, texts } = await setUp();
   const { fetch } = phone;
   phone.fetch = async (url, init) => {
-    const reply = await fetch(url, init);
     phone.fetch = fetch;
+    const reply = await fetch(url, init);
     await junSays('meanwhile');
     await expect.poll(texts).toEqual(['meanwhile']);
     return reply;
@@ -110,15 +119,17 @@ test('a room sheds its older messages once it is out of view, and still counts t
 
 test('a returning user fetches everything once, also on a network that lets no socket through', async () => {
   const { app, roomId, phone, junSays } = await setUp();
-  await app.queryClient.fetchQuery(app.trpc.calendars.list.queryOptions());
+  await Promise.all([app.queryClient.fetchQuery(app.trpc.calendars.list.queryOptions()), app.contacts.refresh()]);
   await expect.poll(() => [...phone.storage.entries.keys()].join()).toContain(roomId);
   app.quit();
+  const calls = () => phone.requests.flatMap((path) => path.split('/api/trpc/')[1] ?? []).sort();
 
-  for (const openSocket of [phone.openSocket, () => ({ send() {}, close() {} })]) {
+  for (const openSocket of [phone.openSocket, neverOpens]) {
     const [{ id }] = await junSays('While you were away');
-    const again = await launchApp(Object.assign(phone, { openSocket, requests: [] }));
+    // However slow the machine, a socket that can open does so before the app tires of waiting.
+    const clock = heldClock(() => openSocket === neverOpens || calls().includes('rooms.catchUp'));
+    const again = await launchApp(Object.assign(phone, { openSocket, clock, requests: [] }));
     new QueryObserver(again.queryClient, again.trpc.calendars.list.queryOptions()).subscribe(() => {});
-    const calls = () => phone.requests.flatMap((path) => path.split('/api/trpc/')[1] ?? []).sort();
     await expect.poll(() => again.room(roomId).thread.at(-1)?.id).toBe(id);
     await expect.poll(calls).toContain('contacts.sync');
     expect(calls()).toEqual(['account.me', 'calendars.list', 'contacts.sync', 'rooms.catchUp']);
@@ -126,12 +137,31 @@ test('a returning user fetches everything once, also on a network that lets no s
   }
 });
 
+test('a change made between a first fetch and the opening of the socket is not missed', async () => {
+  const [mina] = await createCompany(server, 'Hanul', ['Mina']);
+  const phone = newPhone(server);
+  const { fetch, openSocket } = phone;
+  const app = await launchApp(Object.assign(phone, { openSocket: neverOpens }), mina);
+  phone.fetch = async (url, init) => {
+    const reply = await fetch(url, init);
+    if (!url.endsWith('notifications.settings')) return reply;
+    await mina.api.notifications.changeSettings.mutate({ showText: false });
+    Object.assign(phone, { fetch, openSocket }).setOnline(true);
+    await app.settled();
+    return reply;
+  };
+
+  const settings = new QueryObserver(app.queryClient, app.trpc.notifications.settings.queryOptions());
+  settings.subscribe(() => {});
+  await expect.poll(() => settings.getCurrentResult().data?.showText).toBe(false);
+});
+
 test('a message whose ack is lost is stored once and leaves the queue', async () => {
   const { app, jun, roomId, phone } = await setUp();
   phone.loses = (event) => event.type === 'message.ack';
   await app.chat.queue.enqueue({ roomId, text: 'only once' });
 
-  await expect.poll(app.unsent, { timeout: 5000 }).toEqual([]);
+  await expect.poll(app.unsent).toEqual([]);
   expect((await jun.api.messages.list.query({ roomId })).items).toHaveLength(1);
 });
 

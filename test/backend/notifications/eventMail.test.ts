@@ -5,7 +5,7 @@ import { refusalOf } from '../../support/client';
 import { choose, quietNow, runMailJobs, watchMail } from '../../support/notifications';
 import { suiteServer } from '../../support/suiteServer';
 
-const server = await suiteServer();
+const server = await suiteServer({}, { timedJobs: [] });
 
 const subjectsOf = (mails) => mails.map(({ subject }) => subject).sort();
 const filesOf = ({ attachments }) => attachments.map(({ content }) => Buffer.from(content).toString());

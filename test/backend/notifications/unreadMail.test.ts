@@ -7,7 +7,7 @@ import { addContact } from '../../support/clients';
 import { choose, quietNow, runMailJobs, watchMail } from '../../support/notifications';
 import { suiteServer } from '../../support/suiteServer';
 
-const server = await suiteServer();
+const server = await suiteServer({}, { timedJobs: [] });
 afterEach(() => vi.restoreAllMocks());
 
 async function runJobsAfter(milliseconds, instances = [server]) {

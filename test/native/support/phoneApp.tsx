@@ -8,7 +8,8 @@ import { testPhone } from '../../support/device';
 
 export const { server, createCompany, createRoom, signUp } = globalThis.backend;
 
-const PATIENCE_MS = 25_000;
+// Counted rather than timed: with an empty cache, Jest holds up this process for as long as it compiles a screen.
+const TRIES = 150;
 
 // A reply that comes after its test has ended is cached for a day, by a timer that would keep the worker alive.
 timeoutManager.setTimeoutProvider({
@@ -52,13 +53,12 @@ export async function openPhoneApp(path, member, parts = {}) {
  * interval, which a slow query fills completely, so that the server in this process never gets to answer.
  */
 export async function eventually(check) {
-  const deadline = Date.now() + PATIENCE_MS;
-  for (;;) {
+  for (let tries = 1; ; tries++) {
     await new Promise((resume) => setTimeout(resume, 150));
     try {
       return await check();
     } catch (error) {
-      if (Date.now() > deadline) throw error;
+      if (tries === TRIES) throw error;
     }
   }
 }
@@ -66,7 +66,7 @@ export async function eventually(check) {
 export const expectShown = (text) => eventually(() => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
 
 export async function press(name, role = 'button') {
-  fireEvent.press((await eventually(() => screen.getAllByRole(role, { name, disabled: false }))).at(-1));
+  fireEvent.press((await eventually(() => screen.getAllByRole(role, { name, disabled: false, busy: false }))).at(-1));
 }
 
 export async function type(label, text) {
