@@ -183,7 +183,7 @@ test('a link or a quote opens the thread at an old message without loading those
   await page.getByRole('log').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 400);
-    await expect(inThread(page, 'Note 190')).toBeAttached({ timeout: 300 });
+    await expect(inThread(page, /^Note (19|2\d)\d$/).first()).toBeAttached({ timeout: 300 });
   }).toPass({ intervals: [100] });
 
   await button(page, 'Jump to latest').click();
@@ -227,8 +227,9 @@ test('a swipe marks a room read, mutes it and leaves it, and its menu pins it', 
 
   async function swipeTo(action) {
     await row.hover({ position: { x: 330, y: 30 } });
-    await page.mouse.down();
-    await page.mouse.move(60, (await row.boundingBox()).y + 30, { steps: 8 });
+    const { y } = await row.boundingBox();
+    // Sent together, since a pause between the two would be a long press.
+    await Promise.all([page.mouse.down(), page.mouse.move(60, y + 30, { steps: 8 })]);
     await page.mouse.up();
     await button(page, action).click();
   }

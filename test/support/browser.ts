@@ -5,6 +5,8 @@ export { expect };
 
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 760 };
+// On a busy machine a sliding sheet can stall, pass for being in place, and move on in the middle of a click.
+const USUAL_BROWSER = { viewport: PHONE, locale: 'en-US', reducedMotion: 'reduce' };
 
 /** One that is busy would ignore a press, so it is not found until it is done. */
 export const button = (page, name) =>
@@ -37,7 +39,7 @@ export const test = base.extend({
     const contexts = [];
     const errors = [];
     await provide(async (path, member, options = {}) => {
-      const context = await browser.newContext({ baseURL: server.url, viewport: PHONE, locale: 'en-US', ...options });
+      const context = await browser.newContext({ baseURL: server.url, ...USUAL_BROWSER, ...options });
       contexts.push(context);
       context.on('weberror', (error) => errors.push(error.error().stack));
       const page = await context.newPage();

@@ -1,0 +1,1 @@
+export const useReducedMotion = () => window.matchMedia('(prefers-reduced-motion: reduce)').matches;
