@@ -11,6 +11,7 @@ import { formatDate } from '@/lib/dates';
 import { AppText, type Tone } from '../design-system/AppText';
 import { Touchable } from '../design-system/Touchable';
 import { useDayKeys } from './useDayKeys';
+import { useMonthSwipe } from './useMonthSwipe';
 
 const DOTS_SHOWN = 3;
 
@@ -38,19 +39,21 @@ type MonthGridProps = {
   month: Day;
   chosen: Day;
   onChoose(day: Day): void;
+  onTurn(month: Day): void;
   /** The colour of each of a day's events. */
   colorsOn?(day: Day): string[];
   /** Leaves out the weeks that only keep every month the same height. */
   isTrimmed?: boolean;
 };
 
-export function MonthGrid({ month, chosen, onChoose, colorsOn, isTrimmed }: MonthGridProps) {
+export function MonthGrid({ month, chosen, onChoose, onTurn, colorsOn, isTrimmed }: MonthGridProps) {
   const t = useTranslate();
   const today = dayOf(useNow());
   const weeks = weeksOfMonth(month, useWeekStart()).filter(
     (week) => !isTrimmed || week.some((day) => isInMonthOf(day, month)),
   );
   const keys = useDayKeys(isInMonthOf(chosen, month) ? chosen : month);
+  const swipe = useMonthSwipe(month, onTurn);
 
   function renderDay(day: Day) {
     const isChosen = day === chosen;
@@ -94,7 +97,13 @@ export function MonthGrid({ month, chosen, onChoose, colorsOn, isTrimmed }: Mont
   }
 
   return (
-    <View role="radiogroup" aria-label={formatDate(t, month, 'month')} className="px-1.5" {...keys.forGrid}>
+    <View
+      role="radiogroup"
+      aria-label={formatDate(t, month, 'month')}
+      className="px-1.5 web:touch-pan-y web:touch-pinch-zoom web:select-none"
+      {...keys.forGrid}
+      {...swipe}
+    >
       <WeekdayHeadings />
       {weeks.map((week) => (
         <View key={week[0]} className="flex-row">

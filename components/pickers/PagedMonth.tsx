@@ -29,7 +29,7 @@ export function PagedMonth({ chosen, onChoose }: PagedMonthProps) {
         <IconButton icon={ChevronRight} label={t('dates.nextMonth')} onPress={leaf(1)} />
         <IconButton icon={ChevronsRight} label={t('dates.nextYear')} onPress={leaf(12)} />
       </View>
-      <MonthGrid month={month} chosen={chosen} onChoose={onChoose} />
+      <MonthGrid month={month} chosen={chosen} onChoose={onChoose} onTurn={setMonth} />
     </View>
   );
 }

@@ -32,6 +32,7 @@ export function DottedMonth({ focus, days, occurrences, isComplete, isLoading, o
           month={focus}
           chosen={focus}
           onChoose={(day) => (day === focus ? onCreate({ day }) : focusOn(day))}
+          onTurn={focusOn}
           colorsOn={(day) => (byDay.get(day) ?? []).map(({ calendarId }) => colorOf(calendars, calendarId))}
         />
       </View>
