@@ -51,7 +51,9 @@ export function ActivityLog() {
       <LongList
         data={acts}
         keyExtractor={({ id }) => String(id)}
-        onEndReached={() => log.hasNextPage && void log.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={() =>
+          log.hasNextPage && !log.isFetchNextPageError && void log.fetchNextPage({ cancelRefetch: false })
+        }
         contentContainerStyle={{ padding: 16 }}
         ListEmptyComponent={<SkeletonRows />}
         ListFooterComponent={

@@ -43,7 +43,8 @@ export function SearchResults({ query, roomId }: SearchResultsProps) {
           <HitRow {...item} query={query} now={now} onPress={() => open(item.message)} />
         </GroupedItem>
       )}
-      onEndReached={search.hasNextPage ? loadMore : undefined}
+      // The list reports its end again at each redraw, which would repeat a failed request without pause.
+      onEndReached={search.hasNextPage && !search.isFetchNextPageError ? loadMore : undefined}
       ListFooterComponent={
         <View className="pt-4">
           {search.isFetchingNextPage ? (

@@ -25,3 +25,28 @@ test('a search in a room widens to all, and a hit opens the thread at its messag
   await button(page, 'Back').click();
   await expect(hits).toHaveCount(2);
 });
+
+test('a further page that failed waits for its button, among the hits and in a thread', async ({ server, visit }) => {
+  const [ana, ben] = await createCompany(server, 'Acme', ['Ana', 'Ben']);
+  const [room, line] = [await createRoom(ben, [ana]), await ben.connect()];
+  await Promise.all(Array.from({ length: 120 }, (_, index) => line.say(room.id, `Note ${index}`)));
+  const page = await visit('/chats/search?q=note', ana, { serviceWorkers: 'block' });
+
+  async function failThenRetry({ rows, call, distance, label }) {
+    await expect.poll(() => page.getByTestId(rows).count()).toBeGreaterThan(5);
+    await page.route(call, (route) => route.abort());
+    await page.mouse.move(200, 500);
+    await expect(async () => {
+      await page.mouse.wheel(0, distance);
+      await expect(button(page, label)).toBeInViewport({ timeout: 1000 });
+    }).toPass();
+    await button(page, label).hover();
+    await page.unroute(call);
+    await Promise.all([page.waitForResponse(call), button(page, label).click()]);
+    await expect(button(page, label)).toHaveCount(0);
+  }
+
+  await failThenRetry({ rows: 'hit', call: /messages\.search/, distance: 5000, label: 'Retry' });
+  await page.goto(`/chats/${room.id}`);
+  await failThenRetry({ rows: 'message', call: /messages\.list/, distance: -5000, label: 'Load earlier messages' });
+});

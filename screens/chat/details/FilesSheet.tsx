@@ -32,7 +32,7 @@ export function FilesSheet({ roomId, onClose }: FilesSheetProps) {
           data={messages}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <SharedFile message={item} />}
-          onEndReached={load}
+          onEndReached={query.isFetchNextPageError ? undefined : load}
           ListFooterComponent={<MoreMessages edge={{ hasMore, error, load }} label={t('common.retry')} />}
         />
       )}

@@ -117,7 +117,8 @@ export function Thread({ room, target, onJump }: ThreadProps) {
         onViewableItemsChanged={noteShown}
         keyboardDismissMode="interactive"
       />
-      {shown && firstNewSeq !== null && seqUnderNewLine(rows, firstNewSeq) < shown.oldestEver && (
+      {/* After a failure it would cover the button that loads the earlier messages. */}
+      {shown && !older.error && firstNewSeq !== null && seqUnderNewLine(rows, firstNewSeq) < shown.oldestEver && (
         <JumpButton at="top" icon={ArrowUp} label={t('chat.room.jumpToUnread')} onPress={() => onJump(firstNewSeq)} />
       )}
       {isFarFromEnd && (
