@@ -2,10 +2,12 @@ import { Stack, useIsFocused } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useIsWide } from '@/hooks/useIsWide';
+import { usePlainAddress } from '@/hooks/usePlainAddress';
 import { classes } from '@/lib/classes';
 import { returnToOrigin } from '@/lib/tabOrigins';
 
-function HiddenWhileCovered({ children }: { children: ReactNode }) {
+function SiteScreen({ children }: { children: ReactNode }) {
+  usePlainAddress();
   return <View className={classes('flex-1 bg-page', !useIsFocused() && 'invisible')}>{children}</View>;
 }
 
@@ -14,7 +16,7 @@ const STACK_LOOK = Platform.select<ComponentProps<typeof Stack>>({
   // Under an opaque screen, the one below has no layout. Its list would lose its place, and draw every row that it has.
   web: {
     screenOptions: { headerShown: false, presentation: 'transparentModal' },
-    screenLayout: ({ children }) => <HiddenWhileCovered>{children}</HiddenWhileCovered>,
+    screenLayout: ({ children }) => <SiteScreen>{children}</SiteScreen>,
   },
 });
 

@@ -2,6 +2,7 @@ import { getAndroidId, getIosIdForVendorAsync } from 'expo-application';
 import { openSettings } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
+import { openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { takingTurns } from '@/domain/turns';
 import type { Device } from './Device';
@@ -9,7 +10,7 @@ import { noSiblings } from './tabs/SiblingTabs';
 
 export type PlatformParts = Pick<
   Device,
-  'defaultServerUrl' | 'secrets' | 'storage' | 'tabs' | 'openSettings' | 'identify'
+  'defaultServerUrl' | 'secrets' | 'storage' | 'tabs' | 'openSettings' | 'openInBrowser' | 'identify'
 >;
 
 const THIS_DEVICE_ONLY = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -28,6 +29,7 @@ async function valuesUnder(prefix: string) {
 export const platform: PlatformParts = {
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '') ?? '',
   openSettings,
+  openInBrowser: (url) => openBrowserAsync(url),
   identify: async () => (Platform.OS === 'android' ? getAndroidId() : getIosIdForVendorAsync()),
   secrets: {
     // What the phone can no longer decrypt is as good as gone. Signing in again replaces it.

@@ -16,6 +16,8 @@ const transact = <Result>(mode: IDBTransactionMode, ask: (store: IDBObjectStore)
 
 export const platform: PlatformParts = {
   defaultServerUrl: window.location.origin,
+  // Expo would open a small pop-up, whose page keeps a handle on this one.
+  openInBrowser: async (url) => window.open(url, '_blank', 'noopener,noreferrer'),
   storage: {
     get: async (key) => (await transact<string | undefined>('readonly', (store) => store.get(key))) ?? null,
     set: async (key, value) => void (await transact('readwrite', (store) => store.put(value, key))),

@@ -1,5 +1,4 @@
 import { getRandomValues } from 'expo-crypto';
-import { openBrowserAsync } from 'expo-web-browser';
 import { AppState } from 'react-native';
 import { v4 } from 'uuid';
 import { systemClock } from '../clock';
@@ -22,7 +21,6 @@ export const realDevice: Device = {
   fetch: (url, init) => fetch(url, init),
   openSocket: openWebSocket,
   locate: async () => (await import('./locate')).locate(),
-  openInBrowser: (url) => openBrowserAsync(url),
   // Hermes has no global `crypto` for uuid to draw from.
   randomId: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
   onNetworkChange,

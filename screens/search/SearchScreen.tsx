@@ -18,10 +18,10 @@ import { SearchResults } from './SearchResults';
 
 const SCOPES = ['thisChat', 'allChats'] as const;
 
-/** `/chats/search`, with `?in=<roomId>` to begin in one room and `?q=` to begin with a query. */
-export function SearchScreen() {
+type SearchParams = { in?: string; q?: string };
+
+function MessageSearch({ params }: { params: SearchParams }) {
   const t = useTranslate();
-  const params = useLocalSearchParams<{ in?: string; q?: string }>();
   const room = useRoom(params.in ?? '');
   const viewpoint = useViewpoint();
   const goBack = useGoBack(room ? `/chats/${room.id}` : '/chats');
@@ -65,4 +65,11 @@ export function SearchScreen() {
       </View>
     </Screen>
   );
+}
+
+/** `/chats/search`, with `?in=<roomId>` to begin in one room and `?q=` to begin with a query. */
+export function SearchScreen() {
+  const params = useLocalSearchParams<SearchParams>();
+  // A link to a search reuses the screen if it is open.
+  return <MessageSearch key={params.q} params={params} />;
 }

@@ -1,18 +1,23 @@
 import { reloadAppAsync } from 'expo';
+import { openURL } from 'expo-linking';
 import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Platform, View } from 'react-native';
+import { Button } from '@/components/design-system/Button';
 import { EmptyState } from '@/components/design-system/EmptyState';
 import { PaletteProvider, usePalette } from '@/contexts/PaletteContext';
 import { useBundledFonts } from '@/hooks/useBundledFonts';
+import { useKeptAddress } from '@/hooks/useKeptAddress';
 import { useTranslate } from '@/hooks/useTranslate';
 
 function Apology({ retry }: Pick<ErrorBoundaryProps, 'retry'>) {
   const t = useTranslate();
   const { colors, variables } = usePalette();
   useBundledFonts();
+  useKeptAddress();
+  const isSite = Platform.OS === 'web';
   // A part of the site that failed to download is asked for again only by a reload.
-  const startOver = Platform.OS === 'web' ? () => reloadAppAsync() : retry;
+  const startOver = isSite ? () => reloadAppAsync() : retry;
 
   return (
     <View className="flex-1" style={[variables, { backgroundColor: colors.page }]}>
@@ -22,6 +27,15 @@ function Apology({ retry }: Pick<ErrorBoundaryProps, 'retry'>) {
         message={t('common.crash.message')}
         action={{ label: t('common.retry'), onPress: startOver }}
       />
+      {/* The page at this address may fail every time. */}
+      {isSite && (
+        <Button
+          kind="link"
+          label={t('common.missingPage.action')}
+          className="mb-8 self-center"
+          onPress={() => openURL('/')}
+        />
+      )}
     </View>
   );
 }

@@ -3,11 +3,13 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import { Platform } from 'react-native';
 import { EmptyState } from '@/components/design-system/EmptyState';
 import { Screen } from '@/components/design-system/Screen';
+import { useKeptAddress } from '@/hooks/useKeptAddress';
 import { useTranslate } from '@/hooks/useTranslate';
 
 export function UpdateRequiredScreen() {
   const t = useTranslate();
   const isSite = Platform.OS === 'web';
+  useKeptAddress();
   return (
     <Screen>
       <EmptyState

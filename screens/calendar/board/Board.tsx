@@ -16,6 +16,7 @@ import { useOccurrences } from '@/hooks/calendar/useOccurrences';
 import { useWeekStart } from '@/hooks/calendar/useWeekStart';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useNow } from '@/hooks/useNow';
+import { useOpenId } from '@/hooks/useOpenId';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useCalendarView } from '@/stores/calendarView';
 import { BoardHeader } from './BoardHeader';
@@ -35,7 +36,8 @@ export function Board() {
   const now = useNow();
   const isWide = useIsWide();
   const hasPanelOpen = usePathname() !== '/calendar';
-  const { eventId, at } = useGlobalSearchParams<EventAddress>();
+  const eventId = useOpenId('eventId');
+  const { at } = useGlobalSearchParams<EventAddress>();
   const openEvent = useMemo(() => (isWide ? { eventId, at } : NOTHING_OPEN), [isWide, eventId, at]);
   const weekStart = useWeekStart();
   const calendars = useCalendars();

@@ -1,4 +1,3 @@
-import { useGlobalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -19,6 +18,7 @@ import { useChat } from '@/hooks/chat/useChat';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useNow } from '@/hooks/useNow';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
+import { useOpenId } from '@/hooks/useOpenId';
 import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
 import type { HeldRoom } from '@/stores/chat/heldRoom';
@@ -39,7 +39,7 @@ export function RoomList() {
   const now = useNow();
   const isWide = useIsWide();
   const open = useOpenDetail('/chats');
-  const { roomId: openRoomId } = useGlobalSearchParams<{ roomId?: string }>();
+  const openRoomId = useOpenId('roomId');
   const [query, setQuery] = useState('');
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const [menuRoomId, setMenuRoomId] = useState<string | null>(null);

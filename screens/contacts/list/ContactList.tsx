@@ -1,4 +1,3 @@
-import { useGlobalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -19,6 +18,7 @@ import { useContactBook } from '@/hooks/contacts/useContactBook';
 import { useContactSearch } from '@/hooks/contacts/useContactSearch';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
+import { useOpenId } from '@/hooks/useOpenId';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Contact } from '@/types/contacts/contact';
 import { Awaiting } from '../Awaiting';
@@ -47,7 +47,7 @@ export function ContactList() {
   const toggle = useCallback((id: string) => setSelectedIds((ids) => toggled(ids, id)), []);
 
   // Beside an open contact, the list turns to the segment that holds it.
-  const { contactId } = useGlobalSearchParams<{ contactId?: string }>();
+  const contactId = useOpenId('contactId');
   const opened = useIsWide() && contactId ? contacts.find(({ id }) => id === contactId) : undefined;
   const [followed, setFollowed] = useState<Contact>();
   if (opened?.id !== followed?.id || opened?.type !== followed?.type) {

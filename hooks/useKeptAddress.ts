@@ -1,0 +1,2 @@
+/** Only a browser has an address to keep. */
+export function useKeptAddress() {}
