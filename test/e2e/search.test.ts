@@ -31,6 +31,10 @@ test('a further page that failed waits for its button, among the hits and in a t
   const [room, line] = [await createRoom(ben, [ana]), await ben.connect()];
   await Promise.all(Array.from({ length: 120 }, (_, index) => line.say(room.id, `Note ${index}`)));
   const page = await visit('/chats/search?q=note', ana, { serviceWorkers: 'block' });
+  // The socket's opening fetches everything anew, so it must not come later.
+  await expect(page).toHaveTitle(/^\(120\)/);
+  await line.say(room.id, 'That is all');
+  await expect(page).toHaveTitle(/^\(121\)/);
 
   async function failThenRetry({ rows, call, distance, label }) {
     await expect.poll(() => page.getByTestId(rows).count()).toBeGreaterThan(5);
