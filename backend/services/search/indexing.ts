@@ -1,7 +1,7 @@
 import { inArray, sql } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
 import { isAnyId } from '@/backend/db/queries';
-import { messages } from '@/backend/db/schema/chat';
+import { messages, rooms } from '@/backend/db/schema/chat';
 import { searchProgress, searchSegments, searchShards, searchTails, SHARD_BITS } from '@/backend/db/schema/search';
 import { SECOND } from '@/constants/time';
 import type { ServiceContext } from '../context';
@@ -50,6 +50,16 @@ async function insertSegments(db: Database, built: BuiltSegment[]) {
   `);
 }
 
+/** False if one is gone or being deleted. Waiting for that deletion, which needs the index's rows, could deadlock. */
+async function keepFromDeletion(tx: Database, roomIds: string[]) {
+  const kept = await tx
+    .select({ id: rooms.id })
+    .from(rooms)
+    .where(isAnyId(rooms.id, roomIds))
+    .for('key share', { skipLocked: true });
+  return kept.length === roomIds.length;
+}
+
 async function carryOut(db: Database, plans: IndexPlan[]) {
   const spans = plans.flatMap((plan) => plan.spans);
   const tailSpans = plans.map((plan) => plan.tail);
@@ -58,6 +68,7 @@ async function carryOut(db: Database, plans: IndexPlan[]) {
   const built = await buildSegments(db, spans);
   const tails = (await readSpans(db, tailSpans)).map(buildTail);
   await db.transaction(async (tx) => {
+    if (!(await keepFromDeletion(tx, roomIds))) return; // The other rooms are planned again.
     await tx.delete(searchSegments).where(inArray(searchSegments.id, replacedIds));
     await insertSegments(tx, built);
     await tx.delete(searchTails).where(isAnyId(searchTails.roomId, roomIds));

@@ -29,8 +29,10 @@ const server = await suiteServer({ RATE_LIMIT_SCALE: '100' });
 const { db } = server.context;
 const indexJob = jobs.find(({ name }) => name === 'index-messages');
 
-function indexEverything(silenceMs = 2 * SETTLED_AFTER_MS) {
-  const later = { ...server.context, now: () => new Date(Date.now() + silenceMs) };
+const afterSilence = (ms = 2 * SETTLED_AFTER_MS) => ({ ...server.context, now: () => new Date(Date.now() + ms) });
+
+function indexEverything(silenceMs) {
+  const later = afterSilence(silenceMs);
   return until('the index', () => runJob(later, indexJob).then(async () => (await planIndexing(later)).length === 0));
 }
 
@@ -162,6 +164,20 @@ test('a room’s last few messages are found as they stand now, and their old wo
   await indexEverything(DORMANT_AFTER_MS + MINUTE);
   expect(await found()).toEqual([[], [], ['another otter', 'otter']]);
   expect(await tail()).not.toMatch(/walrus|penguin/);
+});
+
+test('the index does not wait for a room that is being deleted, which could deadlock the deletion', async () => {
+  const { room, say } = await openGroup();
+  await say('first words');
+  await indexEverything();
+  await say('last words');
+
+  await db.transaction(async (tx) => {
+    await tx.delete(rooms).where(eq(rooms.id, room.id));
+    await runJob(afterSilence(), indexJob);
+  });
+  await indexEverything();
+  expect(await db.$count(searchTails, eq(searchTails.roomId, room.id))).toBe(0);
 });
 
 test('several pages of hits in small rooms come whole and in order', async () => {
