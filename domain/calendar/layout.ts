@@ -3,24 +3,33 @@ import { dayOf, daysTouched, minuteOfDay, MINUTES_IN_DAY, type Day } from './day
 
 type Stretch<Event> = { event: Event; from: number; to: number };
 
-/** `tracks` is how many lie side by side in its cluster of overlapping events. */
-export type Placed<Event> = Stretch<Event> & { track: number; tracks: number };
+export type Placed<Event> = Stretch<Event> & {
+  track: number;
+  /** How many lie side by side in its cluster of overlapping events. */
+  tracks: number;
+  /** The least distance between two beginnings in that cluster. */
+  stagger: number;
+};
+
+type Cluster<Event> = { trackEnds: number[]; stagger: number; members: (Stretch<Event> & { track: number })[] };
 
 function placeSideBySide<Event>(stretches: Stretch<Event>[]): Placed<Event>[] {
-  const clusters: { trackEnds: number[]; members: Omit<Placed<Event>, 'tracks'>[] }[] = [];
+  const clusters: Cluster<Event>[] = [];
   for (const stretch of [...stretches].sort((one, other) => one.from - other.from || other.to - one.to)) {
     let cluster = clusters.at(-1);
     if (!cluster || cluster.trackEnds.every((end) => end <= stretch.from)) {
-      cluster = { trackEnds: [], members: [] };
+      cluster = { trackEnds: [], stagger: Infinity, members: [] };
       clusters.push(cluster);
     }
     const free = cluster.trackEnds.findIndex((end) => end <= stretch.from);
     const track = free === -1 ? cluster.trackEnds.length : free;
     cluster.trackEnds[track] = stretch.to;
+    const previous = cluster.members.at(-1);
+    if (previous) cluster.stagger = Math.min(cluster.stagger, stretch.from - previous.from);
     cluster.members.push({ ...stretch, track });
   }
-  return clusters.flatMap(({ trackEnds, members }) =>
-    members.map((member) => ({ ...member, tracks: trackEnds.length })),
+  return clusters.flatMap(({ trackEnds, stagger, members }) =>
+    members.map((member) => ({ ...member, tracks: trackEnds.length, stagger })),
   );
 }
 

@@ -12,6 +12,7 @@ import { Segments } from '@/components/design-system/Segments';
 import { Spinner } from '@/components/design-system/Spinner';
 import { Touchable } from '@/components/design-system/Touchable';
 import { WhenSheet } from '@/components/pickers/WhenSheet';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { dayOf, timeOn, type Day } from '@/domain/calendar/days';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useNow } from '@/hooks/useNow';
@@ -59,7 +60,7 @@ export function BoardHeader({ view, focus, days, isLoading, onCreate, onShowCale
             onPress={() => setIsPicking(true)}
             className="min-h-11 flex-1 flex-row items-center gap-2"
           >
-            <AppText variant="control" weight="semibold" className="shrink">
+            <AppText variant="control" weight="semibold" maxFontSizeMultiplier={TEXT_GROWTH.slight} className="shrink">
               {period}
             </AppText>
             {isLoading && <Spinner tone="secondary" />}

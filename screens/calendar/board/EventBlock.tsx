@@ -1,6 +1,6 @@
 import Hand from 'lucide-react-native/icons/hand';
 import { use } from 'react';
-import { Animated, View, type ViewStyle } from 'react-native';
+import { Animated, PixelRatio, View, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/design-system/AppText';
 import { Glyph } from '@/components/design-system/Glyph';
 import { Touchable } from '@/components/design-system/Touchable';
@@ -16,6 +16,14 @@ import { OpenEvent } from './OpenEvent';
 import type { ViewActions } from './viewProps';
 
 const LINE_HEIGHT = 14;
+const MOST_GROWTH = 1.2;
+const SIDEWAYS: ViewStyle = {
+  position: 'absolute',
+  top: 0,
+  left: LINE_HEIGHT + 2,
+  transformOrigin: 'top left',
+  transform: [{ rotate: '90deg' }],
+};
 
 type EventBlockProps = Pick<ViewActions, 'onOpen'> & {
   occurrence: Occurrence;
@@ -26,17 +34,28 @@ type EventBlockProps = Pick<ViewActions, 'onOpen'> & {
   titleShift?: Animated.AnimatedInterpolation<number>;
   /** Puts the title of a block that is too narrow for it into this much free width beside it. */
   roomBeside?: number;
+  /** Runs the title down a block that is too narrow for a word. */
+  isSideways?: boolean;
 };
 
 export const percent = (share: number) => `${share * 100}%` as const;
 
 /** An event at its place in a grid. One that the user has yet to accept is drawn hollow. */
-export function EventBlock({ occurrence, frame, withTime, titleShift, roomBeside, onOpen }: EventBlockProps) {
+export function EventBlock({
+  occurrence,
+  frame,
+  withTime,
+  titleShift,
+  roomBeside,
+  isSideways,
+  onOpen,
+}: EventBlockProps) {
   const t = useTranslate();
   const { color, wash, ink } = useCalendarLook(occurrence.calendarId);
   const { answer, allDay, start, supportRequested, busyOnly } = occurrence;
   const isHollow = answer === 'pending' || answer === 'declined';
-  const lines = Math.max(Math.floor((frame.height - 6) / LINE_HEIGHT), 1);
+  const lineHeight = LINE_HEIGHT * Math.min(PixelRatio.getFontScale(), MOST_GROWTH);
+  const lines = isSideways ? 1 : Math.max(Math.floor((frame.height - 6) / lineHeight), 1);
   const isTall = lines > 2;
   const showsHours = useIsWide() && isTall;
   const stacksHand = supportRequested && isTall && !showsHours;
@@ -44,14 +63,14 @@ export function EventBlock({ occurrence, frame, withTime, titleShift, roomBeside
 
   // In a narrow block the words are clipped, rather than broken after every letter.
   const words = (
-    <View className="min-w-10 py-0.5 pl-1 pr-0.5">
+    <View className="min-w-10 py-0.5 pl-1 pr-0.5" style={isSideways && { ...SIDEWAYS, width: frame.height }}>
       <View className={classes('items-start gap-0.5', !stacksHand && 'flex-row')}>
         {supportRequested && <Glyph icon={Hand} tone="help" size={13} />}
         <AppText
           variant="tag"
           weight="semibold"
           numberOfLines={stacksHand || showsHours ? lines - 1 : lines}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={MOST_GROWTH}
           className={classes('max-w-full shrink', answer === 'declined' && 'line-through')}
           style={{ color: ink }}
         >
@@ -59,7 +78,13 @@ export function EventBlock({ occurrence, frame, withTime, titleShift, roomBeside
         </AppText>
       </View>
       {showsHours && (
-        <AppText variant="tag" weight="regular" numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ color: ink }}>
+        <AppText
+          variant="tag"
+          weight="regular"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MOST_GROWTH}
+          style={{ color: ink }}
+        >
           {describeHours(t, occurrence)}
         </AppText>
       )}

@@ -1,18 +1,21 @@
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState } from 'react';
-import { Animated, Platform, View } from 'react-native';
+import { Animated, Platform, View, type NativeScrollEvent } from 'react-native';
+import { createStore } from 'zustand';
 import { AppText } from '@/components/design-system/AppText';
 import { Banner } from '@/components/design-system/Banner';
 import { LongList } from '@/components/design-system/LongList';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { occurrencesByPerson } from '@/domain/calendar/availability';
-import { groupByDay, HOURS, type Day } from '@/domain/calendar/days';
+import { groupByDay, HOURS, minuteOfDay, type Day } from '@/domain/calendar/days';
 import { useColleagues } from '@/hooks/account/useColleagues';
 import { useCalendars } from '@/hooks/calendar/useCalendars';
 import { useNow } from '@/hooks/useNow';
 import { useTranslate } from '@/hooks/useTranslate';
 import { dayHeading } from '@/lib/calendar/wording';
 import { useCalendarView } from '@/stores/calendarView';
+import { EventsOutOfView } from './EventsOutOfView';
 import { MemberLane, Pinned, type Lane } from './MemberLane';
 import { useLaneScale } from './useLaneScale';
 import { useOpeningHour } from './useOpeningHour';
@@ -37,7 +40,14 @@ function useLines({ days, occurrences }: Pick<BoardViewProps, 'days' | 'occurren
     });
     const lanesOn = (day: Day) =>
       members.map(({ member, byDay }) => ({ day, member, occurrences: byDay.get(day) ?? [] }));
-    return { lines: days.flatMap((day): Line[] => [{ day }, ...lanesOn(day)]), isAlone: members.length === 1 };
+    const timed = members
+      .flatMap(({ byDay }) => [...new Set([...byDay.values()].flat())])
+      .filter(({ allDay }) => !allDay);
+    return {
+      lines: days.flatMap((day): Line[] => [{ day }, ...lanesOn(day)]),
+      startHours: timed.map(({ start }) => minuteOfDay(Date.parse(start)) / 60),
+      isAlone: members.length === 1,
+    };
   }, [calendars, colleagues, days, hiddenIds, occurrences, user.id]);
 }
 
@@ -45,12 +55,16 @@ function useLines({ days, occurrences }: Pick<BoardViewProps, 'days' | 'occurren
 export function TeamTimeline({ days, occurrences, onOpen, onCreate }: BoardViewProps) {
   const t = useTranslate();
   const now = useNow();
-  const { lines, isAlone } = useLines({ days, occurrences });
+  const { lines, startHours, isAlone } = useLines({ days, occurrences });
   const { hourWidth, nameWidth } = useLaneScale();
   const opening = useOpeningHour({ axis: 'x', days, hourSize: hourWidth, headingSize: nameWidth });
   const [scrolled] = useState(() => new Animated.Value(0));
+  const [offset] = useState(() => createStore(() => 0));
   const [onScroll] = useState(() =>
-    Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], { useNativeDriver: Platform.OS !== 'web' }),
+    Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: scrolled } } }], {
+      useNativeDriver: Platform.OS !== 'web',
+      listener: ({ nativeEvent }) => offset.setState(nativeEvent.contentOffset.x),
+    }),
   );
 
   const renderLine = ({ item }: { item: Line }) =>
@@ -80,6 +94,7 @@ export function TeamTimeline({ days, occurrences, onOpen, onCreate }: BoardViewP
                 variant="caption"
                 weight="semibold"
                 tone="quiet"
+                maxFontSizeMultiplier={TEXT_GROWTH.slight}
                 className="py-1.5"
                 style={{ width: hourWidth }}
               >
@@ -96,6 +111,13 @@ export function TeamTimeline({ days, occurrences, onOpen, onCreate }: BoardViewP
           />
         </View>
       </Animated.ScrollView>
+      <EventsOutOfView
+        axis="x"
+        starts={startHours.map((hour) => hour * hourWidth)}
+        headingSize={nameWidth}
+        scrolled={offset}
+        onScrollTo={(x) => opening.ref.current?.scrollTo({ x })}
+      />
       {isAlone && <Banner flush icon={Users} message={t('calendar.aloneInTimeline')} />}
     </View>
   );

@@ -10,6 +10,7 @@ import { DAY } from '@/constants/time';
 import { dayOf, groupByDay, HOURS, minuteOfDay, type Day } from '@/domain/calendar/days';
 import { placeAcrossDays, placeInDay, type Placed } from '@/domain/calendar/layout';
 import { keyOf } from '@/domain/calendar/paths';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useNow } from '@/hooks/useNow';
 import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
@@ -17,8 +18,8 @@ import { formatDate } from '@/lib/dates';
 import { listFrom } from '@/stores/calendarView';
 import type { Occurrence } from '@/types/calendar';
 import { BAR_HEIGHT, DayBars } from './DayBars';
-import { EarlierEvents } from './EarlierEvents';
 import { EventBlock, percent } from './EventBlock';
+import { EventsOutOfView } from './EventsOutOfView';
 import { useOpeningHour } from './useOpeningHour';
 import { pressedMinute, type BoardViewProps, type ViewActions } from './viewProps';
 
@@ -26,9 +27,21 @@ const HOUR_HEIGHT = 52;
 const HEADING_HEIGHT = 64;
 const LEAST_MINUTES = 30;
 const BARS_IN_VIEW = 3.5;
+const FANNED_SPREAD = 0.25;
 
 const heightOf = (minutes: number) => (minutes / 60) * HOUR_HEIGHT;
 const fillsADay = ({ allDay, start, end }: Occurrence) => allDay || Date.parse(end) - Date.parse(start) >= DAY;
+
+/** Half of a phone's column holds no word, so there events lie over each other wherever that hides no title. */
+function shapeOf({ from, to, track, tracks, stagger }: Placed<Occurrence>, isWide: boolean) {
+  const isFanned = !isWide && stagger >= LEAST_MINUTES;
+  const left = (track / tracks) * (isFanned ? FANNED_SPREAD : 1);
+  const width = isFanned ? 1 - left : 1 / tracks;
+  return {
+    frame: { top: heightOf(from), height: heightOf(to - from), left: percent(left), width: percent(width) },
+    isSideways: !isWide && !isFanned,
+  };
+}
 
 type ColumnHeadingProps = { day: Day; isToday: boolean };
 
@@ -55,6 +68,7 @@ type HoursColumnProps = ViewActions & { day: Day; blocks: Placed<Occurrence>[]; 
 
 function HoursColumn({ day, blocks, now, onOpen, onCreate }: HoursColumnProps) {
   const t = useTranslate();
+  const isWide = useIsWide();
   return (
     <View className="flex-1 border-l border-inset">
       <Touchable
@@ -62,18 +76,8 @@ function HoursColumn({ day, blocks, now, onOpen, onCreate }: HoursColumnProps) {
         onPress={(press) => onCreate({ day, minute: pressedMinute(press, 'Y', HOUR_HEIGHT) })}
         className="flex-1"
       />
-      {blocks.map(({ event, from, to, track, tracks }) => (
-        <EventBlock
-          key={keyOf(event)}
-          occurrence={event}
-          frame={{
-            top: heightOf(from),
-            height: heightOf(to - from),
-            left: percent(track / tracks),
-            width: percent(1 / tracks),
-          }}
-          onOpen={onOpen}
-        />
+      {blocks.map((block) => (
+        <EventBlock key={keyOf(block.event)} occurrence={block.event} {...shapeOf(block, isWide)} onOpen={onOpen} />
       ))}
       {day === dayOf(now) && (
         <View
@@ -104,11 +108,9 @@ export function WeekGrid({ days, occurrences, isComplete, onOpen, onCreate }: Bo
   const tops = columns.flatMap(({ blocks }) => blocks.map(({ from }) => heightOf(from)));
   const isEmpty = isComplete && bars.length === 0 && tops.length === 0;
   const [scrolled] = useState(() => createStore(() => 0));
-  const showFrom = (top: number) => opening.ref.current?.scrollTo({ y: Math.max(0, top - HOUR_HEIGHT / 4) });
 
   const headings = (
     <View className="gap-1 border-b border-inset bg-card pb-0.5 pl-11 pt-2">
-      <EarlierEvents tops={tops} scrolled={scrolled} onShow={showFrom} />
       <View className="flex-row">
         {days.map((day) => (
           <ColumnHeading key={day} day={day} isToday={day === dayOf(now)} />
@@ -153,6 +155,13 @@ export function WeekGrid({ days, occurrences, isComplete, onOpen, onCreate }: Bo
           </View>
         </View>
       </ScrollView>
+      <EventsOutOfView
+        axis="y"
+        starts={tops}
+        headingSize={HEADING_HEIGHT + Math.min(barTracks, BARS_IN_VIEW) * BAR_HEIGHT}
+        scrolled={scrolled}
+        onScrollTo={(y) => opening.ref.current?.scrollTo({ y })}
+      />
       {isEmpty && <Banner flush icon={CalendarPlus} message={t('calendar.emptyWeek')} />}
     </View>
   );
