@@ -18,17 +18,21 @@ import { DeliveryNote } from './DeliveryNote';
 import { DayDivider, NewMessagesLine, NoticeLine } from './Dividers';
 import { MessageBody } from './MessageBody';
 
-function OwnMessage({ message }: Pick<MessagePlace, 'message'>) {
+/** Messages in a run that have got equally far share the note under the last of them. */
+function OwnMessage({ message, nextInRun }: Pick<MessagePlace, 'message' | 'nextInRun'>) {
   const t = useTranslate();
   const count = useReaders(message).length;
+  const nextCount = useReaders(nextInRun ?? message).length;
   const status = count > 0 ? t('chat.status.readBy', { count }) : t('chat.status.sent');
   return (
     <View className="items-end gap-1">
       <MessageBody isOwn message={message} />
-      <DeliveryNote
-        icon={count > 0 ? CheckCheck : Check}
-        text={`${status} · ${formatDate(t, message.sentAt, 'time')}`}
-      />
+      {(!nextInRun || nextCount !== count) && (
+        <DeliveryNote
+          icon={count > 0 ? CheckCheck : Check}
+          text={`${status} · ${formatDate(t, message.sentAt, 'time')}`}
+        />
+      )}
     </View>
   );
 }
@@ -58,12 +62,13 @@ function ReceivedMessage({ message, opensRun }: Pick<MessagePlace, 'message' | '
   );
 }
 
-export const MessageRow = memo(function MessageRow({ message, opensDay, opensRun, opensNew, isTarget }: MessagePlace) {
+export const MessageRow = memo(function MessageRow(place: MessagePlace) {
+  const { message, opensDay, opensRun, opensNew, isTarget } = place;
   const isOwn = message.senderId === useUser().id;
 
   function renderMessage() {
     if (message.notice) return <NoticeLine message={message} />;
-    return isOwn ? <OwnMessage message={message} /> : <ReceivedMessage message={message} opensRun={opensRun} />;
+    return isOwn ? <OwnMessage {...place} /> : <ReceivedMessage {...place} />;
   }
 
   return (

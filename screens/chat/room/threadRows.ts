@@ -9,6 +9,8 @@ export type MessagePlace = {
   opensDay: boolean;
   /** The first of several in a row from one sender; only it shows who that is. */
   opensRun: boolean;
+  /** The message with which its sender goes straight on. */
+  nextInRun?: Message;
   /** It stands under the "New messages" line. */
   opensNew: boolean;
   /** The thread was opened at it. */
@@ -44,7 +46,9 @@ export function threadRows(messages: Message[], unsent: Unsent[], landmarks: Lan
     const opensNew = message === firstNew;
     const opensDay = !previous || !isSameDay(Date.parse(previous.sentAt), Date.parse(message.sentAt));
     const opensRun = opensDay || opensNew || !continuesRun(previous, message);
-    const place = { message, opensDay, opensRun, opensNew, isTarget: message.seq === landmarks.targetSeq };
+    const next = messages[index + 1];
+    const nextInRun = next && !next.notice && continuesRun(message, next) ? next : undefined;
+    const place = { message, opensDay, opensRun, nextInRun, opensNew, isTarget: message.seq === landmarks.targetSeq };
     return { kind: 'message', key: keyOf(message.senderId, message.clientId), place };
   });
 
