@@ -4,7 +4,7 @@ import { LongList } from '@/components/design-system/LongList';
 import { containing } from '@/domain/textMatch';
 import { useTranslate } from '@/hooks/useTranslate';
 import { RadioRow } from '../design-system/ChoiceRows';
-import { Row } from '../design-system/Row';
+import { Row, type RowProps } from '../design-system/Row';
 import { SearchBox } from '../design-system/SearchBox';
 import type { Option } from '../design-system/Segments';
 import { Sheet } from '../design-system/Sheet';
@@ -12,9 +12,11 @@ import { Sheet } from '../design-system/Sheet';
 const SEARCHABLE_FROM = 12;
 const ROWS_ABOVE_CHOSEN = 3;
 
-type OptionSheetProps<Value> = {
+type ListedOption<Value> = Option<Value> & Pick<RowProps, 'detail' | 'leading'>;
+
+export type OptionSheetProps<Value> = {
   title: string;
-  options: Option<Value>[];
+  options: ListedOption<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;
   onClose(): void;
@@ -30,9 +32,11 @@ export function OptionSheet<Value extends string>({
   const t = useTranslate();
   const [query, setQuery] = useState('');
 
-  const rowFor = (option: Option<Value>) => (
+  const rowFor = (option: ListedOption<Value>) => (
     <RadioRow
       label={option.label}
+      detail={option.detail}
+      leading={option.leading}
       checked={option.value === value}
       onChange={() => {
         onChange(option.value);
@@ -61,7 +65,7 @@ export function OptionSheet<Value extends string>({
       <LongList
         key={query}
         initialScrollIndex={Math.max(firstInView, 0)}
-        data={options.filter((option) => matches(option.label))}
+        data={options.filter((option) => matches(option.label, option.detail))}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => rowFor(item)}
         ListEmptyComponent={<Row label={t('common.noMatches')} tone="secondary" />}

@@ -6,7 +6,7 @@ import { Row } from '@/components/design-system/Row';
 import { RowGroup } from '@/components/design-system/RowGroup';
 import { Tag } from '@/components/design-system/Tag';
 import { PersonAvatar } from '@/components/PersonAvatar';
-import { OptionSheet } from '@/components/pickers/OptionSheet';
+import { PersonSheet } from '@/components/pickers/PersonSheet';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { mayEditContact } from '@/domain/contacts/details';
@@ -77,9 +77,9 @@ export function ClientPeople({ client, page: { keeper, personIds } }: ClientPeop
         />
       )}
       {sheet === 'keeper' && (
-        <OptionSheet
+        <PersonSheet
           title={t('clients.chooseKeeper')}
-          options={colleagues.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+          people={colleagues}
           value={keeper.id}
           onChange={assign}
           onClose={close}

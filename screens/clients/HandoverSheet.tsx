@@ -13,7 +13,7 @@ import { Row } from '@/components/design-system/Row';
 import { Sheet } from '@/components/design-system/Sheet';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
 import { PersonAvatar } from '@/components/PersonAvatar';
-import { OptionSheet } from '@/components/pickers/OptionSheet';
+import { PersonSheet } from '@/components/pickers/PersonSheet';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { showToast } from '@/stores/overlays';
@@ -40,9 +40,9 @@ export function HandoverSheet({ leaver, members, onClose }: HandoverSheetProps) 
 
   if (isChoosing) {
     return (
-      <OptionSheet
+      <PersonSheet
         title={t('clients.handover.successor')}
-        options={candidates.map(({ id, displayName, email }) => ({ value: id, label: `${displayName} · ${email}` }))}
+        people={candidates}
         value={successor?.id}
         onChange={(chosenId) => setSuccessor(candidates.find(({ id }) => id === chosenId))}
         onClose={() => setIsChoosing(false)}
