@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { classes } from '@/lib/classes';
 import { AppText } from './AppText';
 import { Glyph, type Icon } from './Glyph';
@@ -22,7 +23,14 @@ export function Chip({ text, chosen, icon, ...props }: ChipProps) {
         )}
       >
         {icon && <Glyph icon={icon} tone={tone} size={14} />}
-        <AppText variant="detail" weight="semibold" tone={tone} numberOfLines={1} className="max-w-60 shrink">
+        <AppText
+          variant="detail"
+          weight="semibold"
+          tone={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={TEXT_GROWTH.limited}
+          className="max-w-60 shrink"
+        >
           {text ?? props.label}
         </AppText>
       </View>

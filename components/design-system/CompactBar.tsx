@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
 import { AppText } from './AppText';
@@ -32,12 +33,12 @@ export function CompactBar({ title, subtitle, onBack, onClose, actions }: Compac
         {onClose && <IconButton icon={X} tone="main" label={t('common.close')} onPress={() => onClose()} />}
         <View className={classes('flex-1 pr-2', onBack || onClose ? 'pl-0.5' : 'pl-2.5')}>
           {!!title && (
-            <AppText role="heading" variant="heading" numberOfLines={1}>
+            <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={TEXT_GROWTH.slight}>
               {title}
             </AppText>
           )}
           {!!subtitle && (
-            <AppText variant="detail" tone="secondary" numberOfLines={1}>
+            <AppText variant="detail" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={TEXT_GROWTH.slight}>
               {subtitle}
             </AppText>
           )}

@@ -1,16 +1,15 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useIsShort } from '@/hooks/useIsShort';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import type { Icon } from './Glyph';
 import { IconDisc } from './IconDisc';
 
-// Below this height the large disc would push the button out of view.
-const SHORT_SCREEN = 700;
-
 type EmptyStateProps = { icon: Icon; title: string; message: string; action?: ButtonProps };
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
-  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  // On a short screen the large disc would push the button out of view.
+  const isShort = useIsShort();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

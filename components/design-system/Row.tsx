@@ -1,10 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { classes } from '@/lib/classes';
 import { AppText, type Tone } from './AppText';
 import { Glyph } from './Glyph';
 import { Touchable, type TouchableProps } from './Touchable';
+
+// Enough for an explanation in large text, and for an outsider's whole address in a narrow panel.
+const DETAIL_LINES = 8;
+const LABEL_LINES = 2;
+const LEAST_WIDTH_FOR_WORDS = 100;
 
 export type RowProps = Omit<TouchableProps, 'children'> & {
   detail?: string | null;
@@ -17,26 +22,44 @@ export type RowProps = Omit<TouchableProps, 'children'> & {
   tag?: ReactNode;
   /** A row that can be pressed ends in a chevron unless this is given; null leaves the end empty. */
   trailing?: ReactNode;
+  /** A worded button or tag at the end. It moves under the row's own words where it would squeeze them. */
+  aside?: ReactNode;
 };
 
-export function Row({ detail, terse, tone, leading, tag, trailing, className, ...props }: RowProps) {
+export function Row({ detail, terse, tone, leading, tag, trailing, aside, className, ...props }: RowProps) {
   const layout = classes('min-h-14 flex-row items-center gap-3 px-4 py-3', className);
+  const fontScale = PixelRatio.getFontScale();
+  const words = (
+    <View className="shrink grow" style={{ flexBasis: aside ? LEAST_WIDTH_FOR_WORDS * fontScale : 0 }}>
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
+        <AppText
+          variant="label"
+          tone={tone}
+          numberOfLines={Math.round(LABEL_LINES * fontScale)}
+          className="min-w-0 shrink"
+        >
+          {props.label}
+        </AppText>
+        {tag}
+      </View>
+      {!!detail && (
+        <AppText variant="detail" tone="secondary" numberOfLines={terse ? 1 : DETAIL_LINES}>
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <AppText variant="label" tone={tone} numberOfLines={2} className="min-w-0 shrink">
-            {props.label}
-          </AppText>
-          {tag}
+      {aside ? (
+        <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
+          {words}
+          {aside}
         </View>
-        {!!detail && (
-          <AppText variant="detail" tone="secondary" numberOfLines={terse ? 1 : 3}>
-            {detail}
-          </AppText>
-        )}
-      </View>
+      ) : (
+        words
+      )}
       {trailing === undefined && props.onPress ? <Glyph icon={ChevronRight} tone="quiet" /> : trailing}
     </>
   );

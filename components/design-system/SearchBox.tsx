@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { useTranslate } from '@/hooks/useTranslate';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Glyph } from './Glyph';
@@ -19,6 +20,7 @@ export function SearchBox(props: SearchBoxProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={TEXT_GROWTH.slight}
         className="min-h-11 flex-1 px-2"
         {...props}
       />

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
@@ -58,7 +59,13 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
             >
               {!isWide && <View className="mt-2 h-1 w-10 self-center rounded-full bg-outline" />}
               <View className="flex-row items-center py-2 pl-4 pr-2">
-                <AppText role="heading" aria-level={2} variant="heading" className="flex-1">
+                <AppText
+                  role="heading"
+                  aria-level={2}
+                  variant="heading"
+                  maxFontSizeMultiplier={TEXT_GROWTH.limited}
+                  className="flex-1"
+                >
                   {title}
                 </AppText>
                 <IconButton icon={X} tone="secondary" label={t('common.close')} onPress={() => onClose()} />

@@ -1,21 +1,21 @@
 import moment from 'moment';
 import { useRef } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import * as z from 'zod';
 import { dayOf, HOURS, minuteOfDay, timeOn, type Day } from '@/domain/calendar/days';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDate } from '@/lib/dates';
 import { parseTypedTime } from '@/lib/typedTime';
 import { failsWith } from '@/types/fields';
 import { ActionPair } from '../design-system/ActionPair';
+import { Button } from '../design-system/Button';
 import { Chip } from '../design-system/Chip';
 import { Sheet } from '../design-system/Sheet';
 import { TextField } from '../form/TextField';
 import { PagedMonth } from './PagedMonth';
 
-// On a shorter screen the typed time and the offered ones share a row, which leaves the month in view.
-const ROOM_FOR_TWO_ROWS = 700;
 const HALF_HOURS = HOURS.flatMap((hour) => [hour * 60, hour * 60 + 30]);
 
 const choiceSchema = z.object({
@@ -38,7 +38,7 @@ type WhenSheetProps = {
 /** The app's one date and time picker. */
 export function WhenSheet({ title, value, withTime, onChange, onClose }: WhenSheetProps) {
   const t = useTranslate();
-  const isShort = useWindowDimensions().height < ROOM_FOR_TWO_ROWS;
+  const isShort = useIsShort();
   const strip = useRef<ScrollView>(null);
 
   function finish(day: Day, minute: number) {
@@ -53,7 +53,7 @@ export function WhenSheet({ title, value, withTime, onChange, onClose }: WhenShe
   });
 
   function showChosenTime(stripWidth: number) {
-    const before = Math.floor(minuteOfDay(value) / 30) - (isShort ? 1 : 2);
+    const before = Math.floor(minuteOfDay(value) / 30) - (isShort ? 0.4 : 2);
     strip.current?.scrollTo({ x: (Math.max(before, 0) * stripWidth) / HALF_HOURS.length, animated: false });
   }
 
@@ -81,21 +81,34 @@ export function WhenSheet({ title, value, withTime, onChange, onClose }: WhenShe
     </ScrollView>
   );
 
-  // In the footer, so that the times are in view on the smallest phone.
-  const times = (
+  const done = { label: t('common.done'), onPress: form.submitForm };
+  const timeField = {
+    form,
+    name: 'time',
+    label: t('dates.time'),
+    keyboardType: 'numbers-and-punctuation',
+    selectTextOnFocus: true,
+  } as const;
+
+  // In the footer, so that the times are always in view. On a short screen one row leaves room for the whole month.
+  const times = isShort ? (
+    <TextField
+      {...timeField}
+      className="w-20 shrink-0 border-r border-outline py-3 pl-3"
+      accessory={
+        <>
+          {halfHours}
+          <Button {...done} />
+        </>
+      }
+    />
+  ) : (
     <>
       <View className="gap-1">
-        <TextField
-          form={form}
-          name="time"
-          label={t('dates.time')}
-          keyboardType="numbers-and-punctuation"
-          selectTextOnFocus
-          {...(isShort && { className: 'w-24 shrink-0 border-r border-outline p-3', accessory: halfHours })}
-        />
-        {!isShort && halfHours}
+        <TextField {...timeField} />
+        {halfHours}
       </View>
-      <ActionPair onCancel={onClose} action={{ label: t('common.done'), onPress: form.submitForm }} />
+      <ActionPair onCancel={onClose} action={done} />
     </>
   );
 

@@ -5,6 +5,7 @@ import { AppText } from '@/components/design-system/AppText';
 import { Fade } from '@/components/design-system/Card';
 import { Mark } from '@/components/design-system/Mark';
 import { Screen, ScreenBody } from '@/components/design-system/Screen';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
 import { classes } from '@/lib/classes';
@@ -23,6 +24,7 @@ type EntranceFrameProps = {
 export function EntranceFrame({ title, message, footer, aside, children }: EntranceFrameProps) {
   const t = useTranslate();
   const isWide = useIsWide();
+  const isShort = useIsShort();
   const { top } = useSafeAreaInsets();
   const hasAside = isWide && !!aside;
   return (
@@ -33,11 +35,12 @@ export function EntranceFrame({ title, message, footer, aside, children }: Entra
           className={classes(
             'w-full grow gap-5 self-center',
             hasAside ? 'max-w-[780px]' : 'max-w-md',
-            isWide ? 'justify-center' : 'px-2 pt-12',
+            isWide ? 'justify-center' : 'px-2',
+            !isWide && !isShort && 'pt-12',
           )}
         >
           <View className={classes('flex-row items-center gap-3', isWide ? 'justify-center' : 'justify-between')}>
-            <Mark size={isWide ? 48 : 64} />
+            <Mark size={isWide || isShort ? 48 : 64} />
             {isWide ? <AppText variant="title">{t('common.appName')}</AppText> : <LanguageSwitch />}
           </View>
           <View className={isWide ? 'flex-row overflow-hidden rounded-card bg-card web:shadow-floating' : 'grow'}>

@@ -36,7 +36,7 @@ function SystemPermissionRow({ name, icon }: { name: PermissionName; icon: Icon 
       label={t(`settings.permissions.${name}.name`)}
       detail={t(`settings.permissions.${name}.${isDenied ? 'loss' : 'use'}`)}
       leading={<IconDisc icon={icon} tone={isAllowed(status) ? 'link' : 'secondary'} />}
-      trailing={status && <StatusMark status={status} onAsk={request} />}
+      aside={status && <StatusMark status={status} onAsk={request} />}
     />
   );
 }
@@ -51,7 +51,7 @@ function PhoneConsentRow() {
     detail: t(`settings.permissions.phone.${consent === false ? 'loss' : 'use'}`),
     leading: <IconDisc icon={Smartphone} tone={consent ? 'link' : 'secondary'} />,
   };
-  if (!device.identify) return <Row {...row} trailing={<StatusMark status="unavailable" />} />;
+  if (!device.identify) return <Row {...row} aside={<StatusMark status="unavailable" />} />;
   return (
     <SwitchRow
       {...row}

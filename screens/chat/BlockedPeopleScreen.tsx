@@ -34,7 +34,7 @@ function BlockedPeople() {
             label={person.displayName}
             detail={affiliationOf(person)}
             leading={<PersonAvatar person={person} />}
-            trailing={<Button kind="link" label={t('chat.blocking.unblock')} onPress={() => unblock(person)} />}
+            aside={<Button kind="link" label={t('chat.blocking.unblock')} onPress={() => unblock(person)} />}
           />
         ))}
       </RowGroup>

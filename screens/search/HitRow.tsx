@@ -4,6 +4,7 @@ import { AppText } from '@/components/design-system/AppText';
 import { Glyph } from '@/components/design-system/Glyph';
 import { Touchable } from '@/components/design-system/Touchable';
 import { PersonAvatar } from '@/components/PersonAvatar';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { titleOf } from '@/domain/chat/rooms';
 import { excerptOf } from '@/domain/search/excerpt';
 import { useRoom, useViewpoint } from '@/hooks/chat/useChat';
@@ -56,7 +57,7 @@ export function HitRow({ message: { roomId, text, attachment, sentAt }, sender, 
           <AppText variant="detail" tone="secondary" numberOfLines={1} className="flex-1">
             {place}
           </AppText>
-          <AppText variant="caption" tone="secondary">
+          <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={TEXT_GROWTH.slight}>
             {stamp}
           </AppText>
         </View>

@@ -61,7 +61,7 @@ export function SignedInDevices() {
             label={label}
             detail={[t(`security.devices.methods.${method}`), lastUse].filter(Boolean).join('\n')}
             leading={<IconDisc icon={isPhoneSystem(name.system) ? Smartphone : Monitor} />}
-            trailing={current ? <Tag tone="good" label={t('security.devices.current')} /> : signOutButton}
+            aside={current ? <Tag tone="good" label={t('security.devices.current')} /> : signOutButton}
           />
         );
       })}

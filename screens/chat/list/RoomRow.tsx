@@ -7,6 +7,7 @@ import { CountBadge } from '@/components/design-system/CountBadge';
 import { Glyph } from '@/components/design-system/Glyph';
 import { Touchable } from '@/components/design-system/Touchable';
 import { ExternalTag } from '@/components/ExternalTag';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { outsidersIn, titleOf, type Viewpoint } from '@/domain/chat/rooms';
 import { useDraft, useUnsent, useViewpoint } from '@/hooks/chat/useChat';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -64,7 +65,12 @@ export function RoomRow({ room, now, isOpen, onOpen, onMenu }: RoomRowProps) {
           {hasOutsiders && <ExternalTag />}
           {room.pinned && <Glyph icon={Pin} size={14} />}
           {room.muted && <Glyph icon={BellOff} size={14} />}
-          <AppText variant="caption" tone="secondary" className="ml-auto shrink-0">
+          <AppText
+            variant="caption"
+            tone="secondary"
+            maxFontSizeMultiplier={TEXT_GROWTH.slight}
+            className="ml-auto shrink-0"
+          >
             {shortStamp(t, room.lastMessageAt, now)}
           </AppText>
         </View>

@@ -1,0 +1,44 @@
+import { addEvent, createTeam } from '../support/calendar';
+import { button, expect, test } from '../support/browser';
+
+const ON_SMALL_PHONE = { viewport: { width: 320, height: 568 }, timezoneId: 'UTC' };
+
+/** Every evening, so that each day looks the same whenever the test runs. */
+const nightlyFrom = (hour) => ({
+  start: `2025-01-01T${hour}:00:00.000Z`,
+  end: '2025-01-01T23:00:00.000Z',
+  timeZone: 'UTC',
+  recurrence: { frequency: 'daily' },
+});
+
+const firstEvent = (page, title) => button(page, new RegExp(`^${title}, `)).first();
+
+for (const view of ['Week', 'Timeline']) {
+  test(`${view} leads to the events after the hours in view, and leaves overlapping ones room for a word`, async ({
+    server,
+    visit,
+  }) => {
+    const [mina] = await createTeam(server, ['Mina Kim', 'Jun Park']);
+    await addEvent(mina, { title: 'Dinner', ...nightlyFrom(21) });
+    await addEvent(mina, { title: 'Call', ...nightlyFrom(22) });
+    const page = await visit('/calendar', mina, ON_SMALL_PHONE);
+    await page.getByRole('radio', { name: view, exact: true }).click();
+
+    await button(page, 'Show 14 events later in the day').click();
+    await expect(button(page, /later in the day$/)).toHaveCount(0);
+    for (const title of ['Dinner', 'Call']) {
+      await expect(firstEvent(page, title)).toBeInViewport();
+      expect((await firstEvent(page, title).boundingBox()).width).toBeGreaterThan(30);
+    }
+  });
+}
+
+test('the date sheet shows six weeks and Done without scrolling', async ({ server, visit }) => {
+  const [mina] = await createTeam(server, ['Mina Kim']);
+  const page = await visit('/calendar/new', mina, ON_SMALL_PHONE);
+  await button(page, /^Starts, /).click();
+
+  const sheet = page.getByRole('dialog');
+  await expect(sheet.getByRole('radio').nth(6 * 7 - 1)).toBeInViewport({ ratio: 0.9 });
+  await expect(button(sheet, 'Done')).toBeInViewport({ ratio: 0.9 });
+});
