@@ -64,7 +64,7 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
                   aria-level={2}
                   variant="heading"
                   maxFontSizeMultiplier={TEXT_GROWTH.limited}
-                  className="flex-1"
+                  className="flex-1 py-1.5"
                 >
                   {title}
                 </AppText>

@@ -2,6 +2,7 @@ import moment from 'moment';
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import * as z from 'zod';
+import { TEXT_GROWTH } from '@/constants/tokens';
 import { dayOf, HOURS, minuteOfDay, timeOn, type Day } from '@/domain/calendar/days';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -53,7 +54,7 @@ export function WhenSheet({ title, value, withTime, onChange, onClose }: WhenShe
   });
 
   function showChosenTime(stripWidth: number) {
-    const before = Math.floor(minuteOfDay(value) / 30) - (isShort ? 0.4 : 2);
+    const before = Math.floor(minuteOfDay(value) / 30) - (isShort ? 0 : 2);
     strip.current?.scrollTo({ x: (Math.max(before, 0) * stripWidth) / HALF_HOURS.length, animated: false });
   }
 
@@ -94,6 +95,7 @@ export function WhenSheet({ title, value, withTime, onChange, onClose }: WhenShe
   const times = isShort ? (
     <TextField
       {...timeField}
+      maxFontSizeMultiplier={TEXT_GROWTH.slight}
       className="w-20 shrink-0 border-r border-outline py-3 pl-3"
       accessory={
         <>

@@ -1,5 +1,6 @@
-import { addEvent, createTeam } from '../support/calendar';
+import { createRoom } from '../support/accounts';
 import { button, expect, test } from '../support/browser';
+import { addEvent, createTeam } from '../support/calendar';
 
 const ON_SMALL_PHONE = { viewport: { width: 320, height: 568 }, timezoneId: 'UTC' };
 
@@ -41,4 +42,20 @@ test('the date sheet shows six weeks and Done without scrolling', async ({ serve
   const sheet = page.getByRole('dialog');
   await expect(sheet.getByRole('radio').nth(6 * 7 - 1)).toBeInViewport({ ratio: 0.9 });
   await expect(button(sheet, 'Done')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a run of own messages has one note for those that were read, and one for the rest', async ({ server, visit }) => {
+  const [mina, jun] = await createTeam(server, ['Mina Kim', 'Jun Park']);
+  const { id: roomId } = await createRoom(mina, [jun]);
+  const [minaLine, junLine] = [await mina.connect(), await jun.connect()];
+  for (const text of ['One', 'Two']) await minaLine.say(roomId, text);
+  junLine.write({ type: 'room.read', roomId });
+  const page = await visit(`/chats/${roomId}`, mina, ON_SMALL_PHONE);
+  const message = (text) => page.getByTestId('message').filter({ hasText: text });
+  await expect(message('Two')).toContainText('Read by 1');
+  for (const text of ['Three', 'Four']) await minaLine.say(roomId, text);
+
+  await expect(message('Four')).toContainText('Sent');
+  await expect(message('Two')).toContainText('Read by 1');
+  for (const text of ['One', 'Three']) await expect(message(text)).not.toContainText(/Sent|Read by/);
 });

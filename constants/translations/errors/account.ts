@@ -36,7 +36,7 @@ export const account = bilingual({
     email_taken: '다른 계정이 이 주소를 쓰고 있습니다',
     not_a_photo: '사진 파일이 아닙니다. JPEG, PNG, WebP, GIF 중에서 선택하세요',
     qr_expired: '만료된 코드입니다. 웹에서 새로 고치세요',
-    qr_rejected: '휴대전화에서 로그인을 거절했습니다',
+    qr_rejected: '휴대폰에서 로그인을 거절했습니다',
     qr_unknown: '이 마당 서버의 로그인 코드가 아닙니다',
     invalid_coordinates: '올바른 좌표가 아닙니다',
     weather_unavailable: '날씨를 가져올 수 없습니다',

@@ -76,7 +76,7 @@ export const account = bilingual({
     },
     qrSignIn: {
       subject: 'QR 코드로 마당에 새로 로그인했습니다',
-      text: '휴대전화에서 승인한 QR 코드로 아래 브라우저가 로그인했습니다.\n\n%{device}\n네트워크 주소: %{ip}\n\n본인의 브라우저가 아니라면 지금 로그아웃시키세요: %{site}/more/security',
+      text: '휴대폰에서 승인한 QR 코드로 아래 브라우저가 로그인했습니다.\n\n%{device}\n네트워크 주소: %{ip}\n\n본인의 브라우저가 아니라면 지금 로그아웃시키세요: %{site}/more/security',
     },
     unknownBrowser: '알 수 없는 브라우저',
     deletedName: '탈퇴한 사용자',

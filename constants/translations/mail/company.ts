@@ -10,7 +10,7 @@ export const company = bilingual({
   ko: {
     invitation: {
       subject: '%{inviter} 님이 마당의 %{company}에 초대했습니다',
-      text: '%{inviter}(%{inviterEmail}) 님이 마당의 %{company}에 초대했습니다.\n\n이 주소로 계정을 만든 다음 합류를 누르세요.\n%{link}\n\n초대는 7일 동안 유효합니다. 계정은 한 회사에만 속할 수 있으므로, 이 주소가 이미 다른 회사에 속해 있다면 다른 주소로 초대를 요청하세요.\n\n휴대전화 앱이 서버를 물으면 이 주소를 입력하세요: %{site}',
+      text: '%{inviter}(%{inviterEmail}) 님이 마당의 %{company}에 초대했습니다.\n\n이 주소로 계정을 만든 다음 합류를 누르세요.\n%{link}\n\n초대는 7일 동안 유효합니다. 계정은 한 회사에만 속할 수 있으므로, 이 주소가 이미 다른 회사에 속해 있다면 다른 주소로 초대를 요청하세요.\n\n휴대폰 앱이 서버를 물으면 이 주소를 입력하세요: %{site}',
     },
   },
 });

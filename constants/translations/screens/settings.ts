@@ -57,7 +57,7 @@ export const settings = bilingual({
       statuses: { granted: '허용됨', limited: '일부 허용', unavailable: '지원 안 함' },
       camera: { name: '카메라', use: '사진 촬영과 QR 로그인', loss: '거부됨: 촬영과 QR 로그인 불가' },
       location: { name: '위치', use: '날씨와 QR 로그인', loss: '거부됨: 날씨를 숨깁니다' },
-      contacts: { name: '연락처', use: '휴대전화 주소록', loss: '거부됨: 가져오기와 내보내기 불가' },
+      contacts: { name: '연락처', use: '휴대폰 주소록', loss: '거부됨: 가져오기와 내보내기 불가' },
       phone: { name: '전화', use: 'QR 로그인용 기기 ID', loss: '꺼짐: QR 로그인 신뢰도가 낮아집니다' },
       photos: { name: '사진과 파일', use: '첨부 파일', loss: '거부됨: 사진 선택 불가' },
       notifications: { name: '알림', use: '일정 미리 알림', loss: '거부됨: 미리 알림이 오지 않습니다' },

@@ -3,8 +3,10 @@ import { AppText } from '@/components/design-system/AppText';
 import { Row } from '@/components/design-system/Row';
 import { SectionLabel } from '@/components/design-system/SectionLabel';
 import { Sheet } from '@/components/design-system/Sheet';
+import { ExternalTag } from '@/components/ExternalTag';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { useUser } from '@/contexts/WorkspaceContext';
+import { isExternal } from '@/domain/chat/rooms';
 import { useMembers } from '@/hooks/chat/useChat';
 import { useReaders } from '@/hooks/chat/useReaders';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -17,11 +19,11 @@ type ReadersSheetProps = { message: Message; onClose(): void };
 export function ReadersSheet({ message, onClose }: ReadersSheetProps) {
   const t = useTranslate();
   const { roomId, senderId, reactions = [] } = message;
-  const userId = useUser().id;
+  const user = useUser();
   const knownReaders = useReaders(message);
   const recipients = useMembers(roomId).filter(({ id }) => id !== senderId);
   // The user is looking at it, whether or not the server has heard yet.
-  const readers = recipients.filter((member) => member.id === userId || knownReaders.includes(member));
+  const readers = recipients.filter((member) => member.id === user.id || knownReaders.includes(member));
   const others = recipients.filter((member) => !readers.includes(member));
   const emojisOf = ({ id }: Person) => reactions.flatMap(({ emoji, userIds }) => (userIds.includes(id) ? emoji : []));
 
@@ -35,6 +37,7 @@ export function ReadersSheet({ message, onClose }: ReadersSheetProps) {
           key={person.id}
           label={person.displayName}
           leading={<PersonAvatar person={person} />}
+          tag={isExternal(person, user) && <ExternalTag />}
           trailing={<AppText>{emojisOf(person).join(' ')}</AppText>}
         />
       ))}
