@@ -9,6 +9,7 @@ const SENTENCE = 'Quarterly review of the consolidated statements with every ove
 const OUR_NAMES = [
   'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff Montgomery',
   '박하늘별님구름햇님보다사랑스러우리 국제조세 총괄 수석 세무사',
+  'Leopoldine Hohenlohe-Waldenburg-Schillingsfuerst',
 ];
 const THEIR_NAMES = ['Bartholomew Featherstonehaugh-Cholmondeley of Northumberland', UNBROKEN];
 const THEIR_COMPANY = '주식회사 다온 글로벌 푸드 앤드 베버리지 인터내셔널 홀딩스 아시아태평양';
@@ -49,12 +50,13 @@ async function addChat(member, colleague, outsider) {
 
 /** An admin who has something on every screen, all of it with names too long to fit. */
 export async function openLongNamedOffice(server) {
-  const [[member, colleague], [outsider, blocked]] = await Promise.all([
+  const [[member, colleague, leaver], [outsider, blocked]] = await Promise.all([
     createTeam(server, OUR_NAMES, 'Hanul International Tax, Audit and Advisory Partners Limited'),
     createTeam(server, THEIR_NAMES, THEIR_COMPANY),
   ]);
   await member.api.account.updateProfile.mutate({ title: UNBROKEN });
   await member.api.company.invite.mutate({ emails: [newAddress(UNBROKEN)] });
+  await member.api.company.deactivate.mutate({ userId: leaver.id });
   await createRoom(blocked, [member]);
   await member.api.blocks.set.mutate({ userId: blocked.id, blocked: true });
 

@@ -8,6 +8,7 @@ const rowOf = (label) => new RegExp(`^${label}, `);
  */
 export const waysToSheets = ({ calendar, cards, chat, clients, contacts, files, search }) => ({
   '/': [[search.one.title]],
+  '/admin': [[/^Leopoldine/, clients.handover.action]],
   '/chats/[roomId]': [
     [chat.message.actions, chat.readers.title],
     [files.attach, cards.contact.attach, /^Bartholomew/],
@@ -25,6 +26,7 @@ export const waysToSheets = ({ calendar, cards, chat, clients, contacts, files, 
   ],
   '/calendar/calendars/[calendarId]': [[rowOf(calendar.calendars.look)]],
   '/contacts': [[contacts.list.menu, contacts.file.export]],
+  '/contacts/[contactId]': [[new RegExp(`, ${clients.keeper}$`)]],
   '/contacts/groups': [[contacts.groups.new]],
 });
 
