@@ -26,7 +26,14 @@ export function WeekdayHeadings() {
   return (
     <View aria-hidden className="flex-row py-1.5">
       {Array.from({ length: 7 }, (_, column) => (
-        <AppText key={column} variant="caption" weight="semibold" tone="quiet" className="flex-1 text-center">
+        <AppText
+          key={column}
+          variant="caption"
+          weight="semibold"
+          tone="quiet"
+          maxFontSizeMultiplier={TEXT_GROWTH.slight}
+          className="flex-1 text-center"
+        >
           {weekdayName(t, weekStart + column)}
         </AppText>
       ))}

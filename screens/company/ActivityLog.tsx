@@ -49,6 +49,8 @@ export function ActivityLog() {
   return (
     <View className="w-full max-w-2xl flex-1 self-center">
       <LongList
+        // No entry takes the focus, so the keyboard scrolls the list itself.
+        tabIndex={0}
         data={acts}
         keyExtractor={({ id }) => String(id)}
         onEndReached={() =>
