@@ -1,6 +1,6 @@
 import { and, desc, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
-import { isoText } from '@/backend/db/queries';
+import { isAnyId, isoText } from '@/backend/db/queries';
 import { roomMembers, rooms } from '@/backend/db/schema/chat';
 import { LIMITS } from '@/constants/limits';
 import type { Room, RoomsPageRequest } from '@/types/chat';
@@ -33,20 +33,31 @@ export const roomColumns = {
   unreadCount: unreadCountColumn,
 };
 
+const LATEST_FIRST = [desc(rooms.lastMessageAt), desc(rooms.id)];
+
 /** The actor's rooms that match, as the actor sees them, the latest first. */
 export const readRooms = (db: Database, actor: Actor, which: SQL | undefined, limit = 1): Promise<Room[]> =>
   db
     .select(roomColumns)
     .from(rooms)
     .innerJoin(roomMembers, and(membershipOf(actor.id), which))
-    .orderBy(desc(rooms.lastMessageAt), desc(rooms.id))
+    .orderBy(...LATEST_FIRST)
     .limit(limit);
 
 export async function listRooms({ db }: ServiceContext, actor: Actor, { cursor }: RoomsPageRequest) {
   const [lastMessageAt, id] = cursor ?? [];
   const older = cursor ? sql`(${rooms.lastMessageAt}, ${rooms.id}) < (${lastMessageAt}, ${id})` : undefined;
   const isListed = sql`${roomMembers.hiddenAtSeq} is distinct from ${rooms.lastSeq}`;
-  await tallyBacklogs(db, actor.id);
-  const found = await readRooms(db, actor, and(isListed, older), LIMITS.roomsPerPage + 1);
-  return cutPage(found, LIMITS.roomsPerPage, (last) => `${last.lastMessageAt}/${last.id}`);
+  // Choosing the page first makes this the only step that looks at all of the actor's rooms.
+  const found = await db
+    .select({ id: rooms.id, lastMessageAt: roomColumns.lastMessageAt })
+    .from(rooms)
+    .innerJoin(roomMembers, and(membershipOf(actor.id), isListed, older))
+    .orderBy(...LATEST_FIRST)
+    .limit(LIMITS.roomsPerPage + 1);
+  const { items, nextCursor } = cutPage(found, LIMITS.roomsPerPage, (last) => `${last.lastMessageAt}/${last.id}`);
+  const roomIds = items.map((room) => room.id);
+
+  await tallyBacklogs(db, actor.id, roomIds);
+  return { items: await readRooms(db, actor, isAnyId(roomMembers.roomId, roomIds), roomIds.length), nextCursor };
 }

@@ -1,6 +1,6 @@
-import { and, sql } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/backend/db/database';
-import { preparedOnce } from '@/backend/db/queries';
+import { isAnyId, preparedOnce } from '@/backend/db/queries';
 import { messages, roomMembers, rooms } from '@/backend/db/schema/chat';
 import { membershipOf } from './gate';
 
@@ -25,24 +25,29 @@ export const unreadCountColumn = sql<number>`(${rooms.lastSeq} - ${readSeq} - ${
     and (deleted_at is not null or notice is not null)
 ))::int`;
 
-const tally = preparedOnce((db) => {
+function tally(db: Database, among?: SQL) {
   const memberId = sql.placeholder('memberId');
   const backlogs = db
     .select({ id: rooms.id })
     .from(rooms)
-    .innerJoin(roomMembers, membershipOf(memberId))
+    .innerJoin(roomMembers, and(membershipOf(memberId), among))
     .where(sql`${rooms.lastSeq} - ${untalliedAfter} > ${MAX_UNTALLIED}`)
     .for('no key update', { of: roomMembers, skipLocked: true });
   return db
     .update(roomMembers)
     .set({ talliedOwn: ownAfterMark, talliedSeq: sql`${rooms.lastSeq}` })
     .from(rooms)
-    .where(and(membershipOf(memberId), sql`${roomMembers.roomId} = any(array${backlogs})`))
-    .prepare('tally_backlogs');
-});
+    .where(and(membershipOf(memberId), sql`${roomMembers.roomId} = any(array${backlogs})`));
+}
+
+const tallyAll = preparedOnce((db) => tally(db).prepare('tally_backlogs'));
+const tallySome = preparedOnce((db) =>
+  tally(db, isAnyId(roomMembers.roomId, sql.placeholder('roomIds'))).prepare('tally_some_backlogs'),
+);
 
 /** Notes how much of each long backlog the member wrote. A message's sender never changes, so the note stays true. */
-export const tallyBacklogs = (db: Database, memberId: string) => tally(db).execute({ memberId });
+export const tallyBacklogs = (db: Database, memberId: string, roomIds?: string[]) =>
+  roomIds ? tallySome(db).execute({ memberId, roomIds }) : tallyAll(db).execute({ memberId });
 
 /** The columns that move a mark forward to `seq`, or to the last message. The tally began at the old mark, so it goes. */
 export const readUpTo = (seq?: number) => ({

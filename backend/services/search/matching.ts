@@ -35,7 +35,7 @@ export async function findMessages(db: Database, actor: Actor, { query, roomId, 
     : undefined;
   const isMatch = and(hasEveryTerm(field.text, terms), isOlder);
 
-  // `offset 0` keeps the planner from trading these index reads for a scan of all messages.
+  // `offset 0` keeps the planner from trading index reads for a scan of all messages or rooms.
   const matchesAmong = (some: SQL) =>
     sql`(select id, sent_at, room_id, seq from ${messages} where ${some} and ${isMatch} offset 0)`;
   const matchesInSpan = matchesAmong(sql`${IS_IN_SPAN} and seq > span.since_seq`);
@@ -67,7 +67,8 @@ export async function findMessages(db: Database, actor: Actor, { query, roomId, 
     ),
     ahead as materialized (
       select place.*, progress.seq + tail_size as indexed_seq, progress.rev as indexed_rev
-      from place join ${rooms} room on room.id = place.room_id left join ${searchProgress} progress using (room_id)
+      from place left join ${searchProgress} progress using (room_id),
+        lateral (select last_seq, rev from ${rooms} where id = place.room_id offset 0) room
       where (room.last_seq, room.rev) is distinct from (progress.seq + tail_size, progress.rev)
     ),
     unindexed as (

@@ -16,6 +16,9 @@ const holdsAll = (text: SQL, terms: string[]) =>
 /** For a query with `place`: the lines of its rooms' tails that have every term and were sent by `latest`. */
 export const tailLinesWith = (terms: string[], latest: number) => sql`
   select room_id, seqs[number] as seq, times[number] as sent_at
-  from place join ${searchTails} using (room_id), string_to_table(lines, chr(10)) with ordinality as line(text, number)
+  from place,
+    -- Looked up room by room, or the planner may read every company's tails.
+    lateral (select lines, seqs, times from ${searchTails} where room_id = place.room_id offset 0) tail,
+    string_to_table(lines, chr(10)) with ordinality as line(text, number)
   where ${holdsAll(sql`lines`, terms)} and ${holdsAll(sql`line.text`, terms)}
     and seqs[number] > since_seq and times[number] <= ${latest}`;
