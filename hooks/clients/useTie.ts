@@ -14,7 +14,12 @@ export function useTie(subject: Subject) {
 
   const find = (id: string | null | undefined) =>
     id ? book.data?.contacts.find((contact) => contact.id === id) : undefined;
-  return { client: find(data?.clientId), suggested: find(data?.suggestedId), isPending: !isFetched || book.isLoading };
+  return {
+    client: find(data?.clientId),
+    suggested: find(data?.suggestedId),
+    isPending: !isFetched || book.isLoading,
+    isUntied: data?.clientId === null,
+  };
 }
 
 export function useTying() {

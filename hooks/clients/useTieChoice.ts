@@ -12,6 +12,10 @@ export function useTieChoice(subject: Subject) {
   const kind = useRoom(subject.id)?.type ?? subject.kind;
   const handover = kind === 'group' || kind === 'event' ? ` ${t(`clients.tie.${kind}`)}` : '';
   const effect = t('clients.tie.hidden') + handover;
+  const current = useTie(subject);
+  // Offline, there may be a tie that this device has not heard of.
+  const withoutClient = current.isUntied ? 'clients.tie.action' : 'clients.tie.choose';
+  const actionLabel = t(current.client ? 'clients.tie.change' : withoutClient);
   const change = (client: Contact | undefined) => void tie(subject, client?.id ?? null);
 
   async function acceptSuggested(client: Contact) {
@@ -19,5 +23,5 @@ export function useTieChoice(subject: Subject) {
     if (await askToConfirm({ title, message: effect, confirmLabel: t('clients.tie.confirm') })) change(client);
   }
 
-  return { ...useTie(subject), effect, change, acceptSuggested };
+  return { ...current, actionLabel, effect, change, acceptSuggested };
 }

@@ -13,6 +13,8 @@ import { ContactLink } from './ContactLink';
 
 type ClientChoiceProps = {
   client: Contact | undefined;
+  /** Of the row that stands in a missing client's place. */
+  actionLabel?: string;
   /** What a tie leads to. It is said wherever a client is picked. */
   effect: string;
   suggestion?: ReactNode;
@@ -22,7 +24,7 @@ type ClientChoiceProps = {
   onChange?(client: Contact | undefined): void;
 };
 
-export function ClientChoice({ client, effect, suggestion, onOpen, onChange }: ClientChoiceProps) {
+export function ClientChoice({ client, actionLabel, effect, suggestion, onOpen, onChange }: ClientChoiceProps) {
   const t = useTranslate();
   const [isChoosing, setIsChoosing] = useState(false);
   const hasPencil = !!onOpen && !!onChange;
@@ -53,7 +55,11 @@ export function ClientChoice({ client, effect, suggestion, onOpen, onChange }: C
           </View>
         )}
         {!client && onChange && (
-          <Row label={t('clients.tie.action')} leading={<IconDisc icon={Building2} />} onPress={startChoosing} />
+          <Row
+            label={actionLabel ?? t('clients.tie.action')}
+            leading={<IconDisc icon={Building2} />}
+            onPress={startChoosing}
+          />
         )}
       </RowGroup>
       {isChoosing && onChange && (

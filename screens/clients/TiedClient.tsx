@@ -12,7 +12,7 @@ type TiedClientProps = { subject: Subject; readOnly?: boolean };
 export function TiedClient({ subject, readOnly }: TiedClientProps) {
   const t = useTranslate();
   const open = useOpenInTab();
-  const { client, suggested, isPending, effect, change, acceptSuggested } = useTieChoice(subject);
+  const { client, suggested, isPending, actionLabel, effect, change, acceptSuggested } = useTieChoice(subject);
   if (isPending) return null;
 
   const suggestion = suggested && (
@@ -28,6 +28,7 @@ export function TiedClient({ subject, readOnly }: TiedClientProps) {
   return (
     <ClientChoice
       client={client}
+      actionLabel={actionLabel}
       effect={effect}
       suggestion={suggestion}
       onOpen={({ id }) => open(`/contacts/${id}`)}

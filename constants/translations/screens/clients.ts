@@ -20,6 +20,7 @@ export const clients = bilingual({
     tie: {
       action: 'Tie to a client',
       change: 'Change the client',
+      choose: 'Choose a client',
       remove: 'No client',
       suggested: 'Tie to %{name}',
       why: 'Suggested: one of its people is in this chat',
@@ -71,6 +72,7 @@ export const clients = bilingual({
     tie: {
       action: '거래처 지정',
       change: '거래처 변경',
+      choose: '거래처 선택',
       remove: '거래처 없음',
       suggested: '%{name} 거래처로 지정',
       why: '추천: 이 거래처 담당자가 대화에 있습니다',

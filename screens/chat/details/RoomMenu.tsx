@@ -61,7 +61,7 @@ export function RoomMenu({ room }: RoomMenuProps) {
     canWrite && { icon: UserPlus, label: t('chat.members.add'), onPress: addMembers },
     canWrite &&
       room.type === 'group' && { icon: Pencil, label: t('chat.menu.rename'), onPress: () => setOpen('rename') },
-    { icon: Link, label: t(client ? 'clients.tie.change' : 'clients.tie.action'), onPress: () => setOpen('client') },
+    { icon: Link, label: tie.actionLabel, onPress: () => setOpen('client') },
     pin,
     mute,
     !!partner &&

@@ -106,7 +106,13 @@ export function Thread({ room, target, onJump }: ThreadProps) {
         keyExtractor={({ key }) => key}
         renderItem={renderRow}
         initialScrollIndex={targetIndex < 0 ? undefined : Math.max(0, targetIndex - ROWS_ABOVE_TARGET)}
-        ListHeaderComponent={<MoreMessages edge={older} label={t('chat.room.loadEarlier')} />}
+        ListHeaderComponent={
+          <>
+            {/* A short list is pushed up by its footer's height, which would hide half of the button. */}
+            {lacksFirstPage && <RoomForTypingLine />}
+            <MoreMessages edge={older} label={t('chat.room.loadEarlier')} />
+          </>
+        }
         ListFooterComponent={
           reachesEnd ? <RoomForTypingLine /> : <MoreMessages edge={newer} label={t('chat.room.loadLater')} />
         }
