@@ -3,19 +3,17 @@ import { CompactBar } from '@/components/design-system/CompactBar';
 import { ErrorState } from '@/components/design-system/ErrorState';
 import { Screen } from '@/components/design-system/Screen';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
-import { OfflineBanner } from '@/components/OfflineBanner';
+import { PaneOfflineBanner } from '@/components/OfflineBanner';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useIsWide } from '@/hooks/useIsWide';
 
 type InnerScreenProps = { title: string; actions?: ReactNode; children: ReactNode };
 
 export function InnerScreen({ title, actions, children }: InnerScreenProps) {
   const goBack = useGoBack('/calendar');
-  const isBesideCalendar = useIsWide();
   return (
     <Screen>
       <CompactBar title={title} onBack={goBack} actions={actions} />
-      {!isBesideCalendar && <OfflineBanner />}
+      <PaneOfflineBanner />
       {children}
     </Screen>
   );

@@ -6,12 +6,11 @@ import { CompactBar } from '@/components/design-system/CompactBar';
 import { Screen, ScreenFooter } from '@/components/design-system/Screen';
 import { FormFailure } from '@/components/form/FormFailure';
 import { TextField } from '@/components/form/TextField';
-import { OfflineBanner } from '@/components/OfflineBanner';
+import { PaneOfflineBanner } from '@/components/OfflineBanner';
 import { PeoplePicker } from '@/components/pickers/PeoplePicker';
 import { usePerson } from '@/hooks/chat/useChat';
 import { useStartChat } from '@/hooks/chat/useStartChat';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -31,7 +30,6 @@ const choicesSchema = z.preprocess(
 export function NewChatScreen() {
   const t = useTranslate();
   const router = useRouter();
-  const isBesideList = useIsWide();
   const goBack = useGoBack('/chats');
   const startChat = useStartChat();
   const partner = usePerson(useLocalSearchParams<{ with?: string }>().with);
@@ -53,7 +51,7 @@ export function NewChatScreen() {
   return (
     <Screen>
       <CompactBar title={t('chat.new.title')} onClose={goBack} />
-      {!isBesideList && <OfflineBanner />}
+      <PaneOfflineBanner />
       <ArrowKeys>
         <PeoplePicker
           isOnPage

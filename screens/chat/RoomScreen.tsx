@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/design-system/Screen';
-import { OfflineBanner } from '@/components/OfflineBanner';
+import { PaneOfflineBanner } from '@/components/OfflineBanner';
 import { useRoom } from '@/hooks/chat/useChat';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslate } from '@/hooks/useTranslate';
 import { SidePanel } from './details/SidePanel';
 import { Conversation } from './room/Conversation';
@@ -16,7 +15,6 @@ export function RoomScreen() {
   const t = useTranslate();
   const { roomId } = useLocalSearchParams<{ roomId: string }>();
   const room = useRoom(roomId);
-  const isBesideList = useIsWide();
   const hasSidePanel = useWindowDimensions().width >= SIDE_PANEL_FROM;
 
   if (!room) return <UnknownRoom key={roomId} roomId={roomId} />;
@@ -24,7 +22,7 @@ export function RoomScreen() {
     <View key={roomId} className="flex-1 flex-row">
       <Screen>
         <RoomBar room={room} />
-        {!isBesideList && <OfflineBanner message={t('chat.offline')} />}
+        <PaneOfflineBanner message={t('chat.offline')} />
         <Conversation room={room} />
       </Screen>
       {hasSidePanel && <SidePanel roomId={roomId} />}

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/design-system/EmptyState';
 import { Row } from '@/components/design-system/Row';
 import { Screen } from '@/components/design-system/Screen';
 import { SearchBox } from '@/components/design-system/SearchBox';
-import { OfflineBanner } from '@/components/OfflineBanner';
+import { PaneOfflineBanner } from '@/components/OfflineBanner';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { useUser } from '@/contexts/WorkspaceContext';
 import { matching, searchable } from '@/domain/contacts/search';
@@ -56,7 +56,7 @@ export function ColleaguesScreen() {
   return (
     <Screen>
       <CompactBar title={t('contacts.colleagues.title')} subtitle={user.companyName} onBack={goBack} />
-      <OfflineBanner />
+      <PaneOfflineBanner />
       {renderColleagues()}
       {chosen && <ColleagueSheet colleague={chosen} onClose={() => setChosen(null)} />}
     </Screen>

@@ -119,6 +119,24 @@ test("two tabs keep each other's unsent messages and drafts, and a draft shows i
   await expect(button(second, 'Jun Park, Draft: Half a thought')).toBeVisible();
 });
 
+test('a room first opened out of the server’s reach offers its earlier messages, and claims nothing about its client', async ({
+  server,
+  visit,
+}) => {
+  const [mina, jun] = await createCompany(server, 'Hanul Tax', ['Mina Kim', 'Jun Park']);
+  const room = await createRoom(jun, [mina]);
+  const line = await jun.connect();
+  for (const text of ['Earlier', 'Latest']) await line.say(room.id, text);
+  const page = await visit('/chats', mina);
+  await expect(shown(page, 'Latest')).toBeVisible();
+
+  await page.context().route('**/api/trpc/**', (route) => route.abort());
+  await shown(page, 'Latest').click();
+  await expect(button(page, 'Load earlier messages')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Chat menu').click();
+  await expect(button(page, 'Choose a client')).toBeVisible();
+});
+
 test('Enter sends nothing while Hangul is being composed, and Shift+Enter breaks the line', async ({
   server,
   visit,

@@ -127,7 +127,7 @@ export const chat = bilingual({
   },
   ko: {
     unread: '안 읽은 메시지 %{count}개',
-    offline: '오프라인입니다. 다시 연결되면 메시지가 전송됩니다.',
+    offline: '오프라인입니다. 연결되면 메시지가 전송됩니다.',
     formerMember: '나간 멤버',
     list: {
       draft: '작성 중: ',

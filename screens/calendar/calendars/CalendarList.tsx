@@ -12,6 +12,7 @@ import { Row } from '@/components/design-system/Row';
 import { RowGroup } from '@/components/design-system/RowGroup';
 import { Screen, ScreenBody } from '@/components/design-system/Screen';
 import { SkeletonRows } from '@/components/design-system/SkeletonRows';
+import { PaneOfflineBanner } from '@/components/OfflineBanner';
 import { ACCENTS } from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUser } from '@/contexts/WorkspaceContext';
@@ -71,6 +72,7 @@ export function CalendarList({ onBack }: CalendarListProps) {
   return (
     <Screen>
       <CompactBar title={t('calendar.calendars.title')} onBack={onBack} />
+      <PaneOfflineBanner />
       {calendars ? (
         <ScreenBody>
           {GROUPS.map((group) => (

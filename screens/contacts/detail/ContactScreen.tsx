@@ -1,5 +1,5 @@
 import { Screen, ScreenBody } from '@/components/design-system/Screen';
-import { OfflineBanner } from '@/components/OfflineBanner';
+import { PaneOfflineBanner } from '@/components/OfflineBanner';
 import { ClientOverview } from '../../clients/ClientOverview';
 import { TiedClient } from '../../clients/TiedClient';
 import { RoutedContact } from '../RoutedContact';
@@ -14,7 +14,7 @@ export function ContactScreen() {
       {(contact) => (
         <Screen key={contact.id}>
           <ContactBar contact={contact} />
-          <OfflineBanner />
+          <PaneOfflineBanner />
           <ScreenBody>
             <ContactHeading contact={contact} />
             {contact.type !== 'person' && <ClientOverview client={contact} />}

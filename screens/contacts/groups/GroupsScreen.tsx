@@ -10,7 +10,7 @@ import { IconButton } from '@/components/design-system/IconButton';
 import { Row } from '@/components/design-system/Row';
 import { RowGroup } from '@/components/design-system/RowGroup';
 import { Screen, ScreenBody } from '@/components/design-system/Screen';
-import { OfflineBanner } from '@/components/OfflineBanner';
+import { PaneOfflineBanner } from '@/components/OfflineBanner';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUser, useWorkspace } from '@/contexts/WorkspaceContext';
 import { mayManageGroup } from '@/domain/contacts/details';
@@ -93,7 +93,7 @@ export function GroupsScreen() {
         onBack={goBack}
         actions={groups.length > 0 && <IconButton {...create} />}
       />
-      <OfflineBanner />
+      <PaneOfflineBanner />
       {renderGroups()}
       {sheet && <GroupSheet group={sheet.group} onClose={() => setSheet(null)} />}
     </Screen>

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/design-system/RowGroup';
 import { Screen, ScreenBody } from '@/components/design-system/Screen';
 import { FileDropZone } from '@/components/files/FileDropZone';
 import { FileRow } from '@/components/files/FileRow';
-import { OfflineBanner } from '@/components/OfflineBanner';
+import { PaneOfflineBanner } from '@/components/OfflineBanner';
 import { usePickFiles } from '@/hooks/files/usePickFiles';
 import { useUploads } from '@/hooks/files/useUploads';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -28,7 +28,7 @@ export function FileImportScreen() {
   return (
     <Screen>
       <CompactBar title={t('contacts.file.import')} onClose={goBack} />
-      <OfflineBanner />
+      <PaneOfflineBanner />
       {upload ? (
         <ScreenBody>
           <RowGroup>

@@ -6,7 +6,7 @@ import { CompactBar } from '@/components/design-system/CompactBar';
 import { Row } from '@/components/design-system/Row';
 import { Screen, ScreenFooter } from '@/components/design-system/Screen';
 import { Tag } from '@/components/design-system/Tag';
-import { OfflineBanner } from '@/components/OfflineBanner';
+import { PaneOfflineBanner } from '@/components/OfflineBanner';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { outcomeOf } from '@/domain/contacts/review';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -101,7 +101,7 @@ export function TransferPicker({ title, direction, rows, isNumbered, children, r
         onClose={goBack}
         actions={!isPending && count + unticked.length > 0 && <Button kind="link" {...tickMany} />}
       />
-      <OfflineBanner />
+      <PaneOfflineBanner />
       <ColumnList
         header={
           <>
