@@ -5,6 +5,7 @@ import { AppText } from '@/components/design-system/AppText';
 import { ErrorState } from '@/components/design-system/ErrorState';
 import { Spinner } from '@/components/design-system/Spinner';
 import { useTranslate } from '@/hooks/useTranslate';
+import { Failure } from '@/lib/api/failures';
 import { prepareQrDecoder } from '@/lib/device/qrDecoder';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
@@ -20,7 +21,8 @@ export function Viewfinder({ isBusy, onScan, onCameraFailure }: ViewfinderProps)
   const t = useTranslate();
   const decoder = useQuery({ queryKey: ['qrDecoder'], queryFn: prepareQrDecoder, staleTime: 'static' });
 
-  if (decoder.isError) return <ErrorState error={decoder.error} onRetry={decoder.refetch} />;
+  // The decoder is a download, and its loader gives no reason of ours.
+  if (decoder.isError) return <ErrorState error={new Failure('unreachable')} onRetry={decoder.refetch} />;
   return (
     <View className="flex-1 items-center justify-center gap-6 overflow-hidden bg-scrim p-6 pb-32">
       {decoder.isSuccess && (
