@@ -16,6 +16,8 @@ import { ToastLayer } from './ToastLayer';
 
 const ICONS = { good: CircleCheck, bad: CircleAlert, link: Info };
 const READING_MS_PER_CHARACTER = 60;
+const OVER_THE_BAR = 8;
+const UNDER_THE_BAR = 72;
 
 const lifeOf = ({ message, action }: Toast) => (action ? 7 : 3) * SECOND + message.length * READING_MS_PER_CHARACTER;
 
@@ -40,8 +42,9 @@ export function ToastHost() {
     action?.onPress();
   }
 
+  // One with an action stays too long to cover the Back button.
   return (
-    <ToastLayer>
+    <ToastLayer offset={action ? UNDER_THE_BAR : OVER_THE_BAR}>
       <Rise key={message} from={-24}>
         <View
           role="alert"

@@ -83,34 +83,34 @@ export function WhenSheet({ title, value, withTime, onChange, onClose }: WhenShe
   );
 
   const done = { label: t('common.done'), onPress: form.submitForm };
-  const timeField = {
-    form,
-    name: 'time',
-    label: t('dates.time'),
-    keyboardType: 'numbers-and-punctuation',
-    selectTextOnFocus: true,
-  } as const;
+  // On a short screen one row leaves room for the whole month.
+  const inOneRow = {
+    maxFontSizeMultiplier: TEXT_GROWTH.slight,
+    className: 'w-20 shrink-0 border-r border-outline py-3 pl-3',
+    accessory: (
+      <>
+        {halfHours}
+        <Button {...done} />
+      </>
+    ),
+  };
 
-  // In the footer, so that the times are always in view. On a short screen one row leaves room for the whole month.
-  const times = isShort ? (
-    <TextField
-      {...timeField}
-      maxFontSizeMultiplier={TEXT_GROWTH.slight}
-      className="w-20 shrink-0 border-r border-outline py-3 pl-3"
-      accessory={
-        <>
-          {halfHours}
-          <Button {...done} />
-        </>
-      }
-    />
-  ) : (
+  // In the footer, so that the times are always in view.
+  const times = (
     <>
       <View className="gap-1">
-        <TextField {...timeField} />
-        {halfHours}
+        {/* One field for both layouts: a phone browser's keyboard makes the screen short, and must keep its field. */}
+        <TextField
+          form={form}
+          name="time"
+          label={t('dates.time')}
+          keyboardType="numbers-and-punctuation"
+          selectTextOnFocus
+          {...(isShort && inOneRow)}
+        />
+        {!isShort && halfHours}
       </View>
-      <ActionPair onCancel={onClose} action={done} />
+      {!isShort && <ActionPair onCancel={onClose} action={done} />}
     </>
   );
 

@@ -1,5 +1,5 @@
 import { createRoom } from '../support/accounts';
-import { button, expect, test } from '../support/browser';
+import { button, expect, field, PHONE, test } from '../support/browser';
 import { addEvent, createTeam } from '../support/calendar';
 
 const ON_SMALL_PHONE = { viewport: { width: 320, height: 568 }, timezoneId: 'UTC' };
@@ -42,6 +42,18 @@ test('the date sheet shows six weeks and Done without scrolling', async ({ serve
   const sheet = page.getByRole('dialog');
   await expect(sheet.getByRole('radio').nth(6 * 7 - 1)).toBeInViewport({ ratio: 0.9 });
   await expect(button(sheet, 'Done')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the typed time keeps the focus as a keyboard shortens the screen', async ({ server, visit }) => {
+  const [mina] = await createTeam(server, ['Mina Kim']);
+  const page = await visit('/calendar/new', mina);
+  await button(page, /^Starts, /).click();
+
+  const sheet = page.getByRole('dialog');
+  await field(sheet, 'Time').click();
+  await page.setViewportSize({ ...PHONE, height: 500 });
+  await expect(button(sheet, 'Cancel')).toHaveCount(0);
+  await expect(field(sheet, 'Time')).toBeFocused();
 });
 
 test('a run of own messages has one note for those that were read, and one for the rest', async ({ server, visit }) => {

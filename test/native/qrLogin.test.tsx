@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { SECOND } from '@/constants/time';
+import { systemClock } from '@/lib/clock';
 import { usePreferences } from '@/stores/preferences';
 import { testPermissions } from '../support/deviceFiles';
 import { createCompany, eventually, expectShown, openPhoneApp, press, server } from './support/phoneApp';
@@ -47,6 +49,28 @@ test.each([
   await expectShown('Sign-in approved');
   expect((await post(`/qr/${id}/redeem`, { webNonce })).lowerTrust).toBe(lowerTrust);
   expect(locate).not.toHaveBeenCalled();
+});
+
+test('a closed sheet stays away for a moment, though the camera still sees its code', async () => {
+  const [mina] = await createCompany(server, 'Hanul Tax', ['Mina Kim']);
+  let now = Date.now();
+  await openPhoneApp('/qr-login', mina, { clock: { ...systemClock, now: () => now } });
+  await press('Allow');
+  const { id } = await post('/qr');
+  const menu = 'https://menu.example/lunch';
+
+  await scan(menu);
+  await expectShown('Scan again');
+  await press('Close');
+  await scan(menu);
+  await scan(id);
+  await expectShown('Approve');
+  await press('Close');
+  await scan(id);
+
+  now += 5 * SECOND;
+  await scan(id);
+  await expectShown('Approve');
 });
 
 test('a refused camera leads to the settings, and scanning starts on the way back', async () => {

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { Button } from '@/components/design-system/Button';
 import { Sheet } from '@/components/design-system/Sheet';
+import { SECOND } from '@/constants/time';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import { haptic } from '@/lib/haptics';
@@ -8,6 +9,8 @@ import { qrApproval } from '@/services/account/qrApproval';
 import type { QrRequest } from '@/types/qrLogin';
 import { ApprovalSheet } from './ApprovalSheet';
 import { Viewfinder } from './Viewfinder';
+
+const TIME_TO_LOOK_AWAY_MS = 4 * SECOND;
 
 type Step = { name: 'aiming' | 'reading' } | { name: 'asking'; request: QrRequest } | { name: 'failed'; error: Error };
 
@@ -18,13 +21,15 @@ export function Scanner({ isPaused, onAnswered, onCameraFailure }: ScannerProps)
   const { account, device } = useServices();
   const [step, setStep] = useState<Step>({ name: 'aiming' });
   // The camera can report several frames before the next render, and a second code must not replace the one in question.
-  const hasCode = useRef(false);
+  const codeInQuestion = useRef<string>(undefined);
+  const dismissed = useRef<{ code?: string; until: number }>({ until: 0 });
 
   const fail = (error: Error) => setStep({ name: 'failed', error });
 
   function read(text: string) {
-    if (hasCode.current) return;
-    hasCode.current = true;
+    const isDismissed = text === dismissed.current.code && device.clock.now() < dismissed.current.until;
+    if (isDismissed || codeInQuestion.current !== undefined) return;
+    codeInQuestion.current = text;
     haptic('press');
     setStep({ name: 'reading' });
     qrApproval(account, device)
@@ -33,8 +38,14 @@ export function Scanner({ isPaused, onAnswered, onCameraFailure }: ScannerProps)
   }
 
   function scanAgain() {
-    hasCode.current = false;
+    codeInQuestion.current = undefined;
     setStep({ name: 'aiming' });
+  }
+
+  /** The camera still sees the code, which would bring its sheet straight back. */
+  function dismiss() {
+    dismissed.current = { code: codeInQuestion.current, until: device.clock.now() + TIME_TO_LOOK_AWAY_MS };
+    scanAgain();
   }
 
   return (
@@ -45,12 +56,12 @@ export function Scanner({ isPaused, onAnswered, onCameraFailure }: ScannerProps)
         onCameraFailure={onCameraFailure}
       />
       {step.name === 'asking' && (
-        <ApprovalSheet request={step.request} onAnswered={onAnswered} onFailure={fail} onClose={scanAgain} />
+        <ApprovalSheet request={step.request} onAnswered={onAnswered} onFailure={fail} onClose={dismiss} />
       )}
       {step.name === 'failed' && (
         <Sheet
           title={t.failure(step.error)}
-          onClose={scanAgain}
+          onClose={dismiss}
           footer={<Button label={t('qrLogin.scanAgain')} onPress={scanAgain} />}
         />
       )}

@@ -41,15 +41,18 @@ function firstNewOf(messages: Message[], { userId, firstNewSeq }: Landmarks) {
 /** A thread as the list draws it: stored messages, then those still on their way. */
 export function threadRows(messages: Message[], unsent: Unsent[], landmarks: Landmarks): ThreadRow[] {
   const firstNew = firstNewOf(messages, landmarks);
-  const stored = messages.map((message, index): ThreadRow => {
+  const places = messages.map((message, index): MessagePlace => {
     const previous = messages[index - 1];
     const opensNew = message === firstNew;
     const opensDay = !previous || !isSameDay(Date.parse(previous.sentAt), Date.parse(message.sentAt));
     const opensRun = opensDay || opensNew || !continuesRun(previous, message);
-    const next = messages[index + 1];
-    const nextInRun = next && !next.notice && continuesRun(message, next) ? next : undefined;
-    const place = { message, opensDay, opensRun, nextInRun, opensNew, isTarget: message.seq === landmarks.targetSeq };
-    return { kind: 'message', key: keyOf(message.senderId, message.clientId), place };
+    return { message, opensDay, opensRun, opensNew, isTarget: message.seq === landmarks.targetSeq };
+  });
+  const stored = places.map((place, index): ThreadRow => {
+    const { senderId, clientId } = place.message;
+    const next = places[index + 1];
+    const nextInRun = next && !next.opensRun && !next.message.notice ? next.message : undefined;
+    return { kind: 'message', key: keyOf(senderId, clientId), place: { ...place, nextInRun } };
   });
 
   const storedKeys = new Set(stored.map(({ key }) => key));
