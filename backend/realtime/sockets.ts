@@ -1,5 +1,6 @@
 import { STATUS_CODES, type IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
+import { setImmediate as afterPendingInput } from 'node:timers/promises';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { describeFailure } from '@/backend/http/failures';
 import { requireOwnOrigin } from '@/backend/http/origin';
@@ -22,6 +23,10 @@ export function startSockets(context: ServiceContext, hub: Hub) {
   const writer = new MessageWriter(context);
   const handleFrame = createFrameHandler(context, writer);
   let closing = false;
+  let reading: Promise<void> | null = null;
+
+  /** Frames take less CPU in one run, once every ready socket has been read, than between system calls. */
+  const afterReading = () => (reading ??= afterPendingInput().finally(() => (reading = null)));
 
   async function admit(request: IncomingMessage): Promise<Actor> {
     requireOwnOrigin(context.settings, request.headers);
@@ -43,7 +48,7 @@ export function startSockets(context: ServiceContext, hub: Hub) {
     socket.on('pong', () => (connection.answeredLastPing = true));
     socket.on('message', (data) => {
       // A closing socket still delivers frames, and it may be closing because its sign-in was revoked.
-      if (connection.isOpen && !closing) void handleFrame(connection, data.toString());
+      if (connection.isOpen && !closing) void afterReading().then(() => handleFrame(connection, data.toString()));
     });
   }
 
@@ -82,6 +87,7 @@ export function startSockets(context: ServiceContext, hub: Hub) {
       closing = true;
       clearInterval(heartbeat);
       server.close();
+      await afterPendingInput();
       await writer.finish();
       hub.disconnectAll();
     },
