@@ -9,7 +9,7 @@ export type MessagePlace = {
   opensDay: boolean;
   /** The first of several in a row from one sender; only it shows who that is. */
   opensRun: boolean;
-  /** The message with which its sender goes straight on. */
+  /** The message with which the user goes straight on. Others' rows have none, so that an arrival does not redraw them. */
   nextInRun?: Message;
   /** It stands under the "New messages" line. */
   opensNew: boolean;
@@ -50,7 +50,7 @@ export function threadRows(messages: Message[], unsent: Unsent[], landmarks: Lan
   });
   const stored = places.map((place, index): ThreadRow => {
     const { senderId, clientId } = place.message;
-    const next = places[index + 1];
+    const next = senderId === landmarks.userId && places[index + 1];
     const nextInRun = next && !next.opensRun && !next.message.notice ? next.message : undefined;
     return { kind: 'message', key: keyOf(senderId, clientId), place: { ...place, nextInRun } };
   });
