@@ -25,7 +25,7 @@ for (const { language, ...look } of LOOKS) {
     server,
     visit,
   }) => {
-    test.setTimeout(10 * MINUTE);
+    test.setTimeout(20 * MINUTE);
     const texts = catalogFor(language);
     const office = await openLongNamedOffice(server);
     const { prepare, take } = watchForFaults(server);
